@@ -1,0 +1,67 @@
+// Package identity describes the authenticated caller of an operation.
+package identity
+
+import (
+	"slices"
+	"time"
+
+	"github.com/google/uuid"
+)
+
+// Role grants access to the operations that list it under x-roles.
+type Role string
+
+// The roles. A user has one or more.
+const (
+	RoleEmployee   Role = "employee"
+	RoleSupervisor Role = "supervisor"
+	RoleGuard      Role = "guard"
+	RoleAdmin      Role = "admin"
+)
+
+// Organization is the caller's organization with its policy.
+type Organization struct {
+	ID                 uuid.UUID
+	Name               string
+	Location           *time.Location
+	AutoPunchOutHours  int
+	GeofenceRequired   bool
+	StandardDayMinutes int
+	RetentionDays      int
+	// WorkWeek holds ISO weekdays: 1 is Monday, 7 is Sunday.
+	WorkWeek []int16
+}
+
+// Caller is an active user, as read from the database for the current request.
+type Caller struct {
+	UserID          uuid.UUID
+	SessionID       uuid.UUID
+	FullName        string
+	Email           string
+	Roles           []Role
+	ReportingHeadID *uuid.UUID
+	// SiteIDs holds the sites assigned to a guard.
+	SiteIDs      []uuid.UUID
+	Organization Organization
+}
+
+// HasRole reports whether the caller has at least one of roles.
+func (c Caller) HasRole(roles ...Role) bool {
+	return slices.ContainsFunc(roles, func(role Role) bool { return slices.Contains(c.Roles, role) })
+}
+
+// IsAdmin reports whether the caller has the admin role.
+func (c Caller) IsAdmin() bool {
+	return c.HasRole(RoleAdmin)
+}
+
+// CanGuardSite reports whether the caller may act as a guard at a site of their organization.
+func (c Caller) CanGuardSite(siteID uuid.UUID) bool {
+	return c.IsAdmin() || (c.HasRole(RoleGuard) && slices.Contains(c.SiteIDs, siteID))
+}
+
+// CanSupervise reports whether the caller oversees a user of their organization who reports to
+// reportingHeadID: an admin oversees everyone, a supervisor their direct reports.
+func (c Caller) CanSupervise(reportingHeadID *uuid.UUID) bool {
+	return c.IsAdmin() || (c.HasRole(RoleSupervisor) && reportingHeadID != nil && *reportingHeadID == c.UserID)
+}

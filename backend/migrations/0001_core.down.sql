@@ -1,0 +1,1 @@
+DROP TABLE outbox_messages, sign_in_codes, sessions, user_sites, gates, sites, users, organizations;
