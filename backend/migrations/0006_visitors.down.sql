@@ -1,0 +1,1 @@
+DROP TABLE visitor_events, visitors, visitor_photos;
