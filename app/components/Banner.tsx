@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { radii, spacing, tones, useTheme, type Tone } from '../theme';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { TextLink, type Action } from './TextLink';
+
+const defaultIcons: Record<Tone, IconName> = {
+  neutral: 'information-circle-outline',
+  info: 'information-circle-outline',
+  accent: 'information-circle-outline',
+  success: 'checkmark-circle-outline',
+  warning: 'alert-circle-outline',
+  danger: 'alert-circle-outline',
+};
+
+interface BannerProps {
+  message: string;
+  title?: string;
+  tone?: Tone;
+  icon?: IconName;
+  action?: Action;
+}
+
+export function Banner({
+  message,
+  title,
+  tone = 'info',
+  icon = defaultIcons[tone],
+  action,
+}: BannerProps): ReactElement {
+  const { colors } = useTheme();
+  const { foreground, background } = tones[tone];
+  return (
+    <View style={[styles.banner, { backgroundColor: colors[background] }]}>
+      <Icon name={icon} color={foreground} />
+      <View
+        accessible
+        role={tone === 'danger' ? 'alert' : undefined}
+        aria-live="polite"
+        style={styles.text}
+      >
+        {title ? (
+          <Text variant="captionStrong" color={foreground}>
+            {title}
+          </Text>
+        ) : null}
+        <Text variant="caption" color={foreground}>
+          {message}
+        </Text>
+      </View>
+      {action && <TextLink small color={foreground} {...action} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    padding: spacing.md,
+    borderRadius: radii.control,
+  },
+  text: { flex: 1 },
+});
