@@ -1,0 +1,3 @@
+DROP TABLE card_scans;
+DROP VIEW card_details;
+DROP TABLE cards;
