@@ -1,0 +1,20 @@
+-- name: CreateOutboxMessage :exec
+INSERT INTO outbox_messages (recipient, subject, body_encrypted, next_attempt_at, created_at)
+VALUES (@recipient, @subject, @body_encrypted, @now, @now);
+
+-- name: ClaimOutboxMessage :one
+-- Schedules the retry before the attempt, so a crash loses nothing and other replicas skip the row.
+UPDATE outbox_messages
+SET attempt_count = attempt_count + 1,
+    next_attempt_at = sqlc.arg(now)::timestamptz + least(power(2, attempt_count), 60) * interval '1 minute'
+WHERE id = (
+    SELECT due.id FROM outbox_messages AS due
+    WHERE due.next_attempt_at <= sqlc.arg(now)::timestamptz
+    ORDER BY due.next_attempt_at, due.id
+    LIMIT 1
+    FOR UPDATE SKIP LOCKED
+)
+RETURNING *;
+
+-- name: DeleteOutboxMessage :exec
+DELETE FROM outbox_messages WHERE id = @id;
