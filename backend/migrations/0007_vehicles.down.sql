@@ -1,0 +1,2 @@
+DROP TABLE vehicle_logs;
+DROP TABLE registered_vehicles;
