@@ -42,3 +42,11 @@ export type TextVariant = keyof typeof typography;
 
 /** The limit of the system font scale for text inside a box of fixed size. */
 export const FIXED_BOX_FONT_SCALE = 1.2;
+
+/** No line height, which misaligns a one-line input on iOS. The field's box draws the focus ring. */
+export const inputTypography = {
+  fontFamily: regular,
+  fontSize: 15,
+  outlineStyle: 'solid',
+  outlineWidth: 0,
+} satisfies TextStyle;

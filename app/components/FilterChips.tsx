@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { createThemedStyles, radii, sizes, spacing } from '../theme';
+import { Icon } from './Icon';
+import { getSegmentText, type SegmentedControlProps } from './SegmentedControl';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+/** A single choice for a surface. Chips have the `radio` role and scroll to the screen's edges. */
+export function FilterChips<const Value extends string>({
+  label,
+  options,
+  value,
+  onChange,
+}: SegmentedControlProps<Value>): ReactElement {
+  const styles = useStyles();
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.group}>
+      <ScrollView
+        horizontal
+        keyboardShouldPersistTaps="handled"
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.chips}
+      >
+        {options.map((option) => {
+          const isSelected = option.value === value;
+          const color = isSelected ? 'onPrimary' : 'textSecondary';
+          const text = getSegmentText(option);
+          return (
+            <Touchable
+              key={option.value}
+              role="radio"
+              aria-label={text}
+              aria-checked={isSelected}
+              onPress={() => onChange(option.value)}
+              style={styles.target}
+            >
+              <View style={[styles.chip, isSelected && styles.selected]}>
+                {option.icon && <Icon name={option.icon} size={16} color={color} />}
+                <Text variant="captionStrong" color={color}>
+                  {text}
+                </Text>
+              </View>
+            </Touchable>
+          );
+        })}
+      </ScrollView>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  group: { marginHorizontal: -spacing.lg, marginVertical: -spacing.xs },
+  chips: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+  target: { minHeight: sizes.touchTarget, justifyContent: 'center' },
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: 14,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.full,
+    backgroundColor: colors.muted,
+  },
+  selected: { backgroundColor: colors.primary },
+}));

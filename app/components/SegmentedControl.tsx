@@ -1,0 +1,91 @@
+import type { ReactElement } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+
+import { createThemedStyles, radii, shadows, sizes, spacing } from '../theme';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const NARROW_WINDOW_WIDTH = 360;
+const TRACK_PADDING = 3;
+
+export interface Segment<Value extends string> {
+  value: Value;
+  label: string;
+  icon?: IconName;
+  /** Shown after the label unless it is zero. */
+  count?: number;
+}
+
+export interface SegmentedControlProps<Value extends string> {
+  /** The accessible name of the group. */
+  label: string;
+  options: readonly Segment<Value>[];
+  value: NoInfer<Value>;
+  onChange: (value: NoInfer<Value>) => void;
+}
+
+export function getSegmentText({ label, count }: Segment<string>): string {
+  return count ? `${label} ${count}` : label;
+}
+
+/** Segments have the `tab` role. The track scrolls when large text makes them overflow. */
+export function SegmentedControl<const Value extends string>({
+  label,
+  options,
+  value,
+  onChange,
+}: SegmentedControlProps<Value>): ReactElement {
+  const styles = useStyles();
+  const textVariant = useWindowDimensions().width < NARROW_WINDOW_WIDTH ? 'label' : 'captionStrong';
+  return (
+    <View role="tablist" aria-label={label} style={styles.track}>
+      <ScrollView
+        horizontal
+        bounces={false}
+        keyboardShouldPersistTaps="handled"
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.segments}
+      >
+        {options.map((option) => {
+          const isSelected = option.value === value;
+          const color = isSelected ? 'info' : 'textSecondary';
+          const text = getSegmentText(option);
+          return (
+            <Touchable
+              key={option.value}
+              role="tab"
+              aria-label={text}
+              aria-selected={isSelected}
+              onPress={() => onChange(option.value)}
+              style={styles.target}
+            >
+              <View style={[styles.segment, isSelected && styles.selected]}>
+                {option.icon && <Icon name={option.icon} size={16} color={color} />}
+                <Text variant={textVariant} color={color}>
+                  {text}
+                </Text>
+              </View>
+            </Touchable>
+          );
+        })}
+      </ScrollView>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  track: { overflow: 'hidden', borderRadius: radii.control, backgroundColor: colors.muted },
+  segments: { flexGrow: 1, paddingHorizontal: TRACK_PADDING },
+  target: { flexGrow: 1, minHeight: sizes.touchTarget, paddingVertical: TRACK_PADDING },
+  segment: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    paddingHorizontal: spacing.xs,
+    borderRadius: radii.control - TRACK_PADDING,
+  },
+  selected: { backgroundColor: colors.surface, boxShadow: shadows.raised },
+}));

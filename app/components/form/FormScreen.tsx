@@ -1,0 +1,63 @@
+import { useNavigation } from '@react-navigation/native';
+import { useRef, type ReactElement, type ReactNode } from 'react';
+import { useFormState, type FieldValues } from 'react-hook-form';
+
+import { useFormSubmission, type FormSubmissionOptions } from '../../hooks/useFormSubmission';
+import { Button } from '../Button';
+import { Screen } from '../Screen';
+import { ErrorBanner } from '../States';
+import { DiscardGuard } from './DiscardGuard';
+
+interface FormScreenProps<Values extends FieldValues, Output, Result> extends FormSubmissionOptions<
+  Values,
+  Output,
+  Result
+> {
+  title: string;
+  submitLabel: string;
+  headerRight?: ReactNode;
+  children: ReactNode;
+}
+
+/**
+ * A screen for one form: the submit button above the keyboard, the server's refusal beside its
+ * field or above the button, and a confirmation before input is discarded. `onSuccess` defaults
+ * to going back, and is skipped when the user has left during the request.
+ */
+export function FormScreen<Values extends FieldValues, Output, Result>({
+  form,
+  onSubmit,
+  onSuccess,
+  submitLabel,
+  children,
+  ...screenProps
+}: FormScreenProps<Values, Output, Result>): ReactElement {
+  const navigation = useNavigation();
+  const { isDirty } = useFormState({ control: form.control });
+  const isSavedRef = useRef(false);
+  const { submitForm, isSubmitting, error } = useFormSubmission({
+    form,
+    onSubmit,
+    onSuccess: (result) => {
+      isSavedRef.current = true;
+      if (!navigation.isFocused()) return;
+      if (onSuccess) onSuccess(result);
+      else navigation.goBack();
+    },
+  });
+
+  return (
+    <Screen
+      {...screenProps}
+      footer={
+        <>
+          <ErrorBanner error={error} />
+          <Button label={submitLabel} loading={isSubmitting} onPress={submitForm} />
+        </>
+      }
+    >
+      {children}
+      <DiscardGuard hasUnsavedInput={isDirty} isSavedRef={isSavedRef} />
+    </Screen>
+  );
+}

@@ -1,0 +1,28 @@
+import { z } from 'zod';
+
+/** Trimmed text of at most `maxLength` characters. With `requiredMessage` it cannot be empty. */
+export function createTextSchema(maxLength: number, requiredMessage?: string): z.ZodString {
+  const schema = z.string().trim().max(maxLength, `Use at most ${maxLength} characters`);
+  return requiredMessage ? schema.min(1, requiredMessage) : schema;
+}
+
+interface NumberSchemaOptions {
+  min: number;
+  max: number;
+  allowsDecimals?: boolean;
+}
+
+/** Parses the text of a `NumberField`. Many keypads have a comma as their decimal separator. */
+export function createNumberSchema({
+  min,
+  max,
+  allowsDecimals = false,
+}: NumberSchemaOptions): z.ZodType<number, string> {
+  const message = `Enter a ${allowsDecimals ? 'number' : 'whole number'} from ${min} to ${max}`;
+  return z
+    .string()
+    .trim()
+    .regex(allowsDecimals ? /^[+-]?\d*[.,]?\d+$/ : /^[+-]?\d+$/, message)
+    .transform((text) => Number(text.replace(',', '.')))
+    .pipe(z.number().min(min, message).max(max, message));
+}
