@@ -10,7 +10,7 @@ export interface NfcReadOptions {
 export type NfcReadResult =
   { status: 'read'; value: string } | { status: 'cancelled' | 'timeout' | 'failed' };
 
-/** Reads never reject, and the radio is stopped by the time they resolve. */
+/** Reads never reject, time out after 30 s, and stop the radio however they end. */
 export interface NfcService {
   /** True on iOS. Where it is false, the screen shows its own sheet during a read. */
   readonly hasSystemSheet: boolean;
