@@ -11,6 +11,8 @@ export interface SiteMapProps {
   label: string;
   /** Receives the pressed point, for positioning a site. */
   onPress?: (coordinates: Coordinates) => void;
+  /** The height of whatever covers the bottom edge; the scale bar and legal notice move up. */
+  bottomInset?: number;
   /** Sets the size: the map has none of its own. */
   style?: StyleProp<ViewStyle>;
 }

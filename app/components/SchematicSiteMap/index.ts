@@ -1,0 +1,1 @@
+export { SchematicSiteMap } from './SchematicSiteMap';
