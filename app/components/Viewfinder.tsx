@@ -20,7 +20,12 @@ interface ViewfinderProps {
 }
 
 /** Draws an aiming guide and a hint over a camera view. */
-export function Viewfinder({ hint, target = 'code', style, children }: ViewfinderProps): ReactElement {
+export function Viewfinder({
+  hint,
+  target = 'code',
+  style,
+  children,
+}: ViewfinderProps): ReactElement {
   const { colors } = useTheme();
   const styles = useStyles();
   return (
@@ -28,7 +33,14 @@ export function Viewfinder({ hint, target = 'code', style, children }: Viewfinde
       {children}
       <View style={styles.overlay}>
         <View style={styles.guide} aria-hidden>
-          <Svg width="100%" height="100%" viewBox="0 0 100 100" fill="none" stroke={colors.onPrimary} strokeLinecap="round">
+          <Svg
+            width="100%"
+            height="100%"
+            viewBox="0 0 100 100"
+            fill="none"
+            stroke={colors.onPrimary}
+            strokeLinecap="round"
+          >
             {target === 'code' ? (
               <Path d={CORNERS_PATH} strokeWidth={1.8} />
             ) : (
@@ -37,7 +49,7 @@ export function Viewfinder({ hint, target = 'code', style, children }: Viewfinde
           </Svg>
         </View>
         <View style={styles.hint}>
-          <Text variant="captionStrong" color="onPrimary" style={styles.hintText}>
+          <Text variant="captionStrong" color="onPrimary" align="center">
             {hint}
           </Text>
         </View>
@@ -64,5 +76,4 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radii.card,
     backgroundColor: colors.scrim,
   },
-  hintText: { textAlign: 'center' },
 }));

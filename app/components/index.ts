@@ -33,3 +33,4 @@ export * from './Text';
 export * from './TextLink';
 export * from './ToastHost';
 export * from './Touchable';
+export * from './Viewfinder';

@@ -40,6 +40,10 @@ const lightColors = {
   dangerTint: '#FEE2E2',
   accent: '#6D28D9',
   accentTint: '#EDE9FE',
+  mapBackground: '#E7ECF2',
+  mapGrid: '#FFFFFF',
+  mapArea: 'rgba(59, 130, 246, 0.16)',
+  mapOutline: '#3B82F6',
 };
 
 export type Colors = typeof lightColors;
@@ -67,6 +71,10 @@ const darkColors: Colors = {
   dangerTint: '#522529',
   accent: '#C4B5FD',
   accentTint: '#372D63',
+  mapBackground: '#172131',
+  mapGrid: '#263449',
+  mapArea: 'rgba(96, 165, 250, 0.18)',
+  mapOutline: '#60A5FA',
 };
 
 export const colorsByScheme: Record<ColorScheme, Colors> = { light: lightColors, dark: darkColors };

@@ -33,7 +33,13 @@ export function SiteLabel({ site, projection, mapWidth }: SiteLabelProps): React
     <View style={[styles.siteAnchor, { left: x - width / 2, top: y + radius + gap, width }]}>
       <View style={styles.siteLabel}>
         <Icon name="business" size={12} color="onPrimary" />
-        <Text variant="label" color="onPrimary" numberOfLines={1} maxFontSizeMultiplier={FIXED_BOX_FONT_SCALE} style={styles.siteName}>
+        <Text
+          variant="label"
+          color="onPrimary"
+          numberOfLines={1}
+          maxFontSizeMultiplier={FIXED_BOX_FONT_SCALE}
+          style={styles.siteName}
+        >
           {site.name}
         </Text>
       </View>

@@ -22,7 +22,14 @@ export function SiteCircle({ site, projection }: SiteProps): ReactElement {
   const { x, y } = projection.toPixel(site);
   const radius = site.radiusM * projection.pixelsPerMeter;
   return (
-    <Circle cx={x} cy={y} r={radius} fill={colors.mapArea} stroke={colors.mapOutline} strokeWidth={2} />
+    <Circle
+      cx={x}
+      cy={y}
+      r={radius}
+      fill={colors.mapArea}
+      stroke={colors.mapOutline}
+      strokeWidth={2}
+    />
   );
 }
 

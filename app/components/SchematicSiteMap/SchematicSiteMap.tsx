@@ -48,11 +48,17 @@ function MapLayers(props: MapLayersProps): ReactElement {
 }
 
 /** A true-to-scale map without tiles, which needs neither an API key nor a connection. */
-export function SchematicSiteMap({ label, onPress, style, ...content }: SiteMapProps): ReactElement {
+export function SchematicSiteMap({
+  label,
+  onPress,
+  style,
+  ...content
+}: SiteMapProps): ReactElement {
   const styles = useStyles();
   const [size, setSize] = useState<Size>({ width: 0, height: 0 });
   const bounds = getMapBounds(content.sites, content.position);
-  const projection = bounds && size.width > 0 && size.height > 0 ? createProjection(bounds, size) : null;
+  const projection =
+    bounds && size.width > 0 && size.height > 0 ? createProjection(bounds, size) : null;
 
   function handleRelease({ nativeEvent }: GestureResponderEvent): void {
     if (projection) {
@@ -66,7 +72,9 @@ export function SchematicSiteMap({ label, onPress, style, ...content }: SiteMapP
       role="img"
       aria-label={label}
       style={[styles.map, style]}
-      onLayout={({ nativeEvent: { layout } }) => setSize({ width: layout.width, height: layout.height })}
+      onLayout={({ nativeEvent: { layout } }) =>
+        setSize({ width: layout.width, height: layout.height })
+      }
       onStartShouldSetResponder={() => onPress !== undefined}
       onResponderRelease={handleRelease}
     >
@@ -75,7 +83,11 @@ export function SchematicSiteMap({ label, onPress, style, ...content }: SiteMapP
           <MapLayers {...content} size={size} projection={projection} />
         ) : (
           <Svg {...size}>
-            <MapGrid size={size} origin={{ x: size.width / 2, y: size.height / 2 }} step={EMPTY_GRID_STEP} />
+            <MapGrid
+              size={size}
+              origin={{ x: size.width / 2, y: size.height / 2 }}
+              step={EMPTY_GRID_STEP}
+            />
           </Svg>
         )}
       </View>

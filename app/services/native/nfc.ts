@@ -57,7 +57,11 @@ async function runReadSession(
     if (signal.aborted) {
       return { status: 'cancelled' };
     }
-    const result = await waitWithTimeout(readNextTag(reader, prompt), READ_TIMEOUT_MS, signal).finally(() => {
+    const result = await waitWithTimeout(
+      readNextTag(reader, prompt),
+      READ_TIMEOUT_MS,
+      signal,
+    ).finally(() => {
       radioRelease = NfcManager.cancelTechnologyRequest();
     });
     if (result.status !== 'done') {
