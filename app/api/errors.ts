@@ -1,12 +1,8 @@
 import { isAxiosError } from 'axios';
 
-/** The fields of the server's RFC 9457 problem document that the app reads. */
-export interface Problem {
-  status: number;
-  errorCode: string;
-  userMessage: string;
-  field?: string;
-}
+import type { Problem } from './generated';
+
+export type { Problem };
 
 const TIMEOUT_CODES = ['ECONNABORTED', 'ETIMEDOUT'];
 

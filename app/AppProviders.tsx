@@ -1,0 +1,76 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { useFonts } from 'expo-font';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactElement, ReactNode } from 'react';
+import { useColorScheme } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { configureApiClient } from './api/client';
+import { AppStoresContext, useAppearance, type AppStores } from './context/AppStoresContext';
+import { ServicesProvider } from './context/ServicesContext';
+import { useLoadedValue } from './hooks/useLoadedValue';
+import { useQueryTriggers } from './hooks/useQueryTriggers';
+import type { Services } from './services';
+import { loadDevicePreferences } from './store/preferencesStore';
+import { createSessionStore } from './store/sessionStore';
+import { colorsByScheme, fontAssets, ThemeProvider } from './theme';
+
+export interface AppProps {
+  services: Services;
+  apiUrl: string;
+}
+
+/** Renders nothing, which keeps the splash screen up, until fonts and stored state are loaded. */
+export function AppProviders({
+  services,
+  apiUrl,
+  children,
+}: AppProps & { children: ReactNode }): ReactElement | null {
+  const [areFontsLoaded, fontError] = useFonts({ ...fontAssets, ...Ionicons.font });
+  const stores = useLoadedValue(() => initializeApp({ services, apiUrl }));
+  useQueryTriggers(services.network);
+
+  if (!stores || !(areFontsLoaded || fontError)) return null;
+  return (
+    <ServicesProvider services={services}>
+      <AppStoresContext value={stores}>
+        <ThemedRoot>{children}</ThemedRoot>
+      </AppStoresContext>
+    </ServicesProvider>
+  );
+}
+
+function ThemedRoot({ children }: { children: ReactNode }): ReactElement {
+  const [appearance] = useAppearance();
+  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const scheme = appearance === 'system' ? systemScheme : appearance;
+
+  return (
+    <GestureHandlerRootView style={{ flex: 1, backgroundColor: colorsByScheme[scheme].surface }}>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <ThemeProvider scheme={scheme}>
+          <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+          {children}
+        </ThemeProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+async function initializeApp({ services, apiUrl }: AppProps): Promise<AppStores> {
+  const sessionStore = createSessionStore(services.secureStorage);
+  const { restoreSession, handleUnauthorized } = sessionStore.getState();
+
+  configureApiClient({
+    apiUrl,
+    getToken: () => sessionStore.getState().session?.token,
+    onUnauthorized: handleUnauthorized,
+  });
+
+  const [devicePreferences] = await Promise.all([
+    loadDevicePreferences(services.keyValueStorage),
+    restoreSession(),
+  ]);
+  return { sessionStore, devicePreferences };
+}

@@ -1,0 +1,42 @@
+import { QueryClient } from '@tanstack/react-query';
+
+const STALE_TIME_MS = 30_000;
+
+export function createQueryClient(): QueryClient {
+  // networkMode 'always': a request fails visibly instead of pausing while the phone is offline,
+  // so that a decision or a form is never sent later without the user knowing.
+  return new QueryClient({
+    defaultOptions: {
+      queries: {
+        networkMode: 'always',
+        refetchOnReconnect: 'always',
+        retry: false,
+        staleTime: STALE_TIME_MS,
+      },
+      mutations: { networkMode: 'always' },
+    },
+  });
+}
+
+/** Marks every query of the given OpenAPI tags as stale, and refetches the mounted ones. */
+export function invalidateTags(queryClient: QueryClient, tags: readonly string[]): Promise<void> {
+  return queryClient.invalidateQueries({
+    predicate: ({ queryKey }) => {
+      const [operation] = queryKey as [{ tags?: readonly string[] }];
+      return tags.some((tag) => operation.tags?.includes(tag));
+    },
+  });
+}
+
+/** Spread after a generated `…InfiniteOptions()` to page through an `{items, nextCursor}` list. */
+export const pagedQueryOptions = {
+  initialPageParam: {},
+  getNextPageParam: (page: { nextCursor?: string | null }): string | undefined =>
+    page.nextCursor ?? undefined,
+};
+
+/** Spread into a query's options to keep its last response, encrypted, for an offline start. */
+export const persistedQueryOptions = {
+  gcTime: Infinity,
+  meta: { isPersisted: true },
+};

@@ -1,0 +1,18 @@
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import type { NetworkService } from '../services';
+import { useIsForeground } from './useIsForeground';
+
+/** Tells TanStack Query when the phone reconnects and when the app returns to the foreground. */
+export function useQueryTriggers(network: NetworkService): void {
+  const isForeground = useIsForeground();
+
+  useEffect(() => focusManager.setFocused(isForeground), [isForeground]);
+
+  useEffect(() => {
+    const setOnline = (isOnline: boolean): void => onlineManager.setOnline(isOnline);
+    void network.isOnline().then(setOnline);
+    return network.onChange(setOnline);
+  }, [network]);
+}

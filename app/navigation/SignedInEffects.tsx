@@ -1,0 +1,7 @@
+import { useSessionRenewal } from '../hooks/useSessionRenewal';
+
+/** Runs the work that lasts for the whole session, whichever screen is open. */
+export function SignedInEffects(): null {
+  useSessionRenewal();
+  return null;
+}

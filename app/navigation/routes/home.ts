@@ -1,0 +1,7 @@
+import type { RouteGroup } from './RouteGroup';
+
+export type HomeParamList = {
+  Activity: { siteId?: string } | undefined;
+};
+
+export const homeRoutes: RouteGroup<HomeParamList> = {};

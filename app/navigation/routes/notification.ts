@@ -1,0 +1,7 @@
+import type { RouteGroup } from './RouteGroup';
+
+export type NotificationParamList = {
+  Notifications: undefined;
+};
+
+export const notificationRoutes: RouteGroup<NotificationParamList> = {};

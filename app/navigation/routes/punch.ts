@@ -1,0 +1,7 @@
+import type { RouteGroup } from './RouteGroup';
+
+export type PunchParamList = {
+  PunchQueue: undefined;
+};
+
+export const punchRoutes: RouteGroup<PunchParamList> = {};

@@ -1,0 +1,7 @@
+import type { RouteGroup } from './RouteGroup';
+
+export type TimesheetParamList = {
+  Timesheets: undefined;
+};
+
+export const timesheetRoutes: RouteGroup<TimesheetParamList> = {};

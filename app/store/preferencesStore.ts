@@ -1,0 +1,55 @@
+import { createStore, type StoreApi } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+
+import type { KeyValueStorage } from '../services';
+import type { ColorScheme } from '../theme';
+
+export type Appearance = ColorScheme | 'system';
+
+/** Choices that apply to the phone, also before sign-in. */
+export interface DevicePreferences {
+  appearance: Appearance;
+}
+
+/** Choices that belong to one user of the phone. */
+export interface UserPreferences {
+  punchMethod: 'nfc' | 'qr' | 'ble';
+  isAutoPunchOutReminderOn: boolean;
+  isSiteExitReminderOn: boolean;
+  /** The gate at which a guard is working. */
+  guardGateId: string | null;
+}
+
+export function loadDevicePreferences(
+  storage: KeyValueStorage,
+): Promise<StoreApi<DevicePreferences>> {
+  return loadStore<DevicePreferences>(storage, 'preferences', { appearance: 'system' });
+}
+
+export function loadUserPreferences(
+  storage: KeyValueStorage,
+  userId: string,
+): Promise<StoreApi<UserPreferences>> {
+  return loadStore<UserPreferences>(storage, `preferences.${userId}`, {
+    punchMethod: 'nfc',
+    isAutoPunchOutReminderOn: true,
+    isSiteExitReminderOn: false,
+    guardGateId: null,
+  });
+}
+
+async function loadStore<State>(
+  storage: KeyValueStorage,
+  name: string,
+  defaults: State,
+): Promise<StoreApi<State>> {
+  const store = createStore<State>()(
+    persist(() => defaults, {
+      name,
+      storage: createJSONStorage(() => storage),
+      skipHydration: true,
+    }),
+  );
+  await store.persist.rehydrate();
+  return store;
+}

@@ -1,0 +1,12 @@
+import { act, render } from '@testing-library/react-native';
+
+import { App } from '../app/App';
+import { preparePhone, TEST_API_URL, type Phone, type PhoneOptions } from './preparePhone';
+
+/** Renders the whole app. To restart it, call `screen.unmount()` and pass the same `services`. */
+export async function renderApp(options: PhoneOptions = {}): Promise<Phone> {
+  const phone = await preparePhone(options);
+  render(<App services={phone.services} apiUrl={TEST_API_URL} />);
+  await act(async () => undefined);
+  return phone;
+}
