@@ -18,6 +18,8 @@ export interface UserPreferences {
   isSiteExitReminderOn: boolean;
   /** The gate at which a guard is working. */
   guardGateId: string | null;
+  /** What a guard's scan records. */
+  scanMode: 'auto' | 'in' | 'out' | 'verifyOnly';
 }
 
 export function loadDevicePreferences(
@@ -35,6 +37,7 @@ export function loadUserPreferences(
     isAutoPunchOutReminderOn: true,
     isSiteExitReminderOn: false,
     guardGateId: null,
+    scanMode: 'auto',
   });
 }
 

@@ -36,3 +36,13 @@ export function parseCardPayload(payload: string): CardCredential | null {
   const [, cardNumber, totpCode] = PAYLOAD_PATTERN.exec(payload.trim()) ?? [];
   return cardNumber && totpCode ? { cardNumber, totpCode } : null;
 }
+
+/** "4821 0937 5512". */
+export function groupDigits(digits: string): string {
+  return digits.replace(/(\d{4})(?=\d)/g, '$1 ');
+}
+
+/** "•••• 5512". */
+export function maskCardNumber(cardNumber: string): string {
+  return `•••• ${cardNumber.slice(-4)}`;
+}
