@@ -8,7 +8,7 @@ CREATE TABLE visitor_photos (
     FOREIGN KEY (organization_id, uploaded_by) REFERENCES users (organization_id, id)
 );
 
--- One row per visit. Its decision is in the approvals row with the same id.
+-- One row per visit. Unless the host approved it on creation, it has an approvals row with its id.
 CREATE TABLE visitors (
     id uuid PRIMARY KEY,
     organization_id uuid NOT NULL REFERENCES organizations (id),
@@ -19,13 +19,17 @@ CREATE TABLE visitors (
     phone_encrypted bytea NOT NULL,
     company text NOT NULL,
     purpose text NOT NULL,
-    photo_id uuid UNIQUE,
+    photo_id uuid CONSTRAINT visitors_photo_key UNIQUE,
     walk_in boolean NOT NULL,
     window_start timestamptz NOT NULL,
     window_end timestamptz NOT NULL,
     status text NOT NULL CHECK (status IN (
         'pending', 'approved', 'rejected', 'cancelled', 'checkedIn', 'checkedOut', 'expired'
     )),
+    -- Lists show visitors inside first, then expected ones, then the rest.
+    list_rank smallint NOT NULL GENERATED ALWAYS AS (
+        CASE WHEN status = 'checkedIn' THEN 1 WHEN status IN ('pending', 'approved') THEN 2 ELSE 3 END
+    ) STORED,
     pass_code_encrypted bytea,
     pass_code_hmac bytea,
     pass_token_encrypted bytea,
@@ -36,8 +40,7 @@ CREATE TABLE visitors (
     overstay_alerted_at timestamptz,
     created_at timestamptz NOT NULL,
     CHECK (window_end > window_start),
-    CHECK ((in_at IS NOT NULL) = (status IN ('checkedIn', 'checkedOut'))),
-    CHECK ((out_at IS NOT NULL) = (status = 'checkedOut')),
+    CHECK ((status = 'checkedIn') = (in_at IS NOT NULL AND out_at IS NULL)),
     UNIQUE (organization_id, id),
     UNIQUE (organization_id, pass_code_hmac),
     FOREIGN KEY (organization_id, site_id) REFERENCES sites (organization_id, id),
@@ -49,6 +52,8 @@ CREATE TABLE visitors (
 CREATE INDEX visitors_window_start_idx ON visitors (organization_id, window_start, id);
 CREATE INDEX visitors_window_end_idx ON visitors (organization_id, window_end);
 CREATE INDEX visitors_host_idx ON visitors (host_id, window_start, id);
+CREATE INDEX visitors_creator_idx ON visitors (created_by, window_start, id);
+CREATE INDEX visitors_site_idx ON visitors (site_id, window_start, id);
 CREATE INDEX visitors_search_idx ON visitors USING gin (name gin_trgm_ops, company gin_trgm_ops);
 CREATE INDEX visitors_inside_idx ON visitors (organization_id, site_id) WHERE status = 'checkedIn';
 CREATE INDEX visitors_expiry_idx ON visitors (window_end) WHERE status IN ('pending', 'approved');

@@ -1,0 +1,126 @@
+package visitor
+
+import (
+	"bytes"
+	"context"
+	_ "embed"
+	"fmt"
+	"html/template"
+	"strings"
+	"time"
+
+	"github.com/skip2/go-qrcode"
+
+	"lintel/internal/calendar"
+	"lintel/internal/postgres"
+)
+
+//go:embed pass_page.gohtml
+var passPageSource string
+
+var passPageTemplate = template.Must(template.New("pass").Parse(passPageSource))
+
+// passPage is all that the public page shows. It has no phone number or photo.
+type passPage struct {
+	OrganizationName string
+	VisitorName      string
+	Company          string
+	PassCode         string
+	StatusLabel      string
+	IsValidNow       bool
+	QR               qrImage
+	Details          []passDetail
+}
+
+type passDetail struct{ Label, Value string }
+
+type qrImage struct {
+	Size int
+	Path string
+}
+
+// RenderPassPage returns the HTML behind a pass link. An unknown, cancelled and ended pass all give
+// the same page, with isAvailable false.
+func (s *Service) RenderPassPage(ctx context.Context, token string) (_ *bytes.Buffer, isAvailable bool, _ error) {
+	row, err := s.db.GetVisitorByPassToken(ctx, s.keyring.ComputeHMAC(token))
+	if err != nil && !postgres.IsNoRows(err) {
+		return nil, false, fmt.Errorf("get visitor by pass token: %w", err)
+	}
+	var page *passPage
+	if now := s.db.Now(); err == nil && hasPassPage(row.Visitor, now) {
+		if page, err = s.buildPassPage(row, now); err != nil {
+			return nil, false, fmt.Errorf("build pass page of visitor id=%s: %w", row.Visitor.ID, err)
+		}
+	}
+	var document bytes.Buffer
+	if err := passPageTemplate.Execute(&document, page); err != nil {
+		return nil, false, fmt.Errorf("render pass page: %w", err)
+	}
+	return &document, page != nil, nil
+}
+
+func hasPassPage(visit postgres.Visitor, now time.Time) bool {
+	hasPass := visit.Status == StatusApproved || visit.Status == StatusCheckedIn || visit.Status == StatusCheckedOut
+	return hasPass && !now.After(visit.WindowEnd)
+}
+
+func (s *Service) buildPassPage(row postgres.GetVisitorByPassTokenRow, now time.Time) (*passPage, error) {
+	visit := row.Visitor
+	location, err := calendar.LoadLocation(row.Timezone)
+	if err != nil {
+		return nil, err
+	}
+	passCode, err := s.keyring.DecryptString(visit.PassCodeEncrypted)
+	if err != nil {
+		return nil, err
+	}
+	qr, err := encodeQR(passCode)
+	if err != nil {
+		return nil, err
+	}
+	return &passPage{
+		OrganizationName: row.OrganizationName, VisitorName: visit.Name, Company: visit.Company,
+		PassCode: passCode, QR: qr, StatusLabel: getPassStatusLabel(visit, now), IsValidNow: isInWindow(visit, now),
+		Details: append(listWindowDetails(visit, location), passDetail{"Site", row.SiteName}, passDetail{"Host", row.HostName}),
+	}, nil
+}
+
+func getPassStatusLabel(visit postgres.Visitor, now time.Time) string {
+	switch {
+	case visit.Status == StatusCheckedIn:
+		return "Checked in"
+	case isInWindow(visit, now):
+		return "Valid now"
+	default:
+		return "Upcoming"
+	}
+}
+
+// listWindowDetails names the time zone, because the visitor may open the page in another one.
+func listWindowDetails(visit postgres.Visitor, location *time.Location) []passDetail {
+	start, end := visit.WindowStart.In(location), visit.WindowEnd.In(location)
+	if isSingleDay(visit, location) {
+		return []passDetail{
+			{"Date", start.Format("Monday, 2 January 2006")},
+			{"Time", start.Format(timeLayout) + " – " + end.Format(timeLayout+" MST")},
+		}
+	}
+	return []passDetail{{"From", start.Format(dateTimeLayout + " MST")}, {"Until", end.Format(dateTimeLayout + " MST")}}
+}
+
+func encodeQR(content string) (qrImage, error) {
+	code, err := qrcode.New(content, qrcode.High)
+	if err != nil {
+		return qrImage{}, fmt.Errorf("encode QR code: %w", err)
+	}
+	bitmap := code.Bitmap()
+	var path strings.Builder
+	for y, modules := range bitmap {
+		for x, isDark := range modules {
+			if isDark {
+				fmt.Fprintf(&path, "M%d %dh1v1h-1z", x, y)
+			}
+		}
+	}
+	return qrImage{Size: len(bitmap), Path: path.String()}, nil
+}
