@@ -2,12 +2,14 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
 import { spacing } from '../theme';
-import { Divider } from './Card';
+import { DividedList, Divider } from './Card';
 import { Column } from './Layout';
 import { OptionRow, type Option } from './OptionRow';
 import { SearchField } from './SearchField';
 import { Sheet } from './Sheet';
 import { NoMatchesState } from './States';
+
+const MIN_SEARCHABLE_OPTION_COUNT = 8;
 
 interface ChoiceProps {
   options: readonly Option[];
@@ -76,25 +78,49 @@ interface ChoiceSheetProps extends ChoiceProps {
   visible: boolean;
   title: string;
   onClose: () => void;
+  /** Shown under the options. */
+  children?: ReactNode;
 }
 
-/** A searchable single choice among `options`. Choosing also closes the sheet. */
+/** A single choice among `options`, searchable when they are many. Choosing closes the sheet. */
 export function ChoiceSheet({
-  visible,
-  title,
-  onClose,
+  options,
+  value,
   onChoose,
-  ...props
+  searchPlaceholder,
+  children,
+  ...sheetProps
 }: ChoiceSheetProps): ReactElement {
+  const isSearchable = options.length >= MIN_SEARCHABLE_OPTION_COUNT;
+
+  function chooseOption(option: Option): void {
+    onChoose(option);
+    sheetProps.onClose();
+  }
+
   return (
-    <Sheet visible={visible} title={title} onClose={onClose} scrollable={false}>
-      <FilteredChoiceList
-        {...props}
-        onChoose={(option) => {
-          onChoose(option);
-          onClose();
-        }}
-      />
+    <Sheet {...sheetProps} scrollable={!isSearchable}>
+      {isSearchable ? (
+        <FilteredChoiceList
+          options={options}
+          value={value}
+          searchPlaceholder={searchPlaceholder}
+          onChoose={chooseOption}
+        />
+      ) : (
+        <DividedList>
+          {options.map((option) => (
+            <OptionRow
+              key={option.value}
+              {...option}
+              role="radio"
+              checked={option.value === value}
+              onPress={() => chooseOption(option)}
+            />
+          ))}
+        </DividedList>
+      )}
+      {children}
     </Sheet>
   );
 }

@@ -26,3 +26,17 @@ export function createNumberSchema({
     .transform((text) => Number(text.replace(',', '.')))
     .pipe(z.number().min(min, message).max(max, message));
 }
+
+const chosenPersonSchema = z.object({ id: z.string(), fullName: z.string() });
+
+type ChosenPerson = z.infer<typeof chosenPersonSchema>;
+
+/** The value of a `PersonField` that may stay empty. */
+export const personSchema = chosenPersonSchema.nullable();
+
+/** The value of a `PersonField` that is required. */
+export function createPersonSchema(
+  requiredMessage: string,
+): z.ZodType<ChosenPerson, ChosenPerson | null> {
+  return personSchema.pipe(z.object(chosenPersonSchema.shape, requiredMessage));
+}
