@@ -1,4 +1,4 @@
-import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
+import { keepPreviousData } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 
 import type { DirectoryEntry, Role } from '../api/generated';
@@ -6,7 +6,7 @@ import {
   listDirectoryInfiniteOptions,
   listUsersInfiniteOptions,
 } from '../api/generated/@tanstack/react-query.gen';
-import { pagedQueryOptions } from '../api/queries';
+import { usePagedQuery } from '../hooks/usePagedQuery';
 import { Avatar } from './Avatar';
 import { ChoiceList } from './ChoiceSheet';
 import { IconCircle } from './IconCircle';
@@ -36,15 +36,13 @@ function PersonList({
 }: PersonListProps): ReactElement {
   const [search, setSearch] = useState('');
   const filter = { search: search || undefined };
-  const directoryQuery = useInfiniteQuery({
+  const directoryQuery = usePagedQuery({
     ...listDirectoryInfiniteOptions({ query: filter }),
-    ...pagedQueryOptions,
     placeholderData: keepPreviousData,
     enabled: !roles,
   });
-  const roleQuery = useInfiniteQuery({
+  const roleQuery = usePagedQuery({
     ...listUsersInfiniteOptions({ query: { ...filter, roles } }),
-    ...pagedQueryOptions,
     placeholderData: keepPreviousData,
     enabled: Boolean(roles),
   });
