@@ -13,6 +13,7 @@ export * from './form/OptionFields';
 export * from './form/PersonField';
 export * from './form/PickerFields';
 export * from './form/TextField';
+export * from './form/WorkWeekField';
 export * from './Icon';
 export * from './IconButton';
 export * from './IconCircle';

@@ -40,3 +40,6 @@ export function createPersonSchema(
 ): z.ZodType<ChosenPerson, ChosenPerson | null> {
   return personSchema.pipe(z.object(chosenPersonSchema.shape, requiredMessage));
 }
+
+/** The value of a `WorkWeekField`. */
+export const workWeekSchema = z.array(z.number()).min(1, 'Choose at least one day');
