@@ -20,6 +20,13 @@ sql:
           site_ids: SiteIDs
           user_ids: UserIDs
         overrides:
+          # sqlc does not see that a view's LEFT JOIN makes these columns nullable.
+          - column: user_profiles.reporting_head_id
+            go_type: { import: github.com/google/uuid, type: UUID, pointer: true }
+          - column: user_profiles.reporting_head_name
+            go_type: { type: string, pointer: true }
+          - column: user_profiles.roles
+            go_type: { import: lintel/internal/identity, type: Role, slice: true }
           - column: users.roles
             go_type: { import: lintel/internal/identity, type: Role, slice: true }
           - db_type: uuid

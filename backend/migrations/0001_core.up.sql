@@ -92,6 +92,24 @@ CREATE TABLE user_sites (
 );
 CREATE INDEX user_sites_site_idx ON user_sites (site_id);
 
+-- A user as screens show them. A reporting head who was deactivated or lost their role is hidden
+-- rather than erased, so restoring the head restores their team.
+CREATE VIEW user_profiles AS
+SELECT
+    users.id, users.organization_id, users.full_name, users.email, users.roles, users.work_week,
+    users.active, users.invited_at, users.created_by, users.created_at,
+    heads.id AS reporting_head_id,
+    heads.full_name AS reporting_head_name,
+    (CASE
+        WHEN NOT users.active THEN 'deactivated'
+        WHEN users.first_signed_in_at IS NULL THEN 'invited'
+        ELSE 'active'
+    END)::text AS status,
+    ARRAY(SELECT site_id FROM user_sites WHERE user_id = users.id ORDER BY site_id)::uuid[] AS site_ids
+FROM users
+LEFT JOIN users AS heads
+    ON heads.id = users.reporting_head_id AND heads.active AND heads.roles && '{supervisor,admin}';
+
 CREATE TABLE sessions (
     id uuid PRIMARY KEY,
     organization_id uuid NOT NULL,

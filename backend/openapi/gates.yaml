@@ -11,7 +11,7 @@ paths:
           schema: { type: string, format: uuid }
       responses:
         '200':
-          description: Every gate by site and name. A site has at most 100.
+          description: Every gate by site, oldest first. A site has at most 100.
           content:
             application/json:
               schema: { $ref: '#/components/schemas/GateList' }

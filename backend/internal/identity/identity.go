@@ -19,6 +19,14 @@ const (
 	RoleAdmin      Role = "admin"
 )
 
+// AllRoles holds every role, in the order in which a user's roles are stored and shown.
+var AllRoles = []Role{RoleEmployee, RoleSupervisor, RoleGuard, RoleAdmin}
+
+// SortRoles returns roles in the order of AllRoles, without duplicates.
+func SortRoles(roles []Role) []Role {
+	return slices.DeleteFunc(slices.Clone(AllRoles), func(role Role) bool { return !slices.Contains(roles, role) })
+}
+
 // Organization is the caller's organization with its policy.
 type Organization struct {
 	ID                 uuid.UUID
@@ -63,5 +71,10 @@ func (c Caller) CanGuardSite(siteID uuid.UUID) bool {
 // CanSupervise reports whether the caller oversees a user of their organization who reports to
 // reportingHeadID: an admin oversees everyone, a supervisor their direct reports.
 func (c Caller) CanSupervise(reportingHeadID *uuid.UUID) bool {
-	return c.IsAdmin() || (c.HasRole(RoleSupervisor) && reportingHeadID != nil && *reportingHeadID == c.UserID)
+	return c.IsAdmin() || (c.HasRole(RoleSupervisor) && c.IsUser(reportingHeadID))
+}
+
+// IsUser reports whether userID, which may be nil, identifies the caller.
+func (c Caller) IsUser(userID *uuid.UUID) bool {
+	return userID != nil && *userID == c.UserID
 }

@@ -33,15 +33,15 @@ func NewOutbox(db *postgres.DB, keyring *encryption.Keyring, sender Sender, logg
 	return &Outbox{db: db, keyring: keyring, sender: sender, logger: logger, enqueued: make(chan struct{}, 1)}
 }
 
-// Enqueue stores message for delivery after tx commits.
-func (o *Outbox) Enqueue(ctx context.Context, tx *postgres.Tx, message Message) error {
-	err := tx.CreateOutboxMessage(ctx, postgres.CreateOutboxMessageParams{
-		Recipient:     message.To,
-		Subject:       message.Subject,
-		BodyEncrypted: o.keyring.EncryptString(message.Text),
-		Now:           tx.Now,
-	})
-	if err != nil {
+// Enqueue stores messages, in one statement, for delivery after tx commits.
+func (o *Outbox) Enqueue(ctx context.Context, tx *postgres.Tx, messages ...Message) error {
+	params := postgres.InsertOutboxMessagesParams{Now: tx.Now}
+	for _, message := range messages {
+		params.Recipients = append(params.Recipients, message.To)
+		params.Subjects = append(params.Subjects, message.Subject)
+		params.EncryptedBodies = append(params.EncryptedBodies, o.keyring.EncryptString(message.Text))
+	}
+	if err := tx.InsertOutboxMessages(ctx, params); err != nil {
 		return fmt.Errorf("enqueue mail: %w", err)
 	}
 	tx.AfterCommit(func() {

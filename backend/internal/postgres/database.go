@@ -5,12 +5,16 @@ package postgres
 import (
 	"context"
 	"fmt"
+	"strings"
 	"time"
 
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgtype"
 	"github.com/jackc/pgx/v5/pgxpool"
 )
+
+// pgxpool's own default, one connection per core, leaves the CPU idle while commits wait for disk.
+const defaultMaxConnections = 24
 
 // DB is the connection pool. Its embedded queries run outside any transaction.
 type DB struct {
@@ -25,6 +29,9 @@ func Open(ctx context.Context, databaseURL string, clock func() time.Time) (*DB,
 	config, err := pgxpool.ParseConfig(databaseURL)
 	if err != nil {
 		return nil, fmt.Errorf("parse database URL: %w", err)
+	}
+	if !strings.Contains(databaseURL, "pool_max_conns") {
+		config.MaxConns = defaultMaxConnections
 	}
 	config.AfterConnect = scanTimestampsAsUTC
 

@@ -87,3 +87,9 @@ func (e *Error) Error() string {
 func From(err error) (*Error, bool) {
 	return errors.AsType[*Error](err)
 }
+
+// HasKind reports whether err's chain holds an Error of kind.
+func HasKind(err error, kind Kind) bool {
+	found, ok := From(err)
+	return ok && found.Kind == kind
+}

@@ -1,6 +1,6 @@
--- name: CreateOutboxMessage :exec
+-- name: InsertOutboxMessages :exec
 INSERT INTO outbox_messages (recipient, subject, body_encrypted, next_attempt_at, created_at)
-VALUES (@recipient, @subject, @body_encrypted, @now, @now);
+SELECT unnest(@recipients::text[]), unnest(@subjects::text[]), unnest(@encrypted_bodies::bytea[]), @now, @now;
 
 -- name: ClaimOutboxMessage :one
 -- Schedules the retry before the attempt, so a crash loses nothing and other replicas skip the row.

@@ -1,0 +1,98 @@
+// Package application wires the services and their background work. The production binary, the
+// development server and the tests all build the server through New.
+package application
+
+import (
+	"context"
+	"log/slog"
+	"sync"
+
+	"lintel/internal/approval"
+	"lintel/internal/auth"
+	"lintel/internal/encryption"
+	"lintel/internal/gate"
+	"lintel/internal/jobs"
+	"lintel/internal/mail"
+	"lintel/internal/notification"
+	"lintel/internal/organization"
+	"lintel/internal/postgres"
+	"lintel/internal/push"
+	"lintel/internal/realtime"
+	"lintel/internal/site"
+	"lintel/internal/user"
+)
+
+// Dependencies holds what an entry point provides.
+type Dependencies struct {
+	DB         *postgres.DB
+	Keyring    *encryption.Keyring
+	Logger     *slog.Logger
+	MailSender mail.Sender
+	PushSender push.Sender
+
+	// PublicURL is the base of links that open in a browser, without a trailing slash.
+	PublicURL string
+	// InstallURL is where invites send people for the app. It may be empty.
+	InstallURL     string
+	PhotoDirectory string
+	BcryptCost     int
+}
+
+// Application holds every service.
+type Application struct {
+	DB     *postgres.DB
+	Logger *slog.Logger
+	Hub    *realtime.Hub
+	Outbox *mail.Outbox
+	Jobs   *jobs.Runner
+
+	Approvals     *approval.Service
+	Auth          *auth.Service
+	Gates         *gate.Service
+	Notifications *notification.Service
+	Organizations *organization.Service
+	Sites         *site.Service
+	Users         *user.Service
+}
+
+// New builds the services, each after those that it uses. It starts nothing.
+func New(deps Dependencies) *Application {
+	db, keyring := deps.DB, deps.Keyring
+	hub := realtime.NewHub(db, deps.Logger)
+	app := &Application{DB: db, Logger: deps.Logger, Hub: hub}
+
+	app.Outbox = mail.NewOutbox(db, keyring, deps.MailSender, deps.Logger)
+	app.Notifications = notification.NewService(db, keyring, hub, deps.PushSender)
+	app.Approvals = approval.NewService(db, keyring, hub, app.Notifications)
+
+	app.Auth = auth.NewService(db, keyring, hub, deps.MailSender,
+		auth.Settings{PublicURL: deps.PublicURL, BcryptCost: deps.BcryptCost})
+	app.Organizations = organization.NewService(db, hub)
+	app.Sites = site.NewService(db, hub)
+	app.Gates = gate.NewService(db, keyring, hub)
+
+	app.Users = user.NewService(db, hub, app.Outbox, deps.InstallURL, app.listDeactivationHooks())
+	app.Jobs = jobs.NewRunner(db, deps.Logger, app.listJobs()...)
+	return app
+}
+
+func (app *Application) listDeactivationHooks() []user.DeactivationHook {
+	return []user.DeactivationHook{}
+}
+
+func (app *Application) listJobs() []jobs.Job {
+	return []jobs.Job{
+		{Name: "notifyNewApprovers", Run: app.Approvals.NotifyNewApprovers},
+		{Name: "deleteExpiredCredentials", Run: app.Auth.DeleteExpired},
+	}
+}
+
+// RunWorkers relays live events, delivers mail and runs the jobs. It returns once ctx is done and
+// they have stopped.
+func (app *Application) RunWorkers(ctx context.Context) {
+	var workers sync.WaitGroup
+	workers.Go(func() { app.Hub.Run(ctx) })
+	workers.Go(func() { app.Outbox.Run(ctx) })
+	workers.Go(func() { app.Jobs.Run(ctx) })
+	workers.Wait()
+}

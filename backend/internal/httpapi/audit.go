@@ -1,0 +1,44 @@
+package httpapi
+
+import (
+	"context"
+
+	"lintel/internal/httpapi/generated"
+	"lintel/internal/organization"
+	"lintel/internal/pagination"
+)
+
+// ListAuditEntries handles GET /audit-entries.
+func (s *Server) ListAuditEntries(
+	ctx context.Context, request generated.ListAuditEntriesRequestObject,
+) (generated.ListAuditEntriesResponseObject, error) {
+	params := request.Params
+	filter := organization.AuditFilter{
+		Category:  (*string)(params.Category),
+		ActorID:   params.ActorID,
+		SubjectID: params.SubjectID,
+		FromDate:  fromOptionalDate(params.From),
+		ToDate:    fromOptionalDate(params.To),
+	}
+	page, err := s.Organizations.ListAuditEntries(ctx, getCaller(ctx), filter,
+		pagination.Request{Cursor: params.Cursor, Limit: params.Limit})
+	if err != nil {
+		return nil, err
+	}
+	return generated.ListAuditEntries200JSONResponse{
+		Items: mapItems(page.Items, toAPIAuditEntry), NextCursor: page.NextCursor,
+	}, nil
+}
+
+func toAPIAuditEntry(entry organization.AuditEntry) generated.AuditEntry {
+	return generated.AuditEntry{
+		ID:        entry.ID,
+		At:        entry.At,
+		Category:  generated.AuditCategory(entry.Category),
+		Action:    entry.Action,
+		Summary:   entry.Summary,
+		ActorID:   entry.ActorID,
+		ActorName: entry.ActorName,
+		SubjectID: entry.SubjectID,
+	}
+}

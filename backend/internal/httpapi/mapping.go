@@ -1,0 +1,50 @@
+package httpapi
+
+import (
+	"time"
+
+	"github.com/oapi-codegen/nullable"
+	"github.com/oapi-codegen/runtime/types"
+)
+
+// mapItems converts every item. The result is never nil, so an empty list is encoded as [].
+func mapItems[T, R any](items []T, convert func(T) R) []R {
+	results := make([]R, len(items))
+	for index, item := range items {
+		results[index] = convert(item)
+	}
+	return results
+}
+
+// getOrZero returns the value of an optional field, or its type's zero value.
+func getOrZero[T any](optional *T) (value T) {
+	if optional != nil {
+		value = *optional
+	}
+	return value
+}
+
+// omitZero returns nil for a zero value, which leaves an optional field out of the response.
+func omitZero[T comparable](value T) *T {
+	var zero T
+	if value == zero {
+		return nil
+	}
+	return &value
+}
+
+// toNullable returns an explicit null for nil.
+func toNullable[T any](value *T) nullable.Nullable[T] {
+	if value == nil {
+		return nullable.NewNullNullable[T]()
+	}
+	return nullable.NewNullableWithValue(*value)
+}
+
+// fromOptionalDate returns the calendar date of an optional date field.
+func fromOptionalDate(date *types.Date) *time.Time {
+	if date == nil {
+		return nil
+	}
+	return &date.Time
+}

@@ -1,0 +1,139 @@
+package httpapi
+
+import (
+	"bytes"
+	"encoding/json"
+	"errors"
+	"io"
+	"mime"
+	"net/http"
+	"net/url"
+	"slices"
+	"strings"
+	"unicode/utf8"
+
+	"github.com/getkin/kin-openapi/openapi3"
+	"github.com/getkin/kin-openapi/openapi3filter"
+
+	"lintel/internal/textinput"
+)
+
+// validateRequest checks r against its operation, and replaces r.Body with the validated bytes.
+func validateRequest(operation Operation, w http.ResponseWriter, r *http.Request) error {
+	if err := validateParameters(operation, r); err != nil {
+		return err
+	}
+	definition := operation.Route.Operation.RequestBody
+	if definition == nil {
+		return nil
+	}
+	body, err := readBody(w, r, operation.MaxBodyBytes)
+	if err != nil {
+		return err
+	}
+	if len(body) > 0 || definition.Value.Required {
+		if body, err = validateBody(definition.Value.Content, r.Header.Get("Content-Type"), body); err != nil {
+			return err
+		}
+	}
+	r.Body = io.NopCloser(bytes.NewReader(body))
+	return nil
+}
+
+func validateParameters(operation Operation, r *http.Request) error {
+	query, err := url.QueryUnescape(r.URL.RawQuery)
+	if err != nil || !isStorableText(query) || !isStorableText(r.URL.Path) {
+		return newMalformedError("the URL has an invalid escape, invalid UTF-8 or a NUL character")
+	}
+
+	input := &openapi3filter.RequestValidationInput{Request: r, PathParams: map[string]string{}}
+	for _, reference := range slices.Concat(operation.Route.PathItem.Parameters, operation.Route.Operation.Parameters) {
+		parameter := reference.Value
+		if parameter.In == openapi3.ParameterInPath {
+			input.PathParams[parameter.Name] = r.PathValue(parameter.Name)
+		}
+		if err := openapi3filter.ValidateParameter(r.Context(), input, parameter); err != nil {
+			return newSchemaError(err, parameter.Name)
+		}
+	}
+	return nil
+}
+
+func isStorableText(text string) bool {
+	return utf8.ValidString(text) && !strings.ContainsRune(text, 0)
+}
+
+func readBody(w http.ResponseWriter, r *http.Request, maxBytes int64) ([]byte, error) {
+	if r.ContentLength > maxBytes {
+		return nil, newBodyTooLargeError(maxBytes)
+	}
+	body, err := io.ReadAll(http.MaxBytesReader(w, r.Body, maxBytes))
+	if _, isTooLarge := errors.AsType[*http.MaxBytesError](err); isTooLarge {
+		return nil, newBodyTooLargeError(maxBytes)
+	}
+	if err != nil {
+		return nil, newMalformedError("read body: %v", err)
+	}
+	return body, nil
+}
+
+// validateBody checks a JSON body against its schema. Other media types are left to their handlers.
+func validateBody(content openapi3.Content, contentType string, body []byte) ([]byte, error) {
+	mediaType, _, err := mime.ParseMediaType(contentType)
+	if err != nil || content[mediaType] == nil {
+		return nil, newMalformedError("Content-Type=%q is not accepted by this operation", contentType)
+	}
+	if mediaType != "application/json" {
+		return body, nil
+	}
+	if textinput.JSONContainsNUL(body) {
+		return nil, newMalformedError("body has a string with a NUL character")
+	}
+
+	var value any
+	if err := json.Unmarshal(body, &value); err != nil {
+		return nil, newMalformedError("body is not JSON: %v", err)
+	}
+	schema := content[mediaType].Schema.Value
+	if err := schema.VisitJSON(value, openapi3.VisitAsRequest()); err != nil {
+		return nil, newSchemaError(err)
+	}
+	// Decoding into a struct ignores the case of keys and merges duplicates, so "NAME" could replace
+	// a validated "name". The handler gets only what the schema has checked.
+	removeUndeclaredProperties(schema, value)
+	return json.Marshal(value)
+}
+
+func removeUndeclaredProperties(schema *openapi3.Schema, value any) {
+	switch typed := value.(type) {
+	case map[string]any:
+		for name, propertyValue := range typed {
+			if property := findProperty(schema, name); property != nil {
+				removeUndeclaredProperties(property, propertyValue)
+			} else {
+				delete(typed, name)
+			}
+		}
+	case []any:
+		for _, part := range schema.AllOf {
+			removeUndeclaredProperties(part.Value, typed)
+		}
+		if schema.Items != nil {
+			for _, item := range typed {
+				removeUndeclaredProperties(schema.Items.Value, item)
+			}
+		}
+	}
+}
+
+func findProperty(schema *openapi3.Schema, name string) *openapi3.Schema {
+	if property, ok := schema.Properties[name]; ok {
+		return property.Value
+	}
+	for _, part := range schema.AllOf {
+		if property := findProperty(part.Value, name); property != nil {
+			return property
+		}
+	}
+	return nil
+}
