@@ -5,6 +5,7 @@ const sharedColors = {
   primary: '#2563EB',
   primaryStrong: '#1D4ED8',
   primaryDeep: '#172554',
+  neutralSolid: '#374151',
   successSolid: '#047857',
   warningSolid: '#B45309',
   dangerSolid: '#B91C1C',
