@@ -19,6 +19,83 @@ security:
   - bearerAuth: []
 
 paths:
+  /approvals:
+    get:
+      operationId: listApprovals
+      tags: [approvals]
+      summary: List the requests that wait for the caller, or that they decided, newest first
+      x-roles: [supervisor, admin]
+      parameters:
+        - name: kind
+          in: query
+          description: Every kind by default.
+          schema: { $ref: '#/components/schemas/ApprovalKind' }
+        - name: view
+          in: query
+          description: pending by default.
+          schema: { $ref: '#/components/schemas/ApprovalView' }
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: A page of requests.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ApprovalPage' }
+        default: { $ref: '#/components/responses/Problem' }
+  /approvals/counts:
+    get:
+      operationId: getApprovalCounts
+      tags: [approvals]
+      summary: Count the requests of each kind that wait for the caller
+      x-roles: [supervisor, admin]
+      responses:
+        '200':
+          description: The counts.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ApprovalCounts' }
+        default: { $ref: '#/components/responses/Problem' }
+  /approvals/decisions:
+    post:
+      operationId: decideApprovals
+      tags: [approvals]
+      summary: Make the same decision on several requests, each on its own
+      x-roles: [supervisor, admin]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/BulkDecision' }
+      responses:
+        '200':
+          description: One result per ID, in the order of ids.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/DecisionResultList' }
+        default: { $ref: '#/components/responses/Problem' }
+  /approvals/{id}/decision:
+    post:
+      operationId: decideApproval
+      tags: [approvals]
+      summary: Approve or reject a request
+      description: The first decision wins. A later one gets 409, unless it is that approver's retry.
+      x-roles: [supervisor, admin]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/ApprovalDecision' }
+      responses:
+        '200':
+          description: The decided request.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ApprovalItem' }
+        default: { $ref: '#/components/responses/Problem' }
+
   /audit-entries:
     get:
       operationId: listAuditEntries
@@ -279,6 +356,60 @@ paths:
               schema: { $ref: '#/components/schemas/Health' }
         default: { $ref: '#/components/responses/Problem' }
 
+  /notifications:
+    get:
+      operationId: listNotifications
+      tags: [notifications]
+      summary: List the caller's notifications, newest first
+      x-roles: [employee, supervisor, guard, admin]
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: A page of notifications.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/NotificationPage' }
+        default: { $ref: '#/components/responses/Problem' }
+  /notifications/read:
+    post:
+      operationId: markAllNotificationsRead
+      tags: [notifications]
+      summary: Mark all of the caller's notifications as read
+      x-roles: [employee, supervisor, guard, admin]
+      responses:
+        '204':
+          description: No notification is unread.
+        default: { $ref: '#/components/responses/Problem' }
+  /notifications/{id}/read:
+    post:
+      operationId: markNotificationRead
+      tags: [notifications]
+      summary: Mark a notification as read
+      x-roles: [employee, supervisor, guard, admin]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '204':
+          description: The notification is read.
+        default: { $ref: '#/components/responses/Problem' }
+  /me/push-token:
+    put:
+      operationId: registerPushToken
+      tags: [notifications]
+      summary: Send the caller's pushes to this device until the session ends
+      x-roles: [employee, supervisor, guard, admin]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/PushToken' }
+      responses:
+        '204':
+          description: The token is stored.
+        default: { $ref: '#/components/responses/Problem' }
+
   /me:
     get:
       operationId: getMe
@@ -523,6 +654,169 @@ paths:
               schema: { $ref: '#/components/schemas/DirectoryPage' }
         default: { $ref: '#/components/responses/Problem' }
 
+  /vehicles:
+    get:
+      operationId: listVehicleLogs
+      tags: [vehicles]
+      summary: List vehicle logs, newest first
+      description: |
+        Admins read every log, guards those of their sites, and supervisors those of vehicles that
+        came for them or for a direct report.
+      x-roles: [supervisor, guard, admin]
+      parameters:
+        - name: view
+          in: query
+          description: history by default.
+          schema: { $ref: '#/components/schemas/VehicleView' }
+        - name: siteId
+          in: query
+          schema: { type: string, format: uuid }
+        - $ref: '#/components/parameters/Search'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: A page of logs whose plate or driver matches search.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/VehicleLogPage' }
+        default: { $ref: '#/components/responses/Problem' }
+    post:
+      operationId: logVehicle
+      tags: [vehicles]
+      summary: Log a vehicle's entry or exit
+      description: |
+        The entry of a plate that is not in the register waits for approval. A new log cancels the
+        plate's pending entry.
+      x-roles: [guard, admin]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/VehicleLogCreate' }
+      responses:
+        '201':
+          description: The log.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/VehicleLog' }
+        default: { $ref: '#/components/responses/Problem' }
+  /vehicles/counts:
+    get:
+      operationId: getVehicleCounts
+      tags: [vehicles]
+      summary: Count the logs of the inside and pending views
+      x-roles: [supervisor, guard, admin]
+      parameters:
+        - name: siteId
+          in: query
+          schema: { type: string, format: uuid }
+      responses:
+        '200':
+          description: The counts.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/VehicleCounts' }
+        default: { $ref: '#/components/responses/Problem' }
+  /vehicles/lookup:
+    get:
+      operationId: lookUpPlate
+      tags: [vehicles]
+      summary: Find a plate's register entry and latest log
+      x-roles: [guard, admin]
+      parameters:
+        - name: plate
+          in: query
+          required: true
+          schema: { $ref: '#/components/schemas/Plate' }
+      responses:
+        '200':
+          description: What is known about the plate.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/PlateLookup' }
+        default: { $ref: '#/components/responses/Problem' }
+  /vehicles/{id}:
+    get:
+      operationId: getVehicleLog
+      tags: [vehicles]
+      summary: Get a vehicle log
+      x-roles: [supervisor, guard, admin]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The log.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/VehicleLog' }
+        default: { $ref: '#/components/responses/Problem' }
+  /registered-vehicles:
+    get:
+      operationId: listRegisteredVehicles
+      tags: [vehicles]
+      summary: List the register of known vehicles by plate
+      x-roles: [admin]
+      parameters:
+        - $ref: '#/components/parameters/Search'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: A page of vehicles whose plate, driver or employee matches search.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/RegisteredVehiclePage' }
+        default: { $ref: '#/components/responses/Problem' }
+    post:
+      operationId: createRegisteredVehicle
+      tags: [vehicles]
+      summary: Add a vehicle to the register
+      x-roles: [admin]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/RegisteredVehicleCreate' }
+      responses:
+        '201':
+          description: The vehicle.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/RegisteredVehicle' }
+        default: { $ref: '#/components/responses/Problem' }
+  /registered-vehicles/{id}:
+    put:
+      operationId: updateRegisteredVehicle
+      tags: [vehicles]
+      summary: Replace a registered vehicle's details
+      x-roles: [admin]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/VehicleDetails' }
+      responses:
+        '200':
+          description: The vehicle.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/RegisteredVehicle' }
+        default: { $ref: '#/components/responses/Problem' }
+    delete:
+      operationId: deleteRegisteredVehicle
+      tags: [vehicles]
+      summary: Remove a vehicle from the register, keeping its logs
+      x-roles: [admin]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '204':
+          description: The plate is unknown again.
+        default: { $ref: '#/components/responses/Problem' }
+
 components:
   securitySchemes:
     bearerAuth:
@@ -632,6 +926,81 @@ components:
         approverName: { type: string, maxLength: 200 }
         decidedAt: { type: string, format: date-time }
         comment: { type: string, maxLength: 500 }
+    ApprovalView:
+      type: string
+      enum: [pending, decided]
+    ApprovalItem:
+      description: A request, with its details in the property that kind names.
+      type: object
+      required: [id, kind, status, requesterId, requesterName, summary, createdAt, approval]
+      properties:
+        id: { type: string, format: uuid }
+        kind: { $ref: '#/components/schemas/ApprovalKind' }
+        status: { $ref: '#/components/schemas/ApprovalStatus' }
+        requesterId: { type: string, format: uuid }
+        requesterName: { type: string }
+        summary: { type: string }
+        createdAt: { type: string, format: date-time }
+        approval: { $ref: '#/components/schemas/ApprovalProgress' }
+        vehicle: { $ref: '#/components/schemas/VehicleLog' }
+    ApprovalPage:
+      type: object
+      required: [items]
+      properties:
+        items:
+          type: array
+          items: { $ref: '#/components/schemas/ApprovalItem' }
+        nextCursor: { type: string }
+    ApprovalCounts:
+      type: object
+      required: [attendance, leave, visitor, vehicle, total]
+      properties:
+        attendance: { type: integer }
+        leave: { type: integer }
+        visitor: { type: integer }
+        vehicle: { type: integer }
+        total: { type: integer }
+    DecisionComment:
+      type: string
+      description: Required for a rejection.
+      maxLength: 500
+    ApprovalDecision:
+      type: object
+      required: [kind, decision]
+      properties:
+        kind: { $ref: '#/components/schemas/ApprovalKind' }
+        decision: { $ref: '#/components/schemas/Decision' }
+        comment: { $ref: '#/components/schemas/DecisionComment' }
+        addToRegister:
+          type: boolean
+          description: When approving a vehicle, also makes its plate known.
+    BulkDecision:
+      type: object
+      required: [ids, kind, decision]
+      properties:
+        ids:
+          type: array
+          minItems: 1
+          maxItems: 200
+          items: { type: string, format: uuid }
+        kind: { $ref: '#/components/schemas/ApprovalKind' }
+        decision: { $ref: '#/components/schemas/Decision' }
+        comment: { $ref: '#/components/schemas/DecisionComment' }
+    DecisionResult:
+      description: Has status when the decision was recorded, and problem when it was not.
+      type: object
+      required: [id]
+      properties:
+        id: { type: string, format: uuid }
+        status: { $ref: '#/components/schemas/ApprovalStatus' }
+        problem: { $ref: '#/components/schemas/Problem' }
+    DecisionResultList:
+      type: object
+      required: [items]
+      properties:
+        items:
+          type: array
+          items: { $ref: '#/components/schemas/DecisionResult' }
 
     AuditCategory:
       type: string
@@ -745,6 +1114,69 @@ components:
       required: [status]
       properties:
         status: { type: string, example: ok }
+
+    NotificationKind:
+      type: string
+      enum: [approvalRequested, requestApproved, requestRejected, alert, info]
+    NotificationSubjectType:
+      type: string
+      enum: [approval, attendanceDay, attendanceRequest, correction, card, leave, visitor, vehicle]
+    NotificationSubject:
+      description: What a notification opens.
+      type: object
+      x-go-type: json.RawMessage
+      required: [type]
+      properties:
+        type: { $ref: '#/components/schemas/NotificationSubjectType' }
+        id: { type: string, format: uuid }
+        approvalKind: { $ref: '#/components/schemas/ApprovalKind' }
+        date: { type: string, format: date }
+        inTime: { $ref: '#/components/schemas/WallClockTime' }
+    Notification:
+      type: object
+      required: [id, kind, title, body, subject, createdAt]
+      properties:
+        id: { type: string, format: uuid }
+        kind: { $ref: '#/components/schemas/NotificationKind' }
+        title: { type: string }
+        body: { type: string }
+        subject: { $ref: '#/components/schemas/NotificationSubject' }
+        createdAt: { type: string, format: date-time }
+        readAt: { type: string, format: date-time }
+    NotificationPage:
+      type: object
+      required: [items, unreadCount]
+      properties:
+        items:
+          type: array
+          items: { $ref: '#/components/schemas/Notification' }
+        unreadCount: { type: integer, description: Counts the whole inbox. }
+        nextCursor: { type: string }
+    PushPlatform:
+      type: string
+      enum: [ios, android]
+    PushToken:
+      type: object
+      required: [token, platform]
+      properties:
+        token: { type: string, minLength: 1, maxLength: 4096 }
+        platform: { $ref: '#/components/schemas/PushPlatform' }
+    LiveMessageType:
+      type: string
+      enum: [ready, refetch, heartbeat]
+    LiveMessage:
+      description: |
+        A server message on the WebSocket at `/live-events`. The client's first message is
+        `{"token": "<session token>"}`. The server answers `ready`, or closes with code 4401. It
+        then sends `refetch` at most once a second and `heartbeat` every 25 seconds.
+      type: object
+      required: [type]
+      properties:
+        type: { $ref: '#/components/schemas/LiveMessageType' }
+        topics:
+          description: The tags of the operations whose responses have changed.
+          type: array
+          items: { type: string }
 
     Me:
       type: object
@@ -917,4 +1349,122 @@ components:
         items:
           type: array
           items: { $ref: '#/components/schemas/DirectoryEntry' }
+        nextCursor: { type: string }
+
+    Plate:
+      type: string
+      description: Shown as typed, and compared without case, spaces or punctuation.
+      maxLength: 24
+    VehicleType:
+      type: string
+      enum: [car, bike, truck, other]
+    VehicleView:
+      type: string
+      enum: [inside, pending, history]
+    VehicleDetails:
+      type: object
+      required: [plate, type]
+      properties:
+        plate: { $ref: '#/components/schemas/Plate' }
+        type: { $ref: '#/components/schemas/VehicleType' }
+        driver: { type: string, maxLength: 120, x-go-type-skip-optional-pointer: true }
+        linkedUserId: { type: string, format: uuid }
+    VehicleLogCreate:
+      description: Has at most one of linkedUserId and linkedVisitorId.
+      allOf:
+        - $ref: '#/components/schemas/VehicleDetails'
+        - type: object
+          required: [id, direction, gateId]
+          properties:
+            id: { type: string, format: uuid }
+            linkedVisitorId: { type: string, format: uuid }
+            direction: { $ref: '#/components/schemas/Direction' }
+            gateId: { type: string, format: uuid }
+    VehicleLog:
+      type: object
+      required:
+        - id
+        - plate
+        - type
+        - driver
+        - direction
+        - at
+        - status
+        - inside
+        - siteId
+        - siteName
+        - gateId
+        - gateName
+        - loggedByName
+      properties:
+        id: { type: string, format: uuid }
+        plate: { type: string }
+        type: { $ref: '#/components/schemas/VehicleType' }
+        driver: { type: string }
+        direction: { $ref: '#/components/schemas/Direction' }
+        at: { type: string, format: date-time }
+        status: { $ref: '#/components/schemas/ApprovalStatus' }
+        inside: { type: boolean, description: This is an approved entry and the plate's latest log. }
+        siteId: { type: string, format: uuid }
+        siteName: { type: string }
+        gateId: { type: string, format: uuid }
+        gateName: { type: string }
+        loggedByName: { type: string }
+        linkedUserId: { type: string, format: uuid }
+        linkedVisitorId: { type: string, format: uuid }
+        linkedName:
+          type: string
+          description: The name of the linked employee or visitor.
+          x-go-type-skip-optional-pointer: true
+        approval: { $ref: '#/components/schemas/ApprovalProgress' }
+    VehicleLogPage:
+      type: object
+      required: [items]
+      properties:
+        items:
+          type: array
+          items: { $ref: '#/components/schemas/VehicleLog' }
+        nextCursor: { type: string }
+    VehicleCounts:
+      type: object
+      required: [insideCount, pendingCount]
+      properties:
+        insideCount: { type: integer }
+        pendingCount: { type: integer }
+    PlateLookup:
+      description: latestLog is absent when it is at a site that the caller does not guard.
+      type: object
+      properties:
+        registeredVehicle: { $ref: '#/components/schemas/RegisteredVehicle' }
+        latestLog: { $ref: '#/components/schemas/VehicleLog' }
+    RegisteredVehicleCreate:
+      allOf:
+        - $ref: '#/components/schemas/VehicleDetails'
+        - type: object
+          required: [id]
+          properties:
+            id: { type: string, format: uuid }
+    VehicleOwner:
+      type: object
+      required: [id, fullName, active]
+      properties:
+        id: { type: string, format: uuid }
+        fullName: { type: string }
+        active: { type: boolean }
+    RegisteredVehicle:
+      type: object
+      required: [id, plate, type, driver]
+      properties:
+        id: { type: string, format: uuid }
+        plate: { type: string }
+        type: { $ref: '#/components/schemas/VehicleType' }
+        driver: { type: string }
+        linkedUser: { $ref: '#/components/schemas/VehicleOwner' }
+    RegisteredVehiclePage:
+      type: object
+      required: [items]
+      properties:
+        items:
+          type: array
+          items: { $ref: '#/components/schemas/RegisteredVehicle' }
         nextCursor: { type: string }

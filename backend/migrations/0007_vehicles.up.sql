@@ -56,4 +56,27 @@ CREATE INDEX vehicle_logs_history_idx ON vehicle_logs (organization_id, sequence
 CREATE INDEX vehicle_logs_time_idx ON vehicle_logs (organization_id, at, id);
 CREATE INDEX vehicle_logs_site_idx ON vehicle_logs (site_id, at, id);
 CREATE INDEX vehicle_logs_responsible_user_idx ON vehicle_logs (responsible_user_id, at, id);
-CREATE INDEX vehicle_logs_search_idx ON vehicle_logs USING gin (plate_key gin_trgm_ops);
+CREATE INDEX vehicle_logs_search_idx ON vehicle_logs USING gin (plate_key gin_trgm_ops, driver gin_trgm_ops);
+
+-- These views add the names that screens show.
+CREATE VIEW named_vehicle_logs AS
+SELECT
+    vehicle_logs.*,
+    sites.name AS site_name,
+    gates.name AS gate_name,
+    guards.full_name AS logged_by_name,
+    coalesce(linked_users.full_name, visitors.name, '')::text AS linked_name
+FROM vehicle_logs
+JOIN sites ON sites.id = vehicle_logs.site_id
+JOIN gates ON gates.id = vehicle_logs.gate_id
+JOIN users AS guards ON guards.id = vehicle_logs.logged_by
+LEFT JOIN users AS linked_users ON linked_users.id = vehicle_logs.linked_user_id
+LEFT JOIN visitors ON visitors.id = vehicle_logs.linked_visitor_id;
+
+CREATE VIEW named_registered_vehicles AS
+SELECT
+    registered_vehicles.*,
+    coalesce(users.full_name, '')::text AS linked_user_name,
+    coalesce(users.active, false)::boolean AS linked_user_active
+FROM registered_vehicles
+LEFT JOIN users ON users.id = registered_vehicles.linked_user_id;

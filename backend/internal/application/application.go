@@ -9,6 +9,7 @@ import (
 
 	"lintel/internal/approval"
 	"lintel/internal/auth"
+	"lintel/internal/decision"
 	"lintel/internal/encryption"
 	"lintel/internal/gate"
 	"lintel/internal/jobs"
@@ -20,6 +21,7 @@ import (
 	"lintel/internal/realtime"
 	"lintel/internal/site"
 	"lintel/internal/user"
+	"lintel/internal/vehicle"
 )
 
 // Dependencies holds what an entry point provides.
@@ -48,11 +50,13 @@ type Application struct {
 
 	Approvals     *approval.Service
 	Auth          *auth.Service
+	Decisions     *decision.Service
 	Gates         *gate.Service
 	Notifications *notification.Service
 	Organizations *organization.Service
 	Sites         *site.Service
 	Users         *user.Service
+	Vehicles      *vehicle.Service
 }
 
 // New builds the services, each after those that it uses. It starts nothing.
@@ -62,7 +66,7 @@ func New(deps Dependencies) *Application {
 	app := &Application{DB: db, Logger: deps.Logger, Hub: hub}
 
 	app.Outbox = mail.NewOutbox(db, keyring, deps.MailSender, deps.Logger)
-	app.Notifications = notification.NewService(db, keyring, hub, deps.PushSender)
+	app.Notifications = notification.NewService(db, keyring, hub, deps.PushSender, app.Outbox)
 	app.Approvals = approval.NewService(db, keyring, hub, app.Notifications)
 
 	app.Auth = auth.NewService(db, keyring, hub, deps.MailSender,
@@ -71,18 +75,25 @@ func New(deps Dependencies) *Application {
 	app.Sites = site.NewService(db, hub)
 	app.Gates = gate.NewService(db, keyring, hub)
 
+	app.Vehicles = vehicle.NewService(db, hub, app.Approvals)
+	app.Decisions = decision.NewService(db, app.Approvals, decision.Features{
+		Vehicles: app.Vehicles,
+	})
 	app.Users = user.NewService(db, hub, app.Outbox, deps.InstallURL, app.listDeactivationHooks())
 	app.Jobs = jobs.NewRunner(db, deps.Logger, app.listJobs()...)
 	return app
 }
 
 func (app *Application) listDeactivationHooks() []user.DeactivationHook {
-	return []user.DeactivationHook{}
+	return []user.DeactivationHook{
+		app.Vehicles.CancelUserRequests,
+	}
 }
 
 func (app *Application) listJobs() []jobs.Job {
 	return []jobs.Job{
 		{Name: "notifyNewApprovers", Run: app.Approvals.NotifyNewApprovers},
+		{Name: "emailUnreadNotifications", Run: app.Notifications.EmailUnread},
 		{Name: "deleteExpiredCredentials", Run: app.Auth.DeleteExpired},
 	}
 }

@@ -16,6 +16,14 @@ func mapItems[T, R any](items []T, convert func(T) R) []R {
 	return results
 }
 
+// mapOptional converts an optional value, and keeps nil.
+func mapOptional[T, R any](optional *T, convert func(T) R) *R {
+	if optional == nil {
+		return nil
+	}
+	return new(convert(*optional))
+}
+
 // getOrZero returns the value of an optional field, or its type's zero value.
 func getOrZero[T any](optional *T) (value T) {
 	if optional != nil {

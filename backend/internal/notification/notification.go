@@ -6,6 +6,7 @@ import (
 	"github.com/google/uuid"
 
 	"lintel/internal/encryption"
+	"lintel/internal/mail"
 	"lintel/internal/postgres"
 	"lintel/internal/push"
 	"lintel/internal/realtime"
@@ -56,11 +57,12 @@ type Service struct {
 	keyring    *encryption.Keyring
 	hub        *realtime.Hub
 	pushSender push.Sender
+	outbox     *mail.Outbox
 }
 
 // NewService returns a Service.
-func NewService(db *postgres.DB, keyring *encryption.Keyring, hub *realtime.Hub, pushSender push.Sender) *Service {
-	return &Service{db: db, keyring: keyring, hub: hub, pushSender: pushSender}
+func NewService(db *postgres.DB, keyring *encryption.Keyring, hub *realtime.Hub, pushSender push.Sender, outbox *mail.Outbox) *Service {
+	return &Service{db: db, keyring: keyring, hub: hub, pushSender: pushSender, outbox: outbox}
 }
 
 func (s *Service) publishInboxChange(tx *postgres.Tx, organizationID uuid.UUID, userIDs ...uuid.UUID) {

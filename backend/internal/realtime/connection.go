@@ -11,7 +11,7 @@ import (
 	"lintel/internal/problem"
 )
 
-// CloseUnauthorized is the WebSocket close code for a missing or invalid session token.
+// CloseUnauthorized is the WebSocket close code for an invalid session token.
 const CloseUnauthorized = 4401
 
 const (
@@ -68,7 +68,7 @@ type connection struct {
 func (c *connection) serve(ctx context.Context) int {
 	token, err := c.readToken()
 	if err != nil {
-		return CloseUnauthorized
+		return websocket.ClosePolicyViolation
 	}
 	member, err := c.subscribe(ctx, token)
 	if err != nil {

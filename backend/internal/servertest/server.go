@@ -27,6 +27,7 @@ import (
 	"lintel/internal/httpapi"
 	"lintel/internal/mail"
 	"lintel/internal/mail/mailtest"
+	"lintel/internal/postgres"
 	"lintel/internal/postgres/postgrestest"
 	"lintel/internal/push/pushtest"
 )
@@ -71,29 +72,48 @@ func Start(t testing.TB) *Server {
 		PhotoDirectory: t.TempDir(),
 		t:              t,
 	}
-	server.Anonymous = server.NewClient("")
-	server.App = application.New(application.Dependencies{
-		DB:             postgrestest.Open(t, server.Clock.Now),
-		Keyring:        keyring,
+	server.startApplication(postgrestest.Open(t, server.Clock.Now))
+	return server
+}
+
+// StartReplica returns a second server with its own connections to the same database. It shares
+// the clock, the mailer and the push sender.
+func (s *Server) StartReplica() *Server {
+	s.t.Helper()
+	db, err := postgres.Open(s.t.Context(), s.App.DB.Pool.Config().ConnString(), s.Clock.Now)
+	require.NoError(s.t, err)
+	s.t.Cleanup(db.Close)
+	replica := *s
+	replica.startApplication(db)
+	return &replica
+}
+
+func (s *Server) startApplication(db *postgres.DB) {
+	t := s.t
+	t.Helper()
+	s.Anonymous = s.NewClient("")
+	s.App = application.New(application.Dependencies{
+		DB:             db,
+		Keyring:        s.Keyring,
 		Logger:         slog.New(slog.NewTextHandler(t.Output(), &slog.HandlerOptions{Level: slog.LevelWarn})),
-		MailSender:     server.Mailer,
-		PushSender:     server.Push,
+		MailSender:     s.Mailer,
+		PushSender:     s.Push,
 		PublicURL:      PublicURL,
 		InstallURL:     InstallURL,
-		PhotoDirectory: server.PhotoDirectory,
+		PhotoDirectory: s.PhotoDirectory,
 		BcryptCost:     bcrypt.MinCost,
 	})
-	server.handler, err = httpapi.NewHandler(server.App, httpapi.Options{})
+	handler, err := httpapi.NewHandler(s.App, httpapi.Options{})
 	require.NoError(t, err)
 
-	listener := httptest.NewServer(server.handler)
+	s.handler = handler
+	listener := httptest.NewServer(s.handler)
 	t.Cleanup(listener.Close)
-	server.URL = listener.URL
+	s.URL = listener.URL
 
 	var relay sync.WaitGroup
-	relay.Go(func() { server.App.Hub.Run(t.Context()) })
+	relay.Go(func() { s.App.Hub.Run(t.Context()) })
 	t.Cleanup(relay.Wait)
-	return server
 }
 
 // RunJobs runs every periodic job once.

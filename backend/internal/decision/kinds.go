@@ -1,0 +1,58 @@
+package decision
+
+import (
+	"context"
+	"fmt"
+
+	"github.com/google/uuid"
+
+	"lintel/internal/approval"
+	"lintel/internal/identity"
+	"lintel/internal/postgres"
+	"lintel/internal/vehicle"
+)
+
+// Features holds the service that owns each kind of request.
+type Features struct {
+	Vehicles *vehicle.Service
+}
+
+// Item is a request with the details of its kind. The other details are nil.
+type Item struct {
+	approval.Progress
+	Vehicle *vehicle.Log
+}
+
+func (s *Service) applyDecision(ctx context.Context, tx *postgres.Tx, caller identity.Caller, input Input) error {
+	switch input.Kind {
+	case approval.KindVehicle:
+		return s.applyVehicleDecision(ctx, tx, caller, input)
+	default:
+		return fmt.Errorf("kind=%q has no feature", input.Kind)
+	}
+}
+
+func (s *Service) applyVehicleDecision(ctx context.Context, tx *postgres.Tx, caller identity.Caller, input Input) error {
+	if err := s.features.Vehicles.ApplyDecision(ctx, tx, caller, input.ID, input.Status); err != nil {
+		return err
+	}
+	if input.AddToRegister && input.Status == approval.StatusApproved {
+		return s.features.Vehicles.RegisterLoggedVehicle(ctx, tx, caller, input.ID)
+	}
+	return nil
+}
+
+func (s *Service) loadDetails(
+	ctx context.Context, tx *postgres.Tx, caller identity.Caller, kind approval.Kind, ids []uuid.UUID, itemsByID map[uuid.UUID]*Item,
+) error {
+	switch kind {
+	case approval.KindVehicle:
+		logs, err := s.features.Vehicles.ListForApproval(ctx, tx, caller, ids)
+		for _, log := range logs {
+			itemsByID[log.ID].Vehicle = &log
+		}
+		return err
+	default:
+		return fmt.Errorf("kind=%q has no feature", kind)
+	}
+}

@@ -1,0 +1,127 @@
+package vehicle
+
+import (
+	"context"
+	"fmt"
+	"math"
+	"slices"
+
+	"github.com/google/uuid"
+
+	"lintel/internal/identity"
+	"lintel/internal/pagination"
+	"lintel/internal/postgres"
+	"lintel/internal/problem"
+)
+
+// View selects a list of logs. The zero value selects the whole history.
+type View string
+
+// The views that show part of the history.
+const (
+	ViewInside  View = "inside"
+	ViewPending View = "pending"
+)
+
+// Filter narrows the logs that the caller may read.
+type Filter struct {
+	View   View
+	SiteID *uuid.UUID
+	// Search matches part of a plate or of a driver's name.
+	Search string
+	Page   pagination.Request
+}
+
+// readScope holds the sites and the responsible users whose logs a caller may read.
+type readScope struct {
+	siteIDs []uuid.UUID
+	userIDs []uuid.UUID
+}
+
+func (s *Service) getReadScope(ctx context.Context, caller identity.Caller) (readScope, error) {
+	var scope readScope
+	if caller.HasRole(identity.RoleGuard) {
+		scope.siteIDs = caller.SiteIDs
+	}
+	if caller.HasRole(identity.RoleSupervisor) {
+		userIDs, err := s.db.ListSelfAndDirectReportIDs(ctx, postgres.ListSelfAndDirectReportIDsParams{
+			OrganizationID: caller.Organization.ID, UserID: caller.UserID,
+		})
+		if err != nil {
+			return readScope{}, fmt.Errorf("list direct reports: %w", err)
+		}
+		scope.userIDs = userIDs
+	}
+	return scope, nil
+}
+
+// GetLog returns a log that the caller may read.
+func (s *Service) GetLog(ctx context.Context, caller identity.Caller, id uuid.UUID) (Log, error) {
+	scope, err := s.getReadScope(ctx, caller)
+	if err != nil {
+		return Log{}, err
+	}
+	return postgres.InTransactionResult(ctx, s.db, func(tx *postgres.Tx) (Log, error) {
+		row, err := tx.GetVehicleLog(ctx, postgres.GetVehicleLogParams{OrganizationID: caller.Organization.ID, ID: id})
+		if postgres.IsNoRows(err) {
+			return Log{}, problem.NewNotFound("vehicleLog", id)
+		}
+		if err != nil {
+			return Log{}, fmt.Errorf("get vehicle log id=%s: %w", id, err)
+		}
+		if !caller.IsAdmin() && !slices.Contains(scope.siteIDs, row.SiteID) && !slices.Contains(scope.userIDs, row.ResponsibleUserID) {
+			return Log{}, problem.NewForbidden("vehicle log id=%s is outside the sites and team of userId=%s", id, caller.UserID)
+		}
+		return s.buildLog(ctx, tx, row)
+	})
+}
+
+// ListLogs returns logs, newest first.
+func (s *Service) ListLogs(ctx context.Context, caller identity.Caller, filter Filter) (pagination.Page[Log], error) {
+	cursor, err := pagination.DecodeCursor[int64](filter.Page, math.MaxInt64)
+	if err != nil {
+		return pagination.Page[Log]{}, err
+	}
+	scope, err := s.getReadScope(ctx, caller)
+	if err != nil {
+		return pagination.Page[Log]{}, err
+	}
+	rows, err := s.db.WithCustomPlans().ListVehicleLogs(ctx, postgres.ListVehicleLogsParams{
+		OrganizationID:       caller.Organization.ID,
+		IsAdmin:              caller.IsAdmin(),
+		SiteIDs:              scope.siteIDs,
+		UserIDs:              scope.userIDs,
+		SiteID:               filter.SiteID,
+		InsideOnly:           filter.View == ViewInside,
+		PendingOnly:          filter.View == ViewPending,
+		PlatePattern:         buildPlatePattern(filter.Search),
+		NamePattern:          postgres.BuildSearchPattern(filter.Search),
+		CursorSequenceNumber: cursor,
+		RowLimit:             filter.Page.GetQueryLimit(),
+	})
+	if err != nil {
+		return pagination.Page[Log]{}, fmt.Errorf("list vehicle logs: %w", err)
+	}
+	logs, err := postgres.InTransactionResult(ctx, s.db, func(tx *postgres.Tx) ([]Log, error) {
+		return s.buildLogs(ctx, tx, caller.Organization.ID, rows)
+	})
+	if err != nil {
+		return pagination.Page[Log]{}, err
+	}
+	return pagination.NewPage(filter.Page, logs, func(log Log) int64 { return log.SequenceNumber })
+}
+
+// CountLogs returns the lengths of the caller's inside and pending views. siteID may be nil.
+func (s *Service) CountLogs(ctx context.Context, caller identity.Caller, siteID *uuid.UUID) (postgres.CountVehicleLogsRow, error) {
+	scope, err := s.getReadScope(ctx, caller)
+	if err != nil {
+		return postgres.CountVehicleLogsRow{}, err
+	}
+	return s.db.CountVehicleLogs(ctx, postgres.CountVehicleLogsParams{
+		OrganizationID: caller.Organization.ID,
+		IsAdmin:        caller.IsAdmin(),
+		SiteIDs:        scope.siteIDs,
+		UserIDs:        scope.userIDs,
+		SiteID:         siteID,
+	})
+}
