@@ -1,5 +1,6 @@
 import { HCESession, NFCTagType4, NFCTagType4NDEFContentType } from 'react-native-hce';
 
+import { createMutex } from '../../utils/mutex';
 import type { CardEmulationService } from '../nfc';
 import { nfc } from './nfc';
 
@@ -11,7 +12,7 @@ async function openSession(): Promise<HCESession> {
   await session.setEnabled(false);
 
   // One tap issues several read commands, so only the first after a connection is reported.
-  // These listeners stay for good: the library's unsubscribe function removes the wrong one.
+  // These listeners are never removed: the library's unsubscribe function removes the wrong one.
   let isReadReported = false;
   session.on(HCESession.Events.HCE_STATE_CONNECTED, () => {
     isReadReported = false;
@@ -25,20 +26,16 @@ async function openSession(): Promise<HCESession> {
 }
 
 const sessionPromise = openSession();
-let lastUpdate: Promise<unknown> = sessionPromise;
+const runExclusive = createMutex();
 
-/** Queues the update, so that a stop issued right after a start is also applied after it. */
+/** Updates run one at a time, so that a stop issued right after a start is applied after it. */
 function updateTag(content: string, isEnabled: boolean): Promise<void> {
-  async function applyUpdate(): Promise<void> {
+  return runExclusive(async () => {
     const session = await sessionPromise;
     const type = NFCTagType4NDEFContentType.Text;
     await session.setApplication(new NFCTagType4({ type, content, writable: false }));
     await session.setEnabled(isEnabled);
-  }
-
-  const update = lastUpdate.then(applyUpdate, applyUpdate);
-  lastUpdate = update;
-  return update;
+  });
 }
 
 export const cardEmulation: CardEmulationService = {

@@ -57,19 +57,15 @@ async function runReadSession(
     if (signal.aborted) {
       return { status: 'cancelled' };
     }
-    const result = await waitWithTimeout(
-      readNextTag(reader, prompt),
-      READ_TIMEOUT_MS,
-      signal,
-    ).finally(() => {
-      radioRelease = NfcManager.cancelTechnologyRequest();
-    });
+    const result = await waitWithTimeout(readNextTag(reader, prompt), READ_TIMEOUT_MS, signal);
     if (result.status !== 'done') {
       return result;
     }
     return result.value ? { status: 'read', value: result.value } : { status: 'failed' };
   } catch (error) {
     return { status: error instanceof NfcError.UserCancel ? 'cancelled' : 'failed' };
+  } finally {
+    radioRelease = NfcManager.cancelTechnologyRequest();
   }
 }
 

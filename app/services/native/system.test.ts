@@ -1,0 +1,24 @@
+import { getCalendars } from 'expo-localization';
+import { Share } from 'react-native';
+
+import { system } from './system';
+
+jest.mock('expo-localization', () => ({ getCalendars: jest.fn() }));
+
+it.each([
+  [true, true],
+  [null, false],
+])('maps the 24-hour preference %s to %s', (uses24hourClock, expected) => {
+  jest.mocked(getCalendars).mockReturnValue([{ uses24hourClock }]);
+
+  expect(system.uses24HourClock()).toBe(expected);
+});
+
+it('shares a link inside the message, since Android ignores the url field', async () => {
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+  const content = { title: 'Visitor pass', message: 'Your pass: https://example.com/pass' };
+
+  await system.openShareSheet(content);
+
+  expect(share.mock.lastCall[0]).toEqual(content);
+});
