@@ -96,6 +96,7 @@ describe('introspected native configuration', () => {
       NSLocalNetworkUsageDescription: ownReason,
       NSLocationAlwaysAndWhenInUseUsageDescription: ownReason,
       NSLocationWhenInUseUsageDescription: ownReason,
+      NSMotionUsageDescription: ownReason,
     });
   });
 

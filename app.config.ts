@@ -13,6 +13,8 @@ const permissionReasons = {
   backgroundLocation:
     'Lintel can remind you to punch out when you leave the site. It keeps no record of where you go.',
   localNetwork: 'Lintel connects to your organization’s server when it is on this network.',
+  // Never prompted for. App Store Connect requires the text because expo-location links Core Motion.
+  motion: 'Lintel does not read your motion or fitness activity.',
 };
 
 /** EAS sets EAS_BUILD_PROFILE, and Expo sets NODE_ENV while it bundles any release build. */
@@ -79,7 +81,7 @@ export default function createConfig(): ExpoConfig {
           locationWhenInUsePermission: permissionReasons.location,
           locationAlwaysAndWhenInUsePermission: permissionReasons.backgroundLocation,
           locationAlwaysPermission: false,
-          motionUsagePermission: false,
+          motionUsagePermission: permissionReasons.motion,
           isIosBackgroundLocationEnabled: true,
           isAndroidBackgroundLocationEnabled: true,
           // Geofencing needs no foreground service; only continuous tracking does.

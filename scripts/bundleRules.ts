@@ -1,0 +1,46 @@
+import { basename } from 'node:path';
+
+export interface Bundle {
+  /** The path of every bundled module, relative to the project root. */
+  modulePaths: string[];
+  content: Buffer;
+}
+
+const HERMES_MAGIC_NUMBER = Buffer.from('c61fbc03c103191f', 'hex');
+const NATIVE_SERVICES_PATH = 'app/services/native/index.ts';
+const DEVELOPMENT_PATH_PATTERN =
+  /^(dev|test|e2e|node_modules\/(react-native-web|react-dom))\/|\.test\.tsx?$/;
+const FONT_OR_GLYPH_MAP_PATTERN = /\.(ttf|otf)$|\/glyphmaps\//;
+const EXPECTED_FONT_FILES = [
+  'Inter-Bold.ttf',
+  'Inter-Medium.ttf',
+  'Inter-Regular.ttf',
+  'Inter-SemiBold.ttf',
+  'Ionicons.json',
+  'Ionicons.ttf',
+];
+
+/** Returns one message for each reason that `bundle` is not fit for release. */
+export function findBundleViolations({ modulePaths, content }: Bundle): string[] {
+  const violations = modulePaths
+    .filter((path) => DEVELOPMENT_PATH_PATTERN.test(path))
+    .map((path) => `contains development module ${path}`);
+
+  if (!content.subarray(0, HERMES_MAGIC_NUMBER.length).equals(HERMES_MAGIC_NUMBER)) {
+    violations.push('is not Hermes bytecode');
+  }
+  // This also fails if the path format changes, which would disable the pattern above unnoticed.
+  if (!modulePaths.includes(NATIVE_SERVICES_PATH)) {
+    violations.push(`lacks ${NATIVE_SERVICES_PATH}`);
+  }
+  const fontFiles = modulePaths
+    .filter((path) => FONT_OR_GLYPH_MAP_PATTERN.test(path))
+    .map((path) => basename(path))
+    .sort();
+  if (fontFiles.join() !== EXPECTED_FONT_FILES.join()) {
+    violations.push(
+      `has fonts ${fontFiles.join(', ')}; expected ${EXPECTED_FONT_FILES.join(', ')}`,
+    );
+  }
+  return violations;
+}
