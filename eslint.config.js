@@ -14,8 +14,9 @@ const layers = [
   ['theme', 'utils'],
 ].map((directories) => directories.map((directory) => `./app/${directory}`));
 
-const layerZones = layers.slice(1).map((target, index) => ({
-  target,
+// The native services belong to the phone's entry point, so their views may use the UI set.
+const layerZones = layers.slice(1).map((directories, index) => ({
+  target: directories.map((directory) => directory.replace(/services$/, 'services/*.ts')),
   from: layers.slice(0, index + 1).flat(),
   message: 'A layer must not import from a layer above it.',
 }));

@@ -8,10 +8,6 @@ import { Platform } from 'react-native';
 import { DateTimePicker } from './DateTimePicker';
 import { Picker } from './Picker';
 
-jest.mock(
-  'react-native-safe-area-context',
-  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
-);
 jest.mock('expo-localization', () => ({ getCalendars: () => [{ uses24hourClock: true }] }));
 jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,
