@@ -7,6 +7,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { configureApiClient } from './api/client';
+import { ErrorBoundary, ToastHost } from './components';
 import { AppStoresContext, useAppearance, type AppStores } from './context/AppStoresContext';
 import { ServicesProvider } from './context/ServicesContext';
 import { useLoadedValue } from './hooks/useLoadedValue';
@@ -51,7 +52,8 @@ function ThemedRoot({ children }: { children: ReactNode }): ReactElement {
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <ThemeProvider scheme={scheme}>
           <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
-          {children}
+          <ErrorBoundary>{children}</ErrorBoundary>
+          <ToastHost />
         </ThemeProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

@@ -1,3 +1,5 @@
+import { AppearanceScreen } from '../../screens/account/AppearanceScreen';
+import { ProfileScreen } from '../../screens/account/ProfileScreen';
 import type { RouteGroup } from './RouteGroup';
 
 export type AccountParamList = {
@@ -6,4 +8,7 @@ export type AccountParamList = {
   Reminders: undefined;
 };
 
-export const accountRoutes: RouteGroup<AccountParamList> = {};
+export const accountRoutes: RouteGroup<AccountParamList> = {
+  Profile: ProfileScreen,
+  Appearance: AppearanceScreen,
+};

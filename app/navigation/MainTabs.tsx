@@ -1,0 +1,50 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Icon, type IconName } from '../components';
+import { MoreScreen } from '../screens/account/MoreScreen';
+import { fontFamilies, spacing, typography, useTheme } from '../theme';
+import type { TabParamList } from './routes';
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+const TAB_BAR_HEIGHT = 60;
+
+const tabIcons: Record<keyof TabParamList, { focused: IconName; unfocused: IconName }> = {
+  Home: { focused: 'home', unfocused: 'home-outline' },
+  Punch: { focused: 'time', unfocused: 'time-outline' },
+  Approvals: { focused: 'checkmark-done-circle', unfocused: 'checkmark-done-circle-outline' },
+  Visitors: { focused: 'people', unfocused: 'people-outline' },
+  More: { focused: 'grid', unfocused: 'grid-outline' },
+};
+
+export function MainTabs(): ReactElement {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+
+  return (
+    <Tab.Navigator
+      screenOptions={({ route }) => ({
+        headerShown: false,
+        tabBarAccessibilityLabel: route.name,
+        tabBarActiveTintColor: colors.info,
+        tabBarInactiveTintColor: colors.textSecondary,
+        tabBarAllowFontScaling: false,
+        tabBarBadgeStyle: { fontFamily: fontFamilies.semibold, fontSize: 11 },
+        tabBarLabelPosition: 'below-icon',
+        tabBarLabelStyle: { ...typography.label, fontFamily: fontFamilies.medium },
+        tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, paddingTop: spacing.xxs },
+        tabBarIcon: ({ focused }) => (
+          <Icon
+            name={tabIcons[route.name][focused ? 'focused' : 'unfocused']}
+            color={focused ? 'info' : 'textSecondary'}
+            size={24}
+          />
+        ),
+      })}
+    >
+      <Tab.Screen name="More" component={MoreScreen} />
+    </Tab.Navigator>
+  );
+}

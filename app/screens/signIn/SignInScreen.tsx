@@ -1,0 +1,53 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useEffect, useState, type ReactElement } from 'react';
+import { BackHandler, Platform } from 'react-native';
+
+import { createQueryClient } from '../../api/queries';
+import { Button, IconCircle } from '../../components';
+import { CodeStep } from './CodeStep';
+import { EmailStep } from './EmailStep';
+import { SignInLayout } from './SignInLayout';
+
+type Step = 'email' | 'code' | 'noOrganization';
+
+export function SignInScreen(): ReactElement {
+  const [queryClient] = useState(createQueryClient);
+  const [step, setStep] = useState<Step>('email');
+  const [email, setEmail] = useState('');
+
+  useEffect(() => {
+    if (Platform.OS !== 'android' || step === 'email') return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      setStep('email');
+      return true;
+    });
+    return () => subscription.remove();
+  }, [step]);
+
+  function showCodeStep(recipient: string): void {
+    setEmail(recipient);
+    setStep('code');
+  }
+
+  return (
+    <QueryClientProvider client={queryClient}>
+      {step === 'email' && <EmailStep defaultEmail={email} onCodeSent={showCodeStep} />}
+      {step === 'code' && (
+        <CodeStep
+          email={email}
+          onChangeEmail={() => setStep('email')}
+          onNoOrganization={() => setStep('noOrganization')}
+        />
+      )}
+      {step === 'noOrganization' && (
+        <SignInLayout
+          icon={<IconCircle icon="mail-unread-outline" tone="info" size={64} />}
+          title="Ask your admin for an invite"
+          description={`${email} isn’t part of a workplace on Lintel yet. Once your admin adds you, sign in here with that address.`}
+        >
+          <Button label="Use another email" onPress={() => setStep('email')} />
+        </SignInLayout>
+      )}
+    </QueryClientProvider>
+  );
+}
