@@ -96,6 +96,157 @@ paths:
               schema: { $ref: '#/components/schemas/ApprovalItem' }
         default: { $ref: '#/components/responses/Problem' }
 
+  /attendance/corrections:
+    post:
+      operationId: createCorrection
+      tags: [attendance]
+      summary: Request a correction, or correct a team member's day at once
+      x-roles: [employee, supervisor, guard, admin]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/CorrectionInput' }
+      responses:
+        '201':
+          description: The request.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/AttendanceRequest' }
+        default: { $ref: '#/components/responses/Problem' }
+  /attendance/marks:
+    post:
+      operationId: createMark
+      tags: [attendance]
+      summary: Mark a team member present
+      x-roles: [supervisor, admin]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/MarkInput' }
+      responses:
+        '201':
+          description: The mark, which applies at once.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/AttendanceRequest' }
+        default: { $ref: '#/components/responses/Problem' }
+  /attendance/marks/bulk:
+    post:
+      operationId: createMarks
+      tags: [attendance]
+      summary: Mark several team members present
+      x-roles: [supervisor, admin]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/BulkMarkInput' }
+      responses:
+        '200':
+          description: One result per mark, in request order.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/BulkMarkResult' }
+        default: { $ref: '#/components/responses/Problem' }
+  /attendance/requests:
+    get:
+      operationId: listAttendanceRequests
+      tags: [attendance]
+      summary: List a person's corrections, marks and reviews, newest first
+      x-roles: [employee, supervisor, guard, admin]
+      parameters:
+        - { $ref: '#/components/parameters/AttendanceUserId' }
+        - { $ref: '#/components/parameters/Cursor' }
+        - { $ref: '#/components/parameters/Limit' }
+      responses:
+        '200':
+          description: One page of requests.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/AttendanceRequestList' }
+        default: { $ref: '#/components/responses/Problem' }
+  /attendance/requests/{id}/withdraw:
+    post:
+      operationId: withdrawAttendanceRequest
+      tags: [attendance]
+      summary: Withdraw one's pending correction, or a supervisor's mark or correction
+      x-roles: [employee, supervisor, guard, admin]
+      parameters:
+        - { $ref: '#/components/parameters/Id' }
+      responses:
+        '200':
+          description: The request, now cancelled.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/AttendanceRequest' }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /attendance:
+    get:
+      operationId: listAttendanceDays
+      tags: [attendance]
+      summary: List a person's days, newest first, with totals
+      description: >-
+        The range is at most 366 dates and is never paged. It defaults to the current month. A date
+        with no work, leave or absence has no item.
+      x-roles: [employee, supervisor, guard, admin]
+      parameters:
+        - { $ref: '#/components/parameters/AttendanceUserId' }
+        - { name: from, in: query, schema: { type: string, format: date } }
+        - { name: to, in: query, schema: { type: string, format: date } }
+      responses:
+        '200':
+          description: The days.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/AttendanceDayList' }
+        default: { $ref: '#/components/responses/Problem' }
+  /attendance/days/{date}:
+    get:
+      operationId: getAttendanceTimeline
+      tags: [attendance]
+      summary: Get one work date's events and requests
+      x-roles: [employee, supervisor, guard, admin]
+      parameters:
+        - { name: date, in: path, required: true, schema: { type: string, format: date } }
+        - { $ref: '#/components/parameters/AttendanceUserId' }
+      responses:
+        '200':
+          description: The timeline.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/AttendanceTimeline' }
+        default: { $ref: '#/components/responses/Problem' }
+  /attendance/team:
+    get:
+      operationId: listTeamAttendance
+      tags: [attendance]
+      summary: List everyone's status on a date, by name
+      description: A supervisor gets their active direct reports, an admin every active person.
+      x-roles: [supervisor, admin]
+      parameters:
+        - name: date
+          in: query
+          description: Defaults to today.
+          schema: { type: string, format: date }
+        - { name: status, in: query, schema: { $ref: '#/components/schemas/TeamFilter' } }
+        - name: siteId
+          in: query
+          description: Keeps people whose latest punch in, up to the date, was at this site.
+          schema: { type: string, format: uuid }
+        - { $ref: '#/components/parameters/Search' }
+        - { $ref: '#/components/parameters/Cursor' }
+        - { $ref: '#/components/parameters/Limit' }
+      responses:
+        '200':
+          description: One page of people.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/TeamAttendanceList' }
+        default: { $ref: '#/components/responses/Problem' }
+
   /audit-entries:
     get:
       operationId: listAuditEntries
@@ -455,6 +606,59 @@ paths:
           content:
             application/json:
               schema: { $ref: '#/components/schemas/OrganizationSummary' }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /punch:
+    post:
+      operationId: createPunch
+      tags: [attendance]
+      summary: Punch in or out at a gate, at the server's time
+      description: >-
+        Refusals: 422 `unknownGate`, `missingGateProof`, `weakBeaconSignal`, `locationRequired`,
+        `mockedLocation` or `outsideGeofence`, and 409 `directionRequired`.
+      x-roles: [employee, supervisor, guard, admin]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/PunchInput' }
+      responses:
+        '200':
+          description: The punch is stored.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/PunchResult' }
+        default: { $ref: '#/components/responses/Problem' }
+  /punch/sync:
+    post:
+      operationId: syncPunches
+      tags: [attendance]
+      summary: Submit up to 200 queued punches, at their device times
+      x-roles: [employee, supervisor, guard, admin]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/PunchSyncInput' }
+      responses:
+        '200':
+          description: One verdict per punch, in request order.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/PunchSyncResult' }
+        default: { $ref: '#/components/responses/Problem' }
+  /punch/status:
+    get:
+      operationId: getPunchStatus
+      tags: [attendance]
+      summary: Get the caller's punch state and the sites that the phone caches for offline use
+      x-roles: [employee, supervisor, guard, admin]
+      responses:
+        '200':
+          description: The state and the sites.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/PunchOverview' }
         default: { $ref: '#/components/responses/Problem' }
 
   /sites:
@@ -854,6 +1058,11 @@ components:
       description: The last segment of a SignedLink's url.
       schema: { type: string, maxLength: 2048 }
 
+    AttendanceUserId:
+      name: userId
+      in: query
+      description: Defaults to the caller. A supervisor may name a direct report, an admin anyone.
+      schema: { type: string, format: uuid }
   responses:
     Problem:
       description: The request failed. Responses 429 and 503 carry Retry-After.
@@ -942,6 +1151,7 @@ components:
         summary: { type: string }
         createdAt: { type: string, format: date-time }
         approval: { $ref: '#/components/schemas/ApprovalProgress' }
+        attendance: { $ref: '#/components/schemas/AttendanceRequest' }
         vehicle: { $ref: '#/components/schemas/VehicleLog' }
     ApprovalPage:
       type: object
@@ -1001,6 +1211,239 @@ components:
         items:
           type: array
           items: { $ref: '#/components/schemas/DecisionResult' }
+
+    AttendanceRequestKind:
+      type: string
+      enum: [correction, supervisorMark, punchReview]
+    CorrectionInput:
+      type: object
+      description: An `outTime` before `inTime` is on the next date.
+      required: [id, date, inTime, outTime, reason]
+      properties:
+        id: { type: string, format: uuid }
+        userId: { type: string, format: uuid, description: Defaults to the caller. }
+        date: { type: string, format: date }
+        inTime: { $ref: '#/components/schemas/WallClockTime' }
+        outTime: { $ref: '#/components/schemas/WallClockTime' }
+        reason: { type: string, minLength: 1, maxLength: 500 }
+    MarkInput:
+      type: object
+      description: Without times, the mark counts the standard day.
+      required: [id, userId, date, reason]
+      properties:
+        id: { type: string, format: uuid }
+        userId: { type: string, format: uuid }
+        date: { type: string, format: date }
+        inTime: { $ref: '#/components/schemas/WallClockTime' }
+        outTime: { $ref: '#/components/schemas/WallClockTime' }
+        reason: { type: string, minLength: 1, maxLength: 500 }
+    BulkMarkInput:
+      type: object
+      required: [marks]
+      properties:
+        marks:
+          type: array
+          minItems: 1
+          maxItems: 200
+          items: { $ref: '#/components/schemas/MarkInput' }
+    BulkMarkItem:
+      type: object
+      description: Has either `request` or `problem`.
+      required: [id, userId]
+      properties:
+        id: { type: string, format: uuid }
+        userId: { type: string, format: uuid }
+        request: { $ref: '#/components/schemas/AttendanceRequest' }
+        problem: { $ref: '#/components/schemas/Problem' }
+    BulkMarkResult:
+      type: object
+      required: [items]
+      properties:
+        items:
+          type: array
+          maxItems: 200
+          items: { $ref: '#/components/schemas/BulkMarkItem' }
+    RecordedDay:
+      type: object
+      description: The day as it stands while a request is pending, and as it stood before the decision.
+      required: [status, workedMinutes]
+      properties:
+        status: { $ref: '#/components/schemas/AttendanceStatus' }
+        firstIn: { type: string, format: date-time }
+        lastOut: { type: string, format: date-time }
+        workedMinutes: { type: integer, minimum: 0 }
+    AttendanceRequest:
+      type: object
+      description: >-
+        `recorded` is omitted when the date had no punches. `approval` is omitted for a supervisor's
+        mark or correction, which needs none.
+      required:
+        - id
+        - kind
+        - userId
+        - userName
+        - authorId
+        - authorName
+        - date
+        - status
+        - reviewReasons
+        - canWithdraw
+        - createdAt
+      properties:
+        id: { type: string, format: uuid }
+        kind: { $ref: '#/components/schemas/AttendanceRequestKind' }
+        userId: { type: string, format: uuid }
+        userName: { type: string, maxLength: 200 }
+        authorId: { type: string, format: uuid }
+        authorName: { type: string, maxLength: 200 }
+        date: { type: string, format: date }
+        inTime: { $ref: '#/components/schemas/WallClockTime' }
+        outTime: { $ref: '#/components/schemas/WallClockTime' }
+        requestedMinutes: { type: integer, minimum: 0 }
+        reason: { type: string, maxLength: 500 }
+        reviewReasons:
+          type: array
+          maxItems: 3
+          items: { $ref: '#/components/schemas/ReviewReason' }
+        recorded: { $ref: '#/components/schemas/RecordedDay' }
+        status: { $ref: '#/components/schemas/ApprovalStatus' }
+        approverId: { type: string, format: uuid }
+        comment: { type: string, maxLength: 500 }
+        approval: { $ref: '#/components/schemas/ApprovalProgress' }
+        canWithdraw: { type: boolean }
+        createdAt: { type: string, format: date-time }
+    AttendanceRequestList:
+      type: object
+      required: [items]
+      properties:
+        items:
+          type: array
+          items: { $ref: '#/components/schemas/AttendanceRequest' }
+        nextCursor: { type: string }
+
+    AttendanceStatus:
+      type: string
+      enum: [present, absent, leave, autoOut, corrected]
+    AttendanceDay:
+      type: object
+      required: [userId, date, status, firstIn, lastOut, workedMinutes, leaveDays]
+      properties:
+        userId: { type: string, format: uuid }
+        date: { type: string, format: date }
+        status: { $ref: '#/components/schemas/AttendanceStatus' }
+        source: { $ref: '#/components/schemas/AttendanceSource' }
+        firstIn:
+          type: string
+          format: date-time
+          nullable: true
+          description: Null for absence, leave and a mark without times.
+        lastOut: { type: string, format: date-time, nullable: true }
+        openSince:
+          type: string
+          format: date-time
+          description: Start of the open interval, which `workedMinutes` does not include.
+        workedMinutes: { type: integer, minimum: 0 }
+        leaveDays: { type: number, format: double, minimum: 0, maximum: 1 }
+        leaveTypeName: { type: string, maxLength: 402 }
+        editorName:
+          type: string
+          maxLength: 200
+          description: The supervisor or admin who marked or corrected the day.
+        pendingRequestKind: { $ref: '#/components/schemas/AttendanceRequestKind' }
+    AttendanceTotals:
+      type: object
+      required: [presentDays, absentDays, leaveDays, autoOutDays, workedMinutes]
+      properties:
+        presentDays:
+          type: integer
+          minimum: 0
+          description: Days that are present, autoOut or corrected.
+        absentDays: { type: integer, minimum: 0 }
+        leaveDays: { type: number, format: double, minimum: 0 }
+        autoOutDays: { type: integer, minimum: 0 }
+        workedMinutes: { type: integer, minimum: 0 }
+    AttendanceDayList:
+      type: object
+      required: [userName, items, totals]
+      properties:
+        userName: { type: string, maxLength: 200 }
+        items:
+          type: array
+          maxItems: 366
+          items: { $ref: '#/components/schemas/AttendanceDay' }
+        totals: { $ref: '#/components/schemas/AttendanceTotals' }
+    AttendanceTimeline:
+      type: object
+      required: [userId, userName, date, events, requests, sites]
+      properties:
+        userId: { type: string, format: uuid }
+        userName: { type: string, maxLength: 200 }
+        date: { type: string, format: date }
+        day: { $ref: '#/components/schemas/AttendanceDay' }
+        events:
+          type: array
+          description: Oldest first, without duplicates.
+          items: { $ref: '#/components/schemas/AccessEvent' }
+        requests:
+          type: array
+          items: { $ref: '#/components/schemas/AttendanceRequest' }
+        sites:
+          type: array
+          description: The sites of the events, for the map. Their gates are not listed.
+          items: { $ref: '#/components/schemas/PunchSite' }
+    TeamFilter:
+      type: string
+      description: >-
+        `present` includes autoOut and corrected days, and today anyone on site. `leave` includes
+        half days. `onSite` and `notIn` match only today, and `absent` only finished dates.
+      enum: [present, onSite, notIn, leave, absent, autoOut, corrected]
+    TeamStatus:
+      type: string
+      description: '`dayOff` is a date on which the person is not expected.'
+      enum: [present, absent, leave, autoOut, corrected, notIn, dayOff]
+    TeamMember:
+      type: object
+      required: [userId, userName, status, onSite, workDate, workedMinutes, leaveDays]
+      properties:
+        userId: { type: string, format: uuid }
+        userName: { type: string, maxLength: 200 }
+        status: { $ref: '#/components/schemas/TeamStatus' }
+        onSite: { type: boolean }
+        workDate:
+          type: string
+          format: date
+          description: The listed date, or an earlier one for a night shift that is still open.
+        source: { $ref: '#/components/schemas/AttendanceSource' }
+        firstIn: { type: string, format: date-time }
+        lastOut: { type: string, format: date-time }
+        openSince: { type: string, format: date-time }
+        workedMinutes: { type: integer, minimum: 0 }
+        leaveDays: { type: number, format: double, minimum: 0, maximum: 1 }
+        siteName: { type: string, maxLength: 200 }
+    TeamCounts:
+      type: object
+      description: The length of the list under each filter, for the same date and site.
+      required: [all, present, onSite, notIn, leave, absent, autoOut, corrected]
+      properties:
+        all: { type: integer, minimum: 0 }
+        present: { type: integer, minimum: 0 }
+        onSite: { type: integer, minimum: 0 }
+        notIn: { type: integer, minimum: 0 }
+        leave: { type: integer, minimum: 0 }
+        absent: { type: integer, minimum: 0 }
+        autoOut: { type: integer, minimum: 0 }
+        corrected: { type: integer, minimum: 0 }
+    TeamAttendanceList:
+      type: object
+      description: Only the first page has `counts`.
+      required: [date, items]
+      properties:
+        date: { type: string, format: date }
+        counts: { $ref: '#/components/schemas/TeamCounts' }
+        items:
+          type: array
+          items: { $ref: '#/components/schemas/TeamMember' }
+        nextCursor: { type: string }
 
     AuditCategory:
       type: string
@@ -1226,6 +1669,208 @@ components:
         gateCount: { type: integer }
         userCount: { type: integer }
         cardCount: { type: integer }
+
+    AccessMethod:
+      type: string
+      enum: [nfc, qr, ble, manual]
+    PunchMethod:
+      type: string
+      enum: [nfc, qr, ble]
+    AttendanceSource:
+      type: string
+      enum: [self, supervisor, auto]
+    PunchStatus:
+      type: string
+      enum: [accepted, duplicate, rejected]
+    LocationStatus:
+      type: string
+      description: '`outside` is recorded only where the geofence is not required.'
+      enum: [inside, outside, unverified]
+    ReviewReason:
+      type: string
+      enum: [locationUnverified, clockSkew, lateSync]
+    PunchLocation:
+      type: object
+      required: [lat, lng]
+      properties:
+        lat: { type: number, format: double, minimum: -90, maximum: 90 }
+        lng: { type: number, format: double, minimum: -180, maximum: 180 }
+        accuracyM:
+          type: number
+          format: double
+          minimum: 0
+          maximum: 40000000
+          description: Counts as 0 when omitted.
+        mocked: { type: boolean }
+        ageSeconds:
+          type: integer
+          minimum: 0
+          maximum: 2147483647
+          description: Age of the fix at the punch. A fix older than 60 s is not used.
+    BeaconReading:
+      type: object
+      required: [uuid, major, minor, rssi]
+      properties:
+        uuid: { type: string, format: uuid }
+        major: { type: integer, minimum: 0, maximum: 65535 }
+        minor: { type: integer, minimum: 0, maximum: 65535 }
+        rssi: { type: integer, minimum: -128, maximum: 127 }
+    PunchInput:
+      type: object
+      required: [id, method]
+      properties:
+        id: { type: string, format: uuid }
+        method: { $ref: '#/components/schemas/PunchMethod' }
+        nfcTagId: { type: string, maxLength: 128 }
+        qrPayload: { type: string, maxLength: 512 }
+        beacon: { $ref: '#/components/schemas/BeaconReading' }
+        direction: { $ref: '#/components/schemas/Direction' }
+        location:
+          nullable: true
+          allOf: [{ $ref: '#/components/schemas/PunchLocation' }]
+    QueuedPunchInput:
+      type: object
+      required: [id, method, at, direction]
+      properties:
+        id: { type: string, format: uuid }
+        method: { $ref: '#/components/schemas/PunchMethod' }
+        nfcTagId: { type: string, maxLength: 128 }
+        qrPayload: { type: string, maxLength: 512 }
+        beacon: { $ref: '#/components/schemas/BeaconReading' }
+        direction: { $ref: '#/components/schemas/Direction' }
+        location:
+          nullable: true
+          allOf: [{ $ref: '#/components/schemas/PunchLocation' }]
+        at: { type: string, format: date-time, description: The device time of the punch. }
+    PunchSyncInput:
+      type: object
+      required: [sentAt, punches]
+      properties:
+        sentAt: { type: string, format: date-time, description: The device time of this request. }
+        punches:
+          type: array
+          maxItems: 200
+          items: { $ref: '#/components/schemas/QueuedPunchInput' }
+    AccessEvent:
+      type: object
+      description: An automatic out has the gate of its in, and the method `manual`.
+      required:
+        - id
+        - userId
+        - gateId
+        - gateName
+        - siteId
+        - siteName
+        - method
+        - direction
+        - at
+        - workDate
+        - lat
+        - lng
+        - source
+        - offlineQueued
+        - cardScan
+        - missingIn
+        - voided
+        - reviewReasons
+      properties:
+        id: { type: string, format: uuid }
+        userId: { type: string, format: uuid }
+        gateId: { type: string, format: uuid }
+        gateName: { type: string, maxLength: 200 }
+        siteId: { type: string, format: uuid }
+        siteName: { type: string, maxLength: 200 }
+        method: { $ref: '#/components/schemas/AccessMethod' }
+        direction: { $ref: '#/components/schemas/Direction' }
+        at: { type: string, format: date-time }
+        workDate: { type: string, format: date }
+        lat: { type: number, format: double, nullable: true, minimum: -90, maximum: 90 }
+        lng: { type: number, format: double, nullable: true, minimum: -180, maximum: 180 }
+        accuracyM: { type: number, format: double, minimum: 0, maximum: 40000000 }
+        locationStatus: { $ref: '#/components/schemas/LocationStatus' }
+        source: { $ref: '#/components/schemas/AttendanceSource' }
+        offlineQueued: { type: boolean }
+        cardScan: { type: boolean, description: A guard scanned the person's card. }
+        missingIn: { type: boolean, description: An out that closed no interval. }
+        voided: { type: boolean, description: A rejected review removed it from the hours. }
+        reviewReasons:
+          type: array
+          description: Why the punch went to review; empty if it did not.
+          maxItems: 3
+          items: { $ref: '#/components/schemas/ReviewReason' }
+    PunchResult:
+      type: object
+      description: For a duplicate, `event` is the earlier punch that counts.
+      required: [punchStatus, event]
+      properties:
+        punchStatus: { $ref: '#/components/schemas/PunchStatus' }
+        event: { $ref: '#/components/schemas/AccessEvent' }
+    PunchSyncItem:
+      type: object
+      description: Has `problem` when rejected, and `event` otherwise.
+      required: [id, punchStatus]
+      properties:
+        id: { type: string, format: uuid }
+        punchStatus: { $ref: '#/components/schemas/PunchStatus' }
+        event: { $ref: '#/components/schemas/AccessEvent' }
+        problem: { $ref: '#/components/schemas/Problem' }
+    PunchSyncResult:
+      type: object
+      required: [items]
+      properties:
+        items:
+          type: array
+          maxItems: 200
+          items: { $ref: '#/components/schemas/PunchSyncItem' }
+    PunchState:
+      type: object
+      description: >-
+        `lastEvent` is the latest event of the last few days. While `punchedIn`, it is the in that
+        opened the interval.
+      required: [punchedIn, directionRequired, todayWorkedMinutes]
+      properties:
+        punchedIn: { type: boolean }
+        lastEvent: { $ref: '#/components/schemas/AccessEvent' }
+        autoPunchOutAt:
+          type: string
+          format: date-time
+          description: >-
+            While `punchedIn`, when the interval will close by itself. While `directionRequired`,
+            when it did.
+        directionRequired: { type: boolean }
+        todayWorkedMinutes:
+          type: integer
+          minimum: 0
+          description: Closed intervals of the open interval's work date, or else of today.
+    PunchGate:
+      type: object
+      required: [id, name]
+      properties:
+        id: { type: string, format: uuid }
+        name: { type: string, maxLength: 200 }
+        beaconUuid: { type: string, format: uuid }
+        beaconMajor: { type: integer, minimum: 0, maximum: 65535 }
+        beaconMinor: { type: integer, minimum: 0, maximum: 65535 }
+    PunchSite:
+      type: object
+      required: [id, name, lat, lng, radiusM, gates]
+      properties:
+        id: { type: string, format: uuid }
+        name: { type: string, maxLength: 200 }
+        lat: { type: number, format: double, minimum: -90, maximum: 90 }
+        lng: { type: number, format: double, minimum: -180, maximum: 180 }
+        radiusM: { type: integer, minimum: 0 }
+        gates:
+          type: array
+          items: { $ref: '#/components/schemas/PunchGate' }
+    PunchOverview:
+      type: object
+      required: [state, sites]
+      properties:
+        state: { $ref: '#/components/schemas/PunchState' }
+        sites:
+          type: array
+          items: { $ref: '#/components/schemas/PunchSite' }
 
     Site:
       type: object

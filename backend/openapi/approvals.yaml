@@ -118,6 +118,7 @@ components:
         summary: { type: string }
         createdAt: { type: string, format: date-time }
         approval: { $ref: '#/components/schemas/ApprovalProgress' }
+        attendance: { $ref: '#/components/schemas/AttendanceRequest' }
         vehicle: { $ref: '#/components/schemas/VehicleLog' }
     ApprovalPage:
       type: object

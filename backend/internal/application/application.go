@@ -8,6 +8,7 @@ import (
 	"sync"
 
 	"lintel/internal/approval"
+	"lintel/internal/attendance"
 	"lintel/internal/auth"
 	"lintel/internal/decision"
 	"lintel/internal/encryption"
@@ -49,6 +50,7 @@ type Application struct {
 	Jobs   *jobs.Runner
 
 	Approvals     *approval.Service
+	Attendance    *attendance.Service
 	Auth          *auth.Service
 	Decisions     *decision.Service
 	Gates         *gate.Service
@@ -75,9 +77,11 @@ func New(deps Dependencies) *Application {
 	app.Sites = site.NewService(db, hub)
 	app.Gates = gate.NewService(db, keyring, hub)
 
+	app.Attendance = attendance.NewService(db, keyring, hub, app.Approvals, app.Notifications)
 	app.Vehicles = vehicle.NewService(db, hub, app.Approvals)
 	app.Decisions = decision.NewService(db, app.Approvals, decision.Features{
-		Vehicles: app.Vehicles,
+		Attendance: app.Attendance,
+		Vehicles:   app.Vehicles,
 	})
 	app.Users = user.NewService(db, hub, app.Outbox, deps.InstallURL, app.listDeactivationHooks())
 	app.Jobs = jobs.NewRunner(db, deps.Logger, app.listJobs()...)
@@ -86,14 +90,17 @@ func New(deps Dependencies) *Application {
 
 func (app *Application) listDeactivationHooks() []user.DeactivationHook {
 	return []user.DeactivationHook{
+		app.Attendance.CancelUserRequests,
 		app.Vehicles.CancelUserRequests,
 	}
 }
 
 func (app *Application) listJobs() []jobs.Job {
 	return []jobs.Job{
+		{Name: "recordAutoOuts", Run: app.Attendance.RecordAutoOuts},
 		{Name: "notifyNewApprovers", Run: app.Approvals.NotifyNewApprovers},
 		{Name: "emailUnreadNotifications", Run: app.Notifications.EmailUnread},
+		{Name: "erasePunchLocations", Run: app.Attendance.EraseExpiredLocations},
 		{Name: "deleteExpiredCredentials", Run: app.Auth.DeleteExpired},
 	}
 }

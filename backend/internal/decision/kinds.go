@@ -7,6 +7,7 @@ import (
 	"github.com/google/uuid"
 
 	"lintel/internal/approval"
+	"lintel/internal/attendance"
 	"lintel/internal/identity"
 	"lintel/internal/postgres"
 	"lintel/internal/vehicle"
@@ -14,17 +15,21 @@ import (
 
 // Features holds the service that owns each kind of request.
 type Features struct {
-	Vehicles *vehicle.Service
+	Attendance *attendance.Service
+	Vehicles   *vehicle.Service
 }
 
 // Item is a request with the details of its kind. The other details are nil.
 type Item struct {
 	approval.Progress
-	Vehicle *vehicle.Log
+	Attendance *attendance.Request
+	Vehicle    *vehicle.Log
 }
 
 func (s *Service) applyDecision(ctx context.Context, tx *postgres.Tx, caller identity.Caller, input Input) error {
 	switch input.Kind {
+	case approval.KindAttendance:
+		return s.features.Attendance.ApplyDecision(ctx, tx, caller, input.ID, input.Status)
 	case approval.KindVehicle:
 		return s.applyVehicleDecision(ctx, tx, caller, input)
 	default:
@@ -46,6 +51,12 @@ func (s *Service) loadDetails(
 	ctx context.Context, tx *postgres.Tx, caller identity.Caller, kind approval.Kind, ids []uuid.UUID, itemsByID map[uuid.UUID]*Item,
 ) error {
 	switch kind {
+	case approval.KindAttendance:
+		requests, err := s.features.Attendance.ListForApproval(ctx, tx, caller, ids)
+		for _, request := range requests {
+			itemsByID[request.ID].Attendance = &request
+		}
+		return err
 	case approval.KindVehicle:
 		logs, err := s.features.Vehicles.ListForApproval(ctx, tx, caller, ids)
 		for _, log := range logs {

@@ -85,6 +85,7 @@ func toAPIApprovalItem(item decision.Item) generated.ApprovalItem {
 		Summary:       item.Summary,
 		CreatedAt:     item.CreatedAt,
 		Approval:      *toAPIApprovalProgress(&item.Progress),
+		Attendance:    mapOptional(item.Attendance, toAPIAttendanceRequest),
 		Vehicle:       mapOptional(item.Vehicle, toAPIVehicleLog),
 	}
 }

@@ -36,10 +36,9 @@ type ResolvedPunch struct {
 	Direction Direction
 	Outcome   Outcome
 	WorkDate  time.Time
-	// OriginalID is the punch that a duplicate repeats, and ID for any other punch.
-	OriginalID uuid.UUID
-	// IntervalID is the InID of the interval that the original opens or closes, or uuid.Nil.
-	IntervalID uuid.UUID
+	// GroupID is shared by both ends of an interval and their duplicates. It is the ID of the in,
+	// or of the out when that has no in.
+	GroupID uuid.UUID
 }
 
 // pairing is the state of reading punches in order.
@@ -106,19 +105,13 @@ func (p *pairing) openInterval(punch Punch) ResolvedPunch {
 		Kind: KindOpen, Date: workDate, Start: punch.At, End: punch.At.Add(punch.Limit),
 		InID: punch.ID, SiteID: punch.SiteID,
 	})
-	return ResolvedPunch{
-		Direction: DirectionIn, Outcome: OutcomeCounted, WorkDate: workDate,
-		OriginalID: punch.ID, IntervalID: punch.ID,
-	}
+	return ResolvedPunch{Direction: DirectionIn, Outcome: OutcomeCounted, WorkDate: workDate, GroupID: punch.ID}
 }
 
 func (p *pairing) closeInterval(punch Punch) ResolvedPunch {
 	interval := &p.intervals[len(p.intervals)-1]
 	interval.Kind, interval.End = KindPunched, punch.At
-	return ResolvedPunch{
-		Direction: DirectionOut, Outcome: OutcomeCounted, WorkDate: interval.Date,
-		OriginalID: punch.ID, IntervalID: interval.InID,
-	}
+	return ResolvedPunch{Direction: DirectionOut, Outcome: OutcomeCounted, WorkDate: interval.Date, GroupID: interval.InID}
 }
 
 func (p *pairing) resolveMissingIn(punch Punch) ResolvedPunch {
@@ -126,7 +119,7 @@ func (p *pairing) resolveMissingIn(punch Punch) ResolvedPunch {
 	if last := getLast(p.intervals); last.isRecentAutoOut(punch.At) {
 		workDate = last.Date
 	}
-	return ResolvedPunch{Direction: DirectionOut, Outcome: OutcomeMissingIn, WorkDate: workDate, OriginalID: punch.ID}
+	return ResolvedPunch{Direction: DirectionOut, Outcome: OutcomeMissingIn, WorkDate: workDate, GroupID: punch.ID}
 }
 
 // getWorkDate returns the work date of a punch made while no interval is open.

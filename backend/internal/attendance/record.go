@@ -1,0 +1,92 @@
+package attendance
+
+import (
+	"context"
+	"fmt"
+	"time"
+
+	"github.com/google/uuid"
+
+	"lintel/internal/approval"
+	"lintel/internal/attendance/workday"
+	"lintel/internal/calendar"
+	"lintel/internal/identity"
+	"lintel/internal/postgres"
+	"lintel/internal/problem"
+)
+
+// Scan is a card scan that a guard has granted.
+type Scan struct {
+	ID        uuid.UUID
+	UserID    uuid.UUID
+	Gate      postgres.GetGateRow
+	Method    string
+	Direction workday.Direction
+}
+
+// RecordScan records scan as its holder's punch in tx. The guard vouches for the holder's presence,
+// so there is no geofence check or review. The writes are deferred: see postgres.Tx.Deferred.
+func (s *Service) RecordScan(ctx context.Context, tx *postgres.Tx, organization identity.Organization, scan Scan) (PunchResult, error) {
+	w, err := lockWindow(ctx, tx, organization.ID, scan.UserID, calendar.GetDate(tx.Now, organization.Location))
+	if err != nil {
+		return PunchResult{}, err
+	}
+	return s.recordPunch(ctx, tx, organization, w, Event{
+		AccessEvent: postgres.AccessEvent{
+			ID: scan.ID, GateID: scan.Gate.Gate.ID, SiteID: scan.Gate.Site.ID, Method: scan.Method,
+			RequestedDirection: toNullable(string(scan.Direction)), CardScan: true, ReviewReasons: []string{},
+		},
+		GateName: scan.Gate.Gate.Name, SiteName: scan.Gate.Site.Name,
+	})
+}
+
+// recordPunch appends a validated punch to w and saves it. A zero punch.At takes the server's time.
+func (s *Service) recordPunch(
+	ctx context.Context, tx *postgres.Tx, organization identity.Organization, w *window, punch Event,
+) (result PunchResult, err error) {
+	if w.findEvent(punch.ID) != nil {
+		return PunchResult{}, problem.NewIDConflict(punch.ID)
+	}
+	if punch.RequestedDirection == nil {
+		if autoOutAt, isAmbiguous := w.derive(tx.Now).GetAmbiguousAutoOut(tx.Now); isAmbiguous {
+			return PunchResult{}, problem.New(problem.Conflict, "directionRequired", "Leaving now, or starting a shift?",
+				"direction is required after the automatic out at %s", autoOutAt.Format(time.RFC3339))
+		}
+	}
+
+	if punch.At.IsZero() {
+		punch.At = w.getNextInstant(tx.Now)
+	}
+	punch.OrganizationID, punch.UserID, punch.Source = w.organizationID, w.userID, string(workday.SourceSelf)
+	punch.LocalDate, punch.LimitHours = calendar.GetDate(punch.At, organization.Location), organization.AutoPunchOutHours
+	if len(punch.ReviewReasons) > 0 {
+		punch.ReviewStatus = new(string(approval.StatusPending))
+	}
+	if punch.Position != nil {
+		if punch.LocationEncrypted, err = s.encryptPosition(*punch.Position); err != nil {
+			return PunchResult{}, err
+		}
+	}
+
+	w.events = append(w.events, punch.AccessEvent)
+	if err := s.saveWindow(ctx, tx, w); err != nil {
+		return PunchResult{}, err
+	}
+	punch.AccessEvent = *w.findEvent(punch.ID)
+	if workday.Outcome(punch.Outcome) == workday.OutcomeDuplicate {
+		return s.getDuplicateResult(ctx, tx.Queries, w.organizationID, w.userID, punch.ID)
+	}
+	return PunchResult{Status: PunchAccepted, Event: punch}, nil
+}
+
+// getDuplicateResult answers the stored punch id with itself, or with the punch that it repeats.
+func (s *Service) getDuplicateResult(
+	ctx context.Context, queries *postgres.Queries, organizationID, userID, id uuid.UUID,
+) (PunchResult, error) {
+	originalID, err := queries.GetOriginalPunchID(ctx, postgres.GetOriginalPunchIDParams{OrganizationID: organizationID, UserID: userID, ID: id})
+	if err != nil {
+		return PunchResult{}, fmt.Errorf("get original of punch id=%s: %w", id, err)
+	}
+	event, err := s.getEvent(ctx, queries, postgres.GetAccessEventParams{OrganizationID: organizationID, UserID: userID, ID: originalID})
+	return PunchResult{Status: PunchDuplicate, Event: event}, err
+}
