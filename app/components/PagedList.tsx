@@ -23,6 +23,8 @@ interface PagedListProps<Item> {
   /** `rows` groups the items in a card with dividers. With `cards`, each item draws its own. */
   layout?: 'rows' | 'cards';
   skeleton?: ReactElement;
+  /** Refetches what else the screen shows, such as counts, on pull to refresh. */
+  onRefresh?: () => Promise<unknown>;
 }
 
 /**
@@ -38,11 +40,12 @@ export function PagedList<Item>({
   getSectionTitle,
   layout = 'rows',
   skeleton,
+  onRefresh,
 }: PagedListProps<Item>): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   const bottomInset = useBottomInset();
-  const refreshControl = useRefreshControl(() => query.refetch());
+  const refreshControl = useRefreshControl(() => Promise.all([query.refetch(), onRefresh?.()]));
   const pages = query.data?.pages;
   const items = useMemo(() => pages?.flatMap((page) => page.items) ?? [], [pages]);
 
