@@ -10,6 +10,7 @@ import (
 	"lintel/internal/approval"
 	"lintel/internal/attendance"
 	"lintel/internal/auth"
+	"lintel/internal/card"
 	"lintel/internal/decision"
 	"lintel/internal/encryption"
 	"lintel/internal/gate"
@@ -52,6 +53,7 @@ type Application struct {
 	Approvals     *approval.Service
 	Attendance    *attendance.Service
 	Auth          *auth.Service
+	Cards         *card.Service
 	Decisions     *decision.Service
 	Gates         *gate.Service
 	Notifications *notification.Service
@@ -78,18 +80,20 @@ func New(deps Dependencies) *Application {
 	app.Gates = gate.NewService(db, keyring, hub)
 
 	app.Attendance = attendance.NewService(db, keyring, hub, app.Approvals, app.Notifications)
+	app.Cards = card.NewService(db, keyring, hub, app.Notifications, app.Attendance)
 	app.Vehicles = vehicle.NewService(db, hub, app.Approvals)
 	app.Decisions = decision.NewService(db, app.Approvals, decision.Features{
 		Attendance: app.Attendance,
 		Vehicles:   app.Vehicles,
 	})
-	app.Users = user.NewService(db, hub, app.Outbox, deps.InstallURL, app.listDeactivationHooks())
+	app.Users = user.NewService(db, hub, app.Outbox, app.Cards, deps.InstallURL, app.listDeactivationHooks())
 	app.Jobs = jobs.NewRunner(db, deps.Logger, app.listJobs()...)
 	return app
 }
 
 func (app *Application) listDeactivationHooks() []user.DeactivationHook {
 	return []user.DeactivationHook{
+		app.Cards.RevokeOnDeactivation,
 		app.Attendance.CancelUserRequests,
 		app.Vehicles.CancelUserRequests,
 	}
@@ -101,6 +105,8 @@ func (app *Application) listJobs() []jobs.Job {
 		{Name: "notifyNewApprovers", Run: app.Approvals.NotifyNewApprovers},
 		{Name: "emailUnreadNotifications", Run: app.Notifications.EmailUnread},
 		{Name: "erasePunchLocations", Run: app.Attendance.EraseExpiredLocations},
+		{Name: "expireCards", Run: app.Cards.ExpireCards},
+		{Name: "sendCardExpiryWarnings", Run: app.Cards.SendExpiryWarnings},
 		{Name: "deleteExpiredCredentials", Run: app.Auth.DeleteExpired},
 	}
 }

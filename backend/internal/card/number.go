@@ -1,11 +1,14 @@
 package card
 
 import (
+	"cmp"
 	"crypto/rand"
 	"encoding/binary"
 	"strconv"
 	"strings"
 	"unicode"
+
+	"lintel/internal/postgres"
 )
 
 const (
@@ -28,4 +31,10 @@ func removeSeparators(text string) string {
 		}
 		return character
 	}, text)
+}
+
+// buildNumberPattern returns the LIKE pattern of the card numbers that contain search's digits.
+func buildNumberPattern(search string) string {
+	// A search of only punctuation stays as typed, because an empty one would match every number.
+	return postgres.BuildSearchPattern(cmp.Or(removeSeparators(search), search))
 }

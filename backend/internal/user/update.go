@@ -26,28 +26,35 @@ type UpdateInput struct {
 // Update edits, deactivates or reactivates a user.
 func (s *Service) Update(ctx context.Context, caller identity.Caller, id uuid.UUID, input UpdateInput) (Profile, error) {
 	return postgres.WithOrganizationLock(ctx, s.db, caller.Organization.ID, func(tx *postgres.Tx) (Profile, error) {
-		before, err := loadProfile(ctx, tx.Queries, caller, id)
-		if err != nil {
-			return Profile{}, err
-		}
-		if err := writeUpdate(ctx, tx, before, input); err != nil {
-			return Profile{}, err
-		}
-		after, err := loadProfile(ctx, tx.Queries, caller, id)
-		if err != nil {
-			return Profile{}, err
-		}
-		if err := s.recordUpdate(ctx, tx, caller, before, after); err != nil {
-			return Profile{}, err
-		}
-		if err := s.revokeStaleAccess(ctx, tx, caller, before, after); err != nil {
-			return Profile{}, err
-		}
-		if after.Active && after.Email != before.Email {
-			return s.sendInvite(ctx, tx, caller, id)
-		}
-		return after, nil
+		return s.updateUser(ctx, tx, caller, id, input)
 	})
+}
+
+// updateUser requires the organization lock.
+func (s *Service) updateUser(
+	ctx context.Context, tx *postgres.Tx, caller identity.Caller, id uuid.UUID, input UpdateInput,
+) (Profile, error) {
+	before, err := loadProfile(ctx, tx.Queries, caller, id)
+	if err != nil {
+		return Profile{}, err
+	}
+	if err := writeUpdate(ctx, tx, before, input); err != nil {
+		return Profile{}, err
+	}
+	after, err := loadProfile(ctx, tx.Queries, caller, id)
+	if err != nil {
+		return Profile{}, err
+	}
+	if err := s.recordUpdate(ctx, tx, caller, before, after); err != nil {
+		return Profile{}, err
+	}
+	if err := s.revokeStaleAccess(ctx, tx, caller, before, after); err != nil {
+		return Profile{}, err
+	}
+	if after.Active && after.Email != before.Email {
+		return s.sendInvite(ctx, tx, caller, id)
+	}
+	return after, nil
 }
 
 func writeUpdate(ctx context.Context, tx *postgres.Tx, before Profile, input UpdateInput) error {

@@ -8,6 +8,7 @@ import (
 	"github.com/google/uuid"
 
 	"lintel/internal/audit"
+	"lintel/internal/card"
 	"lintel/internal/identity"
 	"lintel/internal/mail"
 	"lintel/internal/postgres"
@@ -27,15 +28,17 @@ type Service struct {
 	db                *postgres.DB
 	hub               *realtime.Hub
 	outbox            *mail.Outbox
+	cards             *card.Service
 	installURL        string
 	deactivationHooks []DeactivationHook
 }
 
 // NewService returns a Service whose invites link to installURL, unless that is empty.
 func NewService(
-	db *postgres.DB, hub *realtime.Hub, outbox *mail.Outbox, installURL string, deactivationHooks []DeactivationHook,
+	db *postgres.DB, hub *realtime.Hub, outbox *mail.Outbox, cards *card.Service,
+	installURL string, deactivationHooks []DeactivationHook,
 ) *Service {
-	return &Service{db: db, hub: hub, outbox: outbox, installURL: installURL, deactivationHooks: deactivationHooks}
+	return &Service{db: db, hub: hub, outbox: outbox, cards: cards, installURL: installURL, deactivationHooks: deactivationHooks}
 }
 
 func loadProfile(ctx context.Context, queries *postgres.Queries, caller identity.Caller, id uuid.UUID) (Profile, error) {
