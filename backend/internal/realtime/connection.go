@@ -16,12 +16,8 @@ const CloseUnauthorized = 4401
 
 const (
 	authenticationTimeout = 10 * time.Second
-	// reauthenticationInterval bounds how long an expired session keeps its connection.
-	reauthenticationInterval = 5 * time.Minute
-	heartbeatInterval        = 25 * time.Second
-	minEventInterval         = time.Second
-	writeTimeout             = 10 * time.Second
-	maxClientMessageBytes    = 4096
+	writeTimeout          = 10 * time.Second
+	maxClientMessageBytes = 4096
 )
 
 // Authenticator returns the caller that a session token identifies.
@@ -80,7 +76,7 @@ func (c *connection) serve(ctx context.Context) int {
 		defer member.close()
 		c.discardMessages()
 	}()
-	return getCloseCode(c.writeEvents(ctx, token, member))
+	return getCloseCode(member.streamMessages(c.writeMessage, func() error { return c.verifyToken(ctx, token) }))
 }
 
 func (c *connection) readToken() (string, error) {
@@ -121,32 +117,6 @@ func (c *connection) discardMessages() {
 			return
 		}
 	}
-}
-
-func (c *connection) writeEvents(ctx context.Context, token string, member *subscription) error {
-	heartbeats := time.Tick(heartbeatInterval)
-	reauthentications := time.Tick(reauthenticationInterval)
-	// hasTopics is nil for minEventInterval after each event, which coalesces a burst.
-	hasTopics := member.hasTopics
-	var intervalElapsed <-chan time.Time
-
-	err := c.writeMessage(Message{Type: "ready"})
-	for err == nil {
-		select {
-		case <-member.closed:
-			return nil
-		case <-hasTopics:
-			err = c.writeMessage(Message{Type: "refetch", Topics: member.takeTopics()})
-			hasTopics, intervalElapsed = nil, time.After(minEventInterval)
-		case <-intervalElapsed:
-			hasTopics = member.hasTopics
-		case <-heartbeats:
-			err = c.writeMessage(Message{Type: "heartbeat"})
-		case <-reauthentications:
-			err = c.verifyToken(ctx, token)
-		}
-	}
-	return err
 }
 
 func (c *connection) writeMessage(message Message) error {

@@ -6,47 +6,6 @@ import (
 	"sync"
 )
 
-// subscription accumulates the topics of one client, so delivery never waits for its socket.
-type subscription struct {
-	channels []channel
-	// hasTopics holds one value while topics is not empty.
-	hasTopics chan struct{}
-	closed    chan struct{}
-	close     func()
-
-	mutex  sync.Mutex
-	topics []Topic
-}
-
-func newSubscription(channels []channel) *subscription {
-	closed := make(chan struct{})
-	return &subscription{
-		channels:  channels,
-		hasTopics: make(chan struct{}, 1),
-		closed:    closed,
-		close:     sync.OnceFunc(func() { close(closed) }),
-	}
-}
-
-func (s *subscription) addTopics(topics []Topic) {
-	s.mutex.Lock()
-	defer s.mutex.Unlock()
-	wasEmpty := len(s.topics) == 0
-	s.topics = mergeTopics(s.topics, topics)
-	if wasEmpty && len(s.topics) > 0 {
-		s.hasTopics <- struct{}{}
-	}
-}
-
-// takeTopics must follow a receive from hasTopics.
-func (s *subscription) takeTopics() []Topic {
-	s.mutex.Lock()
-	defer s.mutex.Unlock()
-	topics := s.topics
-	s.topics = nil
-	return topics
-}
-
 // registry holds the subscriptions of this process. It is open only while the relay listens, so
 // a connected client never misses an event.
 type registry struct {

@@ -14,7 +14,8 @@ import (
 )
 
 const (
-	liveReadTimeout = 30 * time.Second
+	// liveReadTimeout is shorter than the heartbeat interval, so a wait for a missing message ends.
+	liveReadTimeout = 20 * time.Second
 	// barrierTopic follows the events under test, so a test can prove that a topic did not arrive
 	// without waiting for a timeout.
 	barrierTopic realtime.Topic = "barrier"
@@ -57,6 +58,16 @@ func (c *LiveConnection) ReadMessage() realtime.Message {
 	return message
 }
 
+// WaitForTopic reads until expected arrives, and returns every topic that it has read.
+func (c *LiveConnection) WaitForTopic(expected realtime.Topic) []realtime.Topic {
+	c.server.t.Helper()
+	var topics []realtime.Topic
+	for !slices.Contains(topics, expected) {
+		topics = append(topics, c.ReadMessage().Topics...)
+	}
+	return topics
+}
+
 // ReadTopics returns each topic that was published to this user since the last call, sorted.
 func (c *LiveConnection) ReadTopics() []realtime.Topic {
 	c.server.t.Helper()
@@ -64,10 +75,7 @@ func (c *LiveConnection) ReadTopics() []realtime.Topic {
 		c.server.App.Hub.Publish(tx, realtime.Audience{UserIDs: []uuid.UUID{c.userID}}, barrierTopic)
 		return nil
 	}))
-	var topics []realtime.Topic
-	for !slices.Contains(topics, barrierTopic) {
-		topics = append(topics, c.ReadMessage().Topics...)
-	}
+	topics := c.WaitForTopic(barrierTopic)
 	slices.Sort(topics)
 	return slices.DeleteFunc(slices.Compact(topics), func(topic realtime.Topic) bool { return topic == barrierTopic })
 }
