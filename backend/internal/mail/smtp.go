@@ -13,6 +13,8 @@ import (
 	"time"
 
 	"github.com/jordan-wright/email"
+
+	"lintel/internal/httpserver"
 )
 
 // smtpTimeout bounds one delivery, since net/smtp has no timeouts of its own.
@@ -44,13 +46,12 @@ func NewSMTPSender(smtpURL, from string) (*SMTPSender, error) {
 	}
 
 	host := serverURL.Hostname()
-	isLoopback := host == "localhost" || net.ParseIP(host).IsLoopback()
 	sender := &SMTPSender{
 		address:          net.JoinHostPort(host, cmp.Or(serverURL.Port(), defaultPortByScheme[serverURL.Scheme])),
 		from:             fromAddress,
 		tlsConfig:        &tls.Config{ServerName: host, MinVersion: tls.VersionTLS12},
 		usesImplicitTLS:  serverURL.Scheme == "smtps",
-		requiresStartTLS: serverURL.Scheme == "smtp" && !isLoopback,
+		requiresStartTLS: serverURL.Scheme == "smtp" && !httpserver.IsLoopbackHost(host),
 	}
 	if password, hasPassword := serverURL.User.Password(); hasPassword {
 		sender.auth = smtp.PlainAuth("", serverURL.User.Username(), password, host)

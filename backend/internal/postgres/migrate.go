@@ -1,6 +1,7 @@
 package postgres
 
 import (
+	"context"
 	"errors"
 	"fmt"
 
@@ -37,6 +38,23 @@ func Migrate(databaseURL string) (err error) {
 	}
 	if err := migrator.Up(); err != nil && !errors.Is(err, migrate.ErrNoChange) {
 		return fmt.Errorf("apply migrations: %w", err)
+	}
+	return nil
+}
+
+// CheckSchema fails when the database lacks a migration. A newer schema passes, so that an old
+// replica can restart during an upgrade.
+func (db *DB) CheckSchema(ctx context.Context) error {
+	var version uint
+	if err := db.Pool.QueryRow(ctx, "SELECT version FROM schema_migrations WHERE NOT dirty").Scan(&version); err != nil {
+		return fmt.Errorf("read schema version: %w", err)
+	}
+	source, err := iofs.New(migrations.Files, ".")
+	if err != nil {
+		return fmt.Errorf("read migrations: %w", err)
+	}
+	if nextVersion, err := source.Next(version); err == nil {
+		return fmt.Errorf("schema is at version %d, and migration %d is pending", version, nextVersion)
 	}
 	return nil
 }

@@ -6,21 +6,18 @@ import (
 	"context"
 	"database/sql"
 	"net/url"
-	"os"
 	"strings"
 	"testing"
 	"time"
 
-	"github.com/jackc/pgx/v5"
 	"github.com/peterldowns/pgtestdb"
 	"github.com/peterldowns/pgtestdb/migrators/common"
 	"github.com/stretchr/testify/require"
 
 	"lintel/internal/postgres"
+	"lintel/internal/postgres/localdb"
 	"lintel/migrations"
 )
-
-const defaultServerURL = "postgres://postgres@localhost:5432/postgres"
 
 // These limits keep the packages that go test runs side by side under PostgreSQL's default
 // max_connections of 100, however many cores the machine has.
@@ -57,14 +54,11 @@ func CreateDatabase(t testing.TB) string {
 
 func getServerConfig(t testing.TB) pgtestdb.Config {
 	t.Helper()
-	serverURL, err := url.Parse(cmp.Or(os.Getenv("DATABASE_URL"), defaultServerURL))
-	require.NoError(t, err, "DATABASE_URL is not a URL")
-
-	conn, err := pgx.Connect(t.Context(), serverURL.String())
+	server, err := localdb.FindServer(t.Context())
 	if err != nil {
-		t.Fatalf("PostgreSQL is unreachable at %s: start it or set DATABASE_URL (%v)", serverURL.Redacted(), err)
+		t.Fatal(err)
 	}
-	require.NoError(t, conn.Close(t.Context()))
+	serverURL := server.URL
 
 	// pgtestdb inserts the credentials into a URL, so they stay percent-encoded.
 	user, password, _ := strings.Cut(serverURL.User.String(), ":")

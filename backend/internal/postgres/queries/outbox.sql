@@ -18,3 +18,6 @@ RETURNING *;
 
 -- name: DeleteOutboxMessage :exec
 DELETE FROM outbox_messages WHERE id = @id;
+
+-- name: CountOutboxMessages :one
+SELECT count(*) FROM outbox_messages;
