@@ -119,6 +119,7 @@ components:
         createdAt: { type: string, format: date-time }
         approval: { $ref: '#/components/schemas/ApprovalProgress' }
         attendance: { $ref: '#/components/schemas/AttendanceRequest' }
+        visitor: { $ref: '#/components/schemas/Visitor' }
         vehicle: { $ref: '#/components/schemas/VehicleLog' }
     ApprovalPage:
       type: object

@@ -18,12 +18,14 @@ import (
 	"lintel/internal/mail"
 	"lintel/internal/notification"
 	"lintel/internal/organization"
+	"lintel/internal/photo"
 	"lintel/internal/postgres"
 	"lintel/internal/push"
 	"lintel/internal/realtime"
 	"lintel/internal/site"
 	"lintel/internal/user"
 	"lintel/internal/vehicle"
+	"lintel/internal/visitor"
 )
 
 // Dependencies holds what an entry point provides.
@@ -61,6 +63,7 @@ type Application struct {
 	Sites         *site.Service
 	Users         *user.Service
 	Vehicles      *vehicle.Service
+	Visitors      *visitor.Service
 }
 
 // New builds the services, each after those that it uses. It starts nothing.
@@ -81,10 +84,13 @@ func New(deps Dependencies) *Application {
 
 	app.Attendance = attendance.NewService(db, keyring, hub, app.Approvals, app.Notifications)
 	app.Cards = card.NewService(db, keyring, hub, app.Notifications, app.Attendance)
+	photos := photo.NewStore(deps.PhotoDirectory, keyring)
+	app.Visitors = visitor.NewService(db, keyring, hub, app.Approvals, app.Notifications, photos, deps.PublicURL)
 	app.Vehicles = vehicle.NewService(db, hub, app.Approvals)
 	app.Decisions = decision.NewService(db, app.Approvals, decision.Features{
 		Attendance: app.Attendance,
 		Vehicles:   app.Vehicles,
+		Visitors:   app.Visitors,
 	})
 	app.Users = user.NewService(db, hub, app.Outbox, app.Cards, deps.InstallURL, app.listDeactivationHooks())
 	app.Jobs = jobs.NewRunner(db, deps.Logger, app.listJobs()...)
@@ -96,12 +102,16 @@ func (app *Application) listDeactivationHooks() []user.DeactivationHook {
 		app.Cards.RevokeOnDeactivation,
 		app.Attendance.CancelUserRequests,
 		app.Vehicles.CancelUserRequests,
+		app.Visitors.CancelHostedVisits,
 	}
 }
 
 func (app *Application) listJobs() []jobs.Job {
 	return []jobs.Job{
 		{Name: "recordAutoOuts", Run: app.Attendance.RecordAutoOuts},
+		{Name: "expireVisits", Run: app.Visitors.ExpireVisits},
+		{Name: "alertOverstays", Run: app.Visitors.AlertOverstays},
+		{Name: "eraseExpiredPhotos", Run: app.Visitors.EraseExpiredPhotos},
 		{Name: "notifyNewApprovers", Run: app.Approvals.NotifyNewApprovers},
 		{Name: "emailUnreadNotifications", Run: app.Notifications.EmailUnread},
 		{Name: "erasePunchLocations", Run: app.Attendance.EraseExpiredLocations},

@@ -11,12 +11,14 @@ import (
 	"lintel/internal/identity"
 	"lintel/internal/postgres"
 	"lintel/internal/vehicle"
+	"lintel/internal/visitor"
 )
 
 // Features holds the service that owns each kind of request.
 type Features struct {
 	Attendance *attendance.Service
 	Vehicles   *vehicle.Service
+	Visitors   *visitor.Service
 }
 
 // Item is a request with the details of its kind. The other details are nil.
@@ -24,12 +26,15 @@ type Item struct {
 	approval.Progress
 	Attendance *attendance.Request
 	Vehicle    *vehicle.Log
+	Visitor    *visitor.Visit
 }
 
 func (s *Service) applyDecision(ctx context.Context, tx *postgres.Tx, caller identity.Caller, input Input) error {
 	switch input.Kind {
 	case approval.KindAttendance:
 		return s.features.Attendance.ApplyDecision(ctx, tx, caller, input.ID, input.Status)
+	case approval.KindVisitor:
+		return s.features.Visitors.ApplyDecision(ctx, tx, caller, input.ID, input.Status)
 	case approval.KindVehicle:
 		return s.applyVehicleDecision(ctx, tx, caller, input)
 	default:
@@ -55,6 +60,12 @@ func (s *Service) loadDetails(
 		requests, err := s.features.Attendance.ListForApproval(ctx, tx, caller, ids)
 		for _, request := range requests {
 			itemsByID[request.ID].Attendance = &request
+		}
+		return err
+	case approval.KindVisitor:
+		visits, err := s.features.Visitors.LoadVisits(ctx, tx, caller, ids)
+		for _, visit := range visits {
+			itemsByID[visit.ID].Visitor = &visit
 		}
 		return err
 	case approval.KindVehicle:

@@ -87,6 +87,7 @@ func toAPIApprovalItem(item decision.Item) generated.ApprovalItem {
 		Approval:      *toAPIApprovalProgress(&item.Progress),
 		Attendance:    mapOptional(item.Attendance, toAPIAttendanceRequest),
 		Vehicle:       mapOptional(item.Vehicle, toAPIVehicleLog),
+		Visitor:       mapOptional(item.Visitor, toAPIVisitor),
 	}
 }
 

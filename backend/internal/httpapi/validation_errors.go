@@ -18,8 +18,11 @@ func newMalformedError(detailFormat string, args ...any) *problem.Error {
 }
 
 func newBodyTooLargeError(maxBytes int64) *problem.Error {
-	return problem.New(problem.TooLarge, "bodyTooLarge", "That's too large to send.",
-		"body exceeds the limit of %d bytes", maxBytes)
+	userMessage := "That's too large to send."
+	if maxMegabytes := maxBytes >> 20; maxMegabytes > 0 {
+		userMessage += fmt.Sprintf(" The limit is %d MB.", maxMegabytes)
+	}
+	return problem.New(problem.TooLarge, "bodyTooLarge", userMessage, "body exceeds the limit of %d bytes", maxBytes)
 }
 
 // newSchemaError describes a kin-openapi error of the value at path, which is empty for the body.

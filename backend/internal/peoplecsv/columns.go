@@ -26,7 +26,7 @@ var fieldsByHeading = indexHeadings(map[field][]string{
 	fieldLastName:  {"last name", "family name", "surname"},
 	fieldEmail:     {"email", "mail", "work email", "employee email"},
 	fieldRoles:     {"role", "roles"},
-	fieldSites:     {"guard site", "guard sites", "site", "sites"},
+	fieldSites:     {"guard site", "guard sites", "sites"},
 	fieldReportingHead: {
 		"reporting head", "reporting head email", "head", "head email", "reports to", "reports to email",
 		"manager", "manager email", "supervisor", "supervisor email",

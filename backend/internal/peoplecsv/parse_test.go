@@ -61,7 +61,7 @@ func TestParseGivesSameRowsForEveryInputForm(t *testing.T) {
 		"no final line break":       strings.TrimSpace(referenceList),
 		"upper-case header":         replaceAll(header, strings.ToUpper(header)),
 		"API names in header":       replaceAll(header, "fullName,email,roles,reporting_head_email,guardSites,annual"),
-		"synonyms in header":        replaceAll(header, "Full name*,E-mail address,Role(s),Manager's email,Site,Annual leave (days)"),
+		"synonyms in header":        replaceAll(header, "Full name*,E-mail address,Role(s),Manager's email,Sites,Annual leave (days)"),
 		"wrapped heading":           replaceAll("Reporting head", "\"Reporting\nhead\""),
 		"empty rows":                "\n" + replaceAll("\n", "\n\n,,,,,\n  \n"),
 		"title rows":                "\"Staff list; March, 2027\nSent by hr@example.com,Name\n\n" + referenceList,

@@ -9,7 +9,6 @@ import (
 	"image"
 	"image/jpeg"
 	_ "image/png" // Registers the PNG decoder with image.Decode.
-	"io"
 
 	"golang.org/x/image/draw"
 	"golang.org/x/sync/semaphore"
@@ -38,11 +37,7 @@ var decodedPixels = semaphore.NewWeighted(MaxPixelCount)
 
 // Sanitize returns the upload as an upright, downscaled JPEG. Only the pixels are re-encoded,
 // so no metadata survives.
-func Sanitize(ctx context.Context, upload io.Reader) ([]byte, error) {
-	content, err := io.ReadAll(io.LimitReader(upload, MaxByteCount+1))
-	if err != nil {
-		return nil, fmt.Errorf("read photo: %w", err)
-	}
+func Sanitize(ctx context.Context, content []byte) ([]byte, error) {
 	pixelCount, err := checkLimits(content)
 	if err != nil {
 		return nil, err

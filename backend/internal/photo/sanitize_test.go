@@ -18,7 +18,7 @@ import (
 
 func sanitizeAndDecode(t *testing.T, upload []byte) image.Image {
 	t.Helper()
-	content, err := Sanitize(t.Context(), bytes.NewReader(upload))
+	content, err := Sanitize(t.Context(), upload)
 	require.NoError(t, err)
 	decoded, err := jpeg.Decode(bytes.NewReader(content))
 	require.NoError(t, err)
@@ -43,7 +43,7 @@ func TestSanitizeRemovesMetadata(t *testing.T) {
 	upload := phototest.AddExif(phototest.EncodeJPEG(t, 64, 32), binary.BigEndian, 1)
 	require.Contains(t, string(upload), phototest.MetadataMarker)
 
-	actual, err := Sanitize(t.Context(), bytes.NewReader(upload))
+	actual, err := Sanitize(t.Context(), upload)
 
 	require.NoError(t, err)
 	assert.NotContains(t, string(actual), phototest.MetadataMarker)
@@ -118,7 +118,7 @@ func TestSanitizeRejectsInvalidUpload(t *testing.T) {
 	}
 	for name, testCase := range testCases {
 		t.Run(name, func(t *testing.T) {
-			_, err := Sanitize(t.Context(), bytes.NewReader(testCase.upload))
+			_, err := Sanitize(t.Context(), testCase.upload)
 
 			assert.ErrorIs(t, err, testCase.expected)
 		})

@@ -18,16 +18,16 @@ type Store struct {
 	keyring   *encryption.Keyring
 }
 
-// NewStore creates directory if it is missing.
-func NewStore(directory string, keyring *encryption.Keyring) (*Store, error) {
-	if err := os.MkdirAll(directory, 0o700); err != nil {
-		return nil, fmt.Errorf("create photo directory: %w", err)
-	}
-	return &Store{directory: directory, keyring: keyring}, nil
+// NewStore returns a Store that creates directory on its first write.
+func NewStore(directory string, keyring *encryption.Keyring) *Store {
+	return &Store{directory: directory, keyring: keyring}
 }
 
 // Write encrypts and stores content.
 func (s *Store) Write(id uuid.UUID, content []byte) error {
+	if err := os.MkdirAll(s.directory, 0o700); err != nil {
+		return fmt.Errorf("create photo directory: %w", err)
+	}
 	if err := os.WriteFile(s.getPath(id), s.keyring.Encrypt(content), 0o600); err != nil {
 		return fmt.Errorf("write photo id=%s: %w", id, err)
 	}

@@ -18,6 +18,13 @@ func (s *Service) DecideVisit(
 	ctx context.Context, caller identity.Caller, id uuid.UUID, status approval.Status, comment string,
 ) (Visit, error) {
 	return postgres.InTransactionResult(ctx, s.db, func(tx *postgres.Tx) (Visit, error) {
+		visit, err := s.loadVisit(ctx, tx, caller, id)
+		if err != nil {
+			return Visit{}, err
+		}
+		if visit.Approval == nil && mayRead(caller, visit) {
+			return visit, checkRepeatsHostApproval(caller, visit, status)
+		}
 		decision := approval.Decision{ID: id, Kind: approval.KindVisitor, Status: status, Comment: comment}
 		outcome, err := s.approvals.Decide(ctx, tx, caller, decision)
 		if err == nil && !outcome.IsRetry {
@@ -28,6 +35,15 @@ func (s *Service) DecideVisit(
 		}
 		return s.loadVisit(ctx, tx, caller, id)
 	})
+}
+
+// checkRepeatsHostApproval answers a decision on a visit that its host approved on creation.
+func checkRepeatsHostApproval(caller identity.Caller, visit Visit, status approval.Status) error {
+	if visit.HostID == caller.UserID && status == approval.StatusApproved {
+		return nil
+	}
+	return problem.New(problem.Conflict, "alreadyDecided", fmt.Sprintf("Already approved by %s.", visit.HostName),
+		"visitor id=%s was approved on creation by hostId=%s", visit.ID, visit.HostID)
 }
 
 // ApplyDecision sets the status of a pending visit, and issues its pass on approval.

@@ -31,15 +31,15 @@ type listKey struct {
 
 // ListVisits returns the visits that the caller may read.
 func (s *Service) ListVisits(ctx context.Context, caller identity.Caller, filter Filter) (pagination.Page[Visit], error) {
-	listIDs := listCurrentIDs
+	listIDs := s.listCurrentIDs
 	if filter.View == viewPast {
-		listIDs = listPastIDs
+		listIDs = s.listPastIDs
+	}
+	ids, err := listIDs(ctx, caller, filter, s.db.Now())
+	if err != nil {
+		return pagination.Page[Visit]{}, fmt.Errorf("list visitors for view=%q: %w", filter.View, err)
 	}
 	visits, err := postgres.InTransactionResult(ctx, s.db, func(tx *postgres.Tx) ([]Visit, error) {
-		ids, err := listIDs(ctx, tx, caller, filter)
-		if err != nil {
-			return nil, fmt.Errorf("list visitors for view=%q: %w", filter.View, err)
-		}
 		return s.LoadVisits(ctx, tx, caller, ids)
 	})
 	if err != nil {
@@ -50,32 +50,32 @@ func (s *Service) ListVisits(ctx context.Context, caller identity.Caller, filter
 	})
 }
 
-func listCurrentIDs(ctx context.Context, tx *postgres.Tx, caller identity.Caller, filter Filter) ([]uuid.UUID, error) {
+func (s *Service) listCurrentIDs(ctx context.Context, caller identity.Caller, filter Filter, now time.Time) ([]uuid.UUID, error) {
 	cursor, err := pagination.DecodeCursor(filter.Page, listKey{})
 	if err != nil {
 		return nil, err
 	}
 	supervisorID, guardedSiteIDs := getRoleScope(caller)
-	return tx.ListCurrentVisitorIDs(ctx, postgres.ListCurrentVisitorIDsParams{
+	return s.db.WithCustomPlans().ListCurrentVisitorIDs(ctx, postgres.ListCurrentVisitorIDsParams{
 		OrganizationID: caller.Organization.ID, UserID: caller.UserID, IsAdmin: caller.IsAdmin(),
 		SupervisorID: supervisorID, SiteIDs: guardedSiteIDs,
 		ViewName: filter.View, SiteID: filter.SiteID, Pattern: postgres.BuildSearchPattern(filter.Search),
-		StartOfToday: getStartOfDay(caller, tx.Now, 0), EndOfToday: getStartOfDay(caller, tx.Now, 1),
+		StartOfToday: getStartOfDay(caller, now, 0), EndOfToday: getStartOfDay(caller, now, 1),
 		CursorRank: cursor.Rank, CursorAt: cursor.At, CursorID: cursor.ID, RowLimit: filter.Page.GetQueryLimit(),
 	})
 }
 
-func listPastIDs(ctx context.Context, tx *postgres.Tx, caller identity.Caller, filter Filter) ([]uuid.UUID, error) {
+func (s *Service) listPastIDs(ctx context.Context, caller identity.Caller, filter Filter, now time.Time) ([]uuid.UUID, error) {
 	cursor, err := pagination.DecodeCursor(filter.Page, pagination.MaxTimeKey)
 	if err != nil {
 		return nil, err
 	}
 	supervisorID, guardedSiteIDs := getRoleScope(caller)
-	return tx.ListPastVisitorIDs(ctx, postgres.ListPastVisitorIDsParams{
+	return s.db.WithCustomPlans().ListPastVisitorIDs(ctx, postgres.ListPastVisitorIDsParams{
 		OrganizationID: caller.Organization.ID, UserID: caller.UserID, IsAdmin: caller.IsAdmin(),
 		SupervisorID: supervisorID, SiteIDs: guardedSiteIDs,
 		SiteID: filter.SiteID, Pattern: postgres.BuildSearchPattern(filter.Search),
-		StartOfToday: getStartOfDay(caller, tx.Now, 0),
+		StartOfToday: getStartOfDay(caller, now, 0),
 		CursorAt:     cursor.At, CursorID: cursor.ID, RowLimit: filter.Page.GetQueryLimit(),
 	})
 }

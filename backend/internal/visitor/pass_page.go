@@ -5,20 +5,17 @@ import (
 	"context"
 	_ "embed"
 	"fmt"
-	"html/template"
-	"strings"
 	"time"
-
-	"github.com/skip2/go-qrcode"
 
 	"lintel/internal/calendar"
 	"lintel/internal/postgres"
+	"lintel/internal/webpage"
 )
 
 //go:embed pass_page.gohtml
 var passPageSource string
 
-var passPageTemplate = template.Must(template.New("pass").Parse(passPageSource))
+var passPageTemplate = webpage.MustParse(passPageSource)
 
 // passPage is all that the public page shows. It has no phone number or photo.
 type passPage struct {
@@ -28,16 +25,10 @@ type passPage struct {
 	PassCode         string
 	StatusLabel      string
 	IsValidNow       bool
-	QR               qrImage
 	Details          []passDetail
 }
 
 type passDetail struct{ Label, Value string }
-
-type qrImage struct {
-	Size int
-	Path string
-}
 
 // RenderPassPage returns the HTML behind a pass link. An unknown, cancelled and ended pass all give
 // the same page, with isAvailable false.
@@ -52,11 +43,8 @@ func (s *Service) RenderPassPage(ctx context.Context, token string) (_ *bytes.Bu
 			return nil, false, fmt.Errorf("build pass page of visitor id=%s: %w", row.Visitor.ID, err)
 		}
 	}
-	var document bytes.Buffer
-	if err := passPageTemplate.Execute(&document, page); err != nil {
-		return nil, false, fmt.Errorf("render pass page: %w", err)
-	}
-	return &document, page != nil, nil
+	document, err := passPageTemplate.Render(page)
+	return document, page != nil, err
 }
 
 func hasPassPage(visit postgres.Visitor, now time.Time) bool {
@@ -74,13 +62,9 @@ func (s *Service) buildPassPage(row postgres.GetVisitorByPassTokenRow, now time.
 	if err != nil {
 		return nil, err
 	}
-	qr, err := encodeQR(passCode)
-	if err != nil {
-		return nil, err
-	}
 	return &passPage{
 		OrganizationName: row.OrganizationName, VisitorName: visit.Name, Company: visit.Company,
-		PassCode: passCode, QR: qr, StatusLabel: getPassStatusLabel(visit, now), IsValidNow: isInWindow(visit, now),
+		PassCode: passCode, StatusLabel: getPassStatusLabel(visit, now), IsValidNow: isInWindow(visit, now),
 		Details: append(listWindowDetails(visit, location), passDetail{"Site", row.SiteName}, passDetail{"Host", row.HostName}),
 	}, nil
 }
@@ -106,21 +90,4 @@ func listWindowDetails(visit postgres.Visitor, location *time.Location) []passDe
 		}
 	}
 	return []passDetail{{"From", start.Format(dateTimeLayout + " MST")}, {"Until", end.Format(dateTimeLayout + " MST")}}
-}
-
-func encodeQR(content string) (qrImage, error) {
-	code, err := qrcode.New(content, qrcode.High)
-	if err != nil {
-		return qrImage{}, fmt.Errorf("encode QR code: %w", err)
-	}
-	bitmap := code.Bitmap()
-	var path strings.Builder
-	for y, modules := range bitmap {
-		for x, isDark := range modules {
-			if isDark {
-				fmt.Fprintf(&path, "M%d %dh1v1h-1z", x, y)
-			}
-		}
-	}
-	return qrImage{Size: len(bitmap), Path: path.String()}, nil
 }

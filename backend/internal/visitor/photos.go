@@ -4,7 +4,6 @@ import (
 	"context"
 	"errors"
 	"fmt"
-	"io"
 	"io/fs"
 
 	"github.com/google/uuid"
@@ -16,7 +15,7 @@ import (
 )
 
 // UploadPhoto stores a photo that the caller can then attach to a new visit.
-func (s *Service) UploadPhoto(ctx context.Context, caller identity.Caller, id uuid.UUID, upload io.Reader) error {
+func (s *Service) UploadPhoto(ctx context.Context, caller identity.Caller, id uuid.UUID, upload []byte) error {
 	content, err := photo.Sanitize(ctx, upload)
 	if err != nil {
 		return translatePhotoError(err)
