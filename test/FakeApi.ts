@@ -115,8 +115,9 @@ export class FakeApi {
       });
     }
 
+    const isJson = config.headers['Content-Type'] === 'application/json';
     const request = {
-      body: typeof config.data === 'string' ? JSON.parse(config.data) : config.data,
+      body: isJson && config.data ? JSON.parse(config.data) : config.data,
       path: { ...matchPath(route.urlTemplate, url.pathname)?.groups },
       query: Object.fromEntries(url.searchParams),
       token: config.headers.Authorization?.toString().replace('Bearer ', ''),
