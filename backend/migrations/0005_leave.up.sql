@@ -26,12 +26,18 @@ CREATE TABLE leave_requests (
     reason_encrypted bytea,
     status text NOT NULL DEFAULT 'pending'
         CHECK (status IN ('pending', 'approved', 'rejected', 'cancelled')),
+    cancelled_by uuid,
+    cancellation_reason_encrypted bytea,
     created_at timestamptz NOT NULL,
     UNIQUE (organization_id, id),
+    CHECK (half IS NULL OR start_date = end_date),
+    FOREIGN KEY (organization_id, cancelled_by) REFERENCES users (organization_id, id),
     FOREIGN KEY (organization_id, user_id) REFERENCES users (organization_id, id),
     FOREIGN KEY (organization_id, type_id) REFERENCES leave_types (organization_id, id)
 );
 CREATE INDEX leave_requests_user_idx ON leave_requests (user_id, start_date, id);
+CREATE INDEX leave_requests_end_date_idx ON leave_requests (organization_id, end_date)
+    WHERE status IN ('pending', 'approved');
 
 -- The dates a request was counted on, which later holidays and work weeks do not change.
 CREATE TABLE leave_dates (
@@ -58,6 +64,28 @@ JOIN leave_requests ON leave_requests.id = leave_dates.request_id
 JOIN leave_types ON leave_types.id = leave_requests.type_id
 WHERE leave_requests.status = 'approved'
 GROUP BY leave_dates.organization_id, leave_dates.user_id, leave_dates.date;
+
+CREATE TABLE leave_adjustments (
+    id uuid PRIMARY KEY,
+    organization_id uuid NOT NULL,
+    user_id uuid NOT NULL,
+    type_id uuid NOT NULL,
+    year integer NOT NULL,
+    days double precision NOT NULL CHECK (days <> 0),
+    reason_encrypted bytea NOT NULL,
+    created_by uuid NOT NULL,
+    created_at timestamptz NOT NULL,
+    FOREIGN KEY (organization_id, user_id) REFERENCES users (organization_id, id),
+    FOREIGN KEY (organization_id, type_id) REFERENCES leave_types (organization_id, id),
+    FOREIGN KEY (organization_id, created_by) REFERENCES users (organization_id, id)
+);
+CREATE INDEX leave_adjustments_user_idx ON leave_adjustments (user_id, created_at, id);
+
+CREATE VIEW leave_adjustment_details AS
+SELECT leave_adjustments.*, leave_types.name AS type_name, users.full_name AS created_by_name
+FROM leave_adjustments
+JOIN leave_types ON leave_types.id = leave_adjustments.type_id
+JOIN users ON users.id = leave_adjustments.created_by;
 
 CREATE TABLE holidays (
     id uuid PRIMARY KEY,
