@@ -43,9 +43,9 @@ func NewService(
 	return &Service{db: db, keyring: keyring, hub: hub, approvals: approvals, notifications: notifications}
 }
 
-// getReadableUser returns the user with userID, or the caller when userID is nil, provided that the
-// caller may read their attendance.
-func getReadableUser(
+// GetReadableUser returns the user with userID, or the caller when userID is nil, provided that the
+// caller may read their attendance and leave.
+func GetReadableUser(
 	ctx context.Context, queries *postgres.Queries, caller identity.Caller, userID *uuid.UUID,
 ) (postgres.User, error) {
 	if userID == nil {

@@ -38,7 +38,7 @@ type EditResult struct {
 // edit of someone else's day applies at once.
 func (s *Service) CreateEdit(ctx context.Context, caller identity.Caller, edit Edit) (Request, error) {
 	return postgres.InTransactionResult(ctx, s.db, func(tx *postgres.Tx) (Request, error) {
-		user, err := getReadableUser(ctx, tx.Queries, caller, edit.UserID)
+		user, err := GetReadableUser(ctx, tx.Queries, caller, edit.UserID)
 		if err != nil {
 			return Request{}, err
 		}

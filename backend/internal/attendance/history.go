@@ -43,7 +43,7 @@ func (s *Service) GetHistory(ctx context.Context, caller identity.Caller, query 
 	if err != nil {
 		return History{}, err
 	}
-	user, err := getReadableUser(ctx, s.db.Queries, caller, query.UserID)
+	user, err := GetReadableUser(ctx, s.db.Queries, caller, query.UserID)
 	if err != nil {
 		return History{}, err
 	}

@@ -53,7 +53,7 @@ func (s *Service) ListRequests(
 		return pagination.Page[Request]{}, err
 	}
 	requests, err := postgres.InTransactionResult(ctx, s.db, func(tx *postgres.Tx) ([]Request, error) {
-		user, err := getReadableUser(ctx, tx.Queries, caller, userID)
+		user, err := GetReadableUser(ctx, tx.Queries, caller, userID)
 		if err != nil {
 			return nil, err
 		}

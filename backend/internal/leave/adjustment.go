@@ -127,7 +127,7 @@ func (s *Service) ListAdjustments(
 	if err != nil {
 		return result, err
 	}
-	user, err := attendance.LoadReadableUser(ctx, s.db.Queries, caller, userID)
+	user, err := attendance.GetReadableUser(ctx, s.db.Queries, caller, userID)
 	if err != nil {
 		return result, err
 	}

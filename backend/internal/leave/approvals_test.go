@@ -15,12 +15,9 @@ import (
 	"lintel/internal/servertest"
 )
 
-func (f fixture) getAttendanceStatuses(date string) (statuses []string) {
-	type dayList struct{ Items []struct{ Status string } }
-	for _, day := range servertest.Decode[dayList](f.employee.Get("/attendance?from=" + date + "&to=" + date)).Items {
-		statuses = append(statuses, day.Status)
-	}
-	return statuses
+func (f fixture) getAttendanceStatus(date string) generated.AttendanceStatus {
+	response := f.employee.Get("/attendance?from=" + date + "&to=" + date)
+	return servertest.Decode[generated.AttendanceDayList](response).Items[0].Status
 }
 
 func TestConcurrentApprovalsDeductAndNotifyOnce(t *testing.T) {
@@ -88,7 +85,7 @@ func TestApprovedLeaveAppearsInAttendance(t *testing.T) {
 
 	f.createApproved("2027-03-08", "2027-03-08")
 
-	assert.Equal(t, []string{"leave"}, f.getAttendanceStatuses("2027-03-08"))
+	assert.Equal(t, generated.AttendanceStatusLeave, f.getAttendanceStatus("2027-03-08"))
 }
 
 func TestLeaveSuspendsAMarkUntilItIsCancelled(t *testing.T) {
@@ -97,10 +94,10 @@ func TestLeaveSuspendsAMarkUntilItIsCancelled(t *testing.T) {
 	f.supervisor.Post("/attendance/marks", mark).RequireSuccess()
 
 	request := f.createApproved("2027-03-05", "2027-03-05")
-	assert.Equal(t, []string{"leave"}, f.getAttendanceStatuses("2027-03-05"))
+	assert.Equal(t, generated.AttendanceStatusLeave, f.getAttendanceStatus("2027-03-05"))
 
 	sendCancellation(f.Admin, request.ID).RequireSuccess()
-	assert.Equal(t, []string{"present"}, f.getAttendanceStatuses("2027-03-05"))
+	assert.Equal(t, generated.AttendanceStatusPresent, f.getAttendanceStatus("2027-03-05"))
 }
 
 func TestDecisionReachesTheRequesterLive(t *testing.T) {

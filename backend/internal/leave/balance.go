@@ -30,7 +30,7 @@ type BalanceList struct {
 
 // ListBalances returns the balances of userID in year. They default to the caller and this year.
 func (s *Service) ListBalances(ctx context.Context, caller identity.Caller, userID *uuid.UUID, year *int) (BalanceList, error) {
-	user, err := attendance.LoadReadableUser(ctx, s.db.Queries, caller, userID)
+	user, err := attendance.GetReadableUser(ctx, s.db.Queries, caller, userID)
 	if err != nil {
 		return BalanceList{}, err
 	}

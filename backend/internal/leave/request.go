@@ -33,7 +33,7 @@ func (s *Service) Get(ctx context.Context, caller identity.Caller, id uuid.UUID)
 		if err != nil {
 			return Request{}, err
 		}
-		if _, err := attendance.LoadReadableUser(ctx, tx.Queries, caller, &request.UserID); err != nil {
+		if _, err := attendance.GetReadableUser(ctx, tx.Queries, caller, &request.UserID); err != nil {
 			return Request{}, err
 		}
 		return request, nil
@@ -49,7 +49,7 @@ func (s *Service) List(
 		return pagination.Page[Request]{}, err
 	}
 	requests, err := postgres.InTransactionResult(ctx, s.db, func(tx *postgres.Tx) ([]Request, error) {
-		user, err := attendance.LoadReadableUser(ctx, tx.Queries, caller, userID)
+		user, err := attendance.GetReadableUser(ctx, tx.Queries, caller, userID)
 		if err != nil {
 			return nil, err
 		}
