@@ -20,7 +20,9 @@ import (
 const organizationAge = 60 * 24 * time.Hour
 
 // featureSeeds add each feature's history, in this order.
-var featureSeeds = []func(ctx context.Context, s *seeder) error{}
+var featureSeeds = []func(ctx context.Context, s *seeder) error{
+	seedLeave,
+}
 
 // seeder builds one organization through the real services, so its data obeys every rule.
 type seeder struct {

@@ -120,6 +120,7 @@ components:
         approval: { $ref: '#/components/schemas/ApprovalProgress' }
         attendance: { $ref: '#/components/schemas/AttendanceRequest' }
         visitor: { $ref: '#/components/schemas/Visitor' }
+        leave: { $ref: '#/components/schemas/LeaveApproval' }
         vehicle: { $ref: '#/components/schemas/VehicleLog' }
     ApprovalPage:
       type: object

@@ -15,6 +15,7 @@ import (
 	"lintel/internal/encryption"
 	"lintel/internal/gate"
 	"lintel/internal/jobs"
+	"lintel/internal/leave"
 	"lintel/internal/mail"
 	"lintel/internal/notification"
 	"lintel/internal/organization"
@@ -58,6 +59,7 @@ type Application struct {
 	Cards         *card.Service
 	Decisions     *decision.Service
 	Gates         *gate.Service
+	Leave         *leave.Service
 	Notifications *notification.Service
 	Organizations *organization.Service
 	Sites         *site.Service
@@ -86,9 +88,11 @@ func New(deps Dependencies) *Application {
 	app.Cards = card.NewService(db, keyring, hub, app.Notifications, app.Attendance)
 	photos := photo.NewStore(deps.PhotoDirectory, keyring)
 	app.Visitors = visitor.NewService(db, keyring, hub, app.Approvals, app.Notifications, photos, deps.PublicURL)
+	app.Leave = leave.NewService(db, keyring, hub, app.Approvals, app.Notifications, app.Attendance)
 	app.Vehicles = vehicle.NewService(db, hub, app.Approvals)
 	app.Decisions = decision.NewService(db, app.Approvals, decision.Features{
 		Attendance: app.Attendance,
+		Leave:      app.Leave,
 		Vehicles:   app.Vehicles,
 		Visitors:   app.Visitors,
 	})
@@ -101,6 +105,7 @@ func (app *Application) listDeactivationHooks() []user.DeactivationHook {
 	return []user.DeactivationHook{
 		app.Cards.RevokeOnDeactivation,
 		app.Attendance.CancelUserRequests,
+		app.Leave.CancelUserRequests,
 		app.Vehicles.CancelUserRequests,
 		app.Visitors.CancelHostedVisits,
 	}

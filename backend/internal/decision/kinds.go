@@ -9,6 +9,7 @@ import (
 	"lintel/internal/approval"
 	"lintel/internal/attendance"
 	"lintel/internal/identity"
+	"lintel/internal/leave"
 	"lintel/internal/postgres"
 	"lintel/internal/vehicle"
 	"lintel/internal/visitor"
@@ -17,6 +18,7 @@ import (
 // Features holds the service that owns each kind of request.
 type Features struct {
 	Attendance *attendance.Service
+	Leave      *leave.Service
 	Vehicles   *vehicle.Service
 	Visitors   *visitor.Service
 }
@@ -25,6 +27,7 @@ type Features struct {
 type Item struct {
 	approval.Progress
 	Attendance *attendance.Request
+	Leave      *leave.ApprovalDetails
 	Vehicle    *vehicle.Log
 	Visitor    *visitor.Visit
 }
@@ -33,6 +36,8 @@ func (s *Service) applyDecision(ctx context.Context, tx *postgres.Tx, caller ide
 	switch input.Kind {
 	case approval.KindAttendance:
 		return s.features.Attendance.ApplyDecision(ctx, tx, caller, input.ID, input.Status)
+	case approval.KindLeave:
+		return s.features.Leave.ApplyDecision(ctx, tx, caller, input.ID, input.Status)
 	case approval.KindVisitor:
 		return s.features.Visitors.ApplyDecision(ctx, tx, caller, input.ID, input.Status)
 	case approval.KindVehicle:
@@ -60,6 +65,12 @@ func (s *Service) loadDetails(
 		requests, err := s.features.Attendance.ListForApproval(ctx, tx, caller, ids)
 		for _, request := range requests {
 			itemsByID[request.ID].Attendance = &request
+		}
+		return err
+	case approval.KindLeave:
+		requests, err := s.features.Leave.ListForApproval(ctx, tx, caller, ids)
+		for _, request := range requests {
+			itemsByID[request.ID].Leave = &request
 		}
 		return err
 	case approval.KindVisitor:

@@ -86,6 +86,7 @@ func toAPIApprovalItem(item decision.Item) generated.ApprovalItem {
 		CreatedAt:     item.CreatedAt,
 		Approval:      *toAPIApprovalProgress(&item.Progress),
 		Attendance:    mapOptional(item.Attendance, toAPIAttendanceRequest),
+		Leave:         mapOptional(item.Leave, toAPILeaveApproval),
 		Vehicle:       mapOptional(item.Vehicle, toAPIVehicleLog),
 		Visitor:       mapOptional(item.Visitor, toAPIVisitor),
 	}
