@@ -10,6 +10,8 @@ interface ListRowProps {
   title: string;
   titleColor?: ColorName;
   subtitle?: string;
+  /** Truncates the subtitle, which otherwise wraps. */
+  subtitleLineCount?: number;
   /** Usually an `Avatar` or an `IconCircle`. */
   leading?: ReactNode;
   /** Secondary text at the end of the row, such as a count or an age. */
@@ -29,6 +31,7 @@ export function ListRow({
   title,
   titleColor,
   subtitle,
+  subtitleLineCount,
   leading,
   value,
   trailing,
@@ -45,7 +48,7 @@ export function ListRow({
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="caption" color="textSecondary">
+          <Text variant="caption" color="textSecondary" numberOfLines={subtitleLineCount}>
             {subtitle}
           </Text>
         ) : null}

@@ -6,6 +6,13 @@ export function createTextSchema(maxLength: number, requiredMessage?: string): z
   return requiredMessage ? schema.min(1, requiredMessage) : schema;
 }
 
+export function createEmailSchema(requiredMessage: string): z.ZodString {
+  return createTextSchema(254, requiredMessage).regex(
+    z.regexes.unicodeEmail,
+    'Enter an email address like name@company.com',
+  );
+}
+
 interface NumberSchemaOptions {
   min: number;
   max: number;
@@ -43,3 +50,6 @@ export function createPersonSchema(
 
 /** The value of a `WorkWeekField`. */
 export const workWeekSchema = z.array(z.number()).min(1, 'Choose at least one day');
+
+/** A field that keeps its text while it is hidden, but is neither validated nor sent. */
+export const hiddenFieldSchema = z.string().transform(() => undefined);

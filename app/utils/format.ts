@@ -13,6 +13,7 @@ const datePatterns = {
   withYear: 'd MMM yyyy',
   dayMonth: 'd MMM',
   month: 'MMMM yyyy',
+  shortMonth: 'MMM',
   weekday: 'EEE',
   day: 'd',
 };

@@ -8,14 +8,11 @@ import { requestSignInCode } from '../../api/generated';
 import { Banner, Button, ErrorBanner, Icon, Row, Text, TextField } from '../../components';
 import { useSession } from '../../context/AppStoresContext';
 import { useFormSubmission } from '../../hooks/useFormSubmission';
-import { createTextSchema } from '../../utils/formSchemas';
+import { createEmailSchema } from '../../utils/formSchemas';
 import { SignInLayout } from './SignInLayout';
 
 const schema = z.object({
-  email: createTextSchema(254, 'Enter your work email').regex(
-    z.regexes.unicodeEmail,
-    'Enter an email address like name@company.com',
-  ),
+  email: createEmailSchema('Enter your work email'),
 });
 
 interface EmailStepProps {
