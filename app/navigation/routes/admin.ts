@@ -1,3 +1,13 @@
+import { AuditLogScreen } from '../../screens/audit/AuditLogScreen';
+import { PeopleScreen } from '../../screens/people/PeopleScreen';
+import { PersonFormScreen } from '../../screens/people/PersonFormScreen';
+import { PersonScreen } from '../../screens/people/PersonScreen';
+import { PolicyScreen } from '../../screens/policy/PolicyScreen';
+import { GateFormScreen } from '../../screens/sites/GateFormScreen';
+import { GateScreen } from '../../screens/sites/GateScreen';
+import { SiteFormScreen } from '../../screens/sites/SiteFormScreen';
+import { SiteScreen } from '../../screens/sites/SiteScreen';
+import { SitesScreen } from '../../screens/sites/SitesScreen';
 import type { RouteGroup } from './RouteGroup';
 
 export type AdminParamList = {
@@ -13,4 +23,15 @@ export type AdminParamList = {
   AuditLog: undefined;
 };
 
-export const adminRoutes: RouteGroup<AdminParamList> = {};
+export const adminRoutes: RouteGroup<AdminParamList> = {
+  People: PeopleScreen,
+  Person: PersonScreen,
+  PersonForm: PersonFormScreen,
+  Sites: SitesScreen,
+  Site: SiteScreen,
+  SiteForm: SiteFormScreen,
+  Gate: GateScreen,
+  GateForm: GateFormScreen,
+  Policy: PolicyScreen,
+  AuditLog: AuditLogScreen,
+};
