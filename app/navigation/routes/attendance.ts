@@ -1,12 +1,26 @@
+import type { TeamFilter } from '../../api/generated';
+import { AttendanceDayScreen } from '../../screens/attendance/AttendanceDayScreen';
+import { AttendanceRequestsScreen } from '../../screens/attendance/AttendanceRequestsScreen';
+import { AttendanceScreen } from '../../screens/attendance/AttendanceScreen';
+import { CorrectionFormScreen } from '../../screens/attendance/CorrectionFormScreen';
+import { MarkAttendanceScreen } from '../../screens/attendance/MarkAttendanceScreen';
+import { TeamScreen } from '../../screens/attendance/TeamScreen';
 import type { RouteGroup } from './RouteGroup';
 
 export type AttendanceParamList = {
   Attendance: { userId?: string } | undefined;
   AttendanceDay: { date: string; userId?: string };
   CorrectionForm: { date?: string; inTime?: string; outTime?: string; userId?: string } | undefined;
-  AttendanceRequests: undefined;
-  Team: { status?: string; siteId?: string; date?: string } | undefined;
-  MarkAttendance: undefined;
+  AttendanceRequests: { userId?: string } | undefined;
+  Team: { status?: TeamFilter; siteId?: string; date?: string } | undefined;
+  MarkAttendance: { date?: string } | undefined;
 };
 
-export const attendanceRoutes: RouteGroup<AttendanceParamList> = {};
+export const attendanceRoutes: RouteGroup<AttendanceParamList> = {
+  Attendance: AttendanceScreen,
+  AttendanceDay: AttendanceDayScreen,
+  CorrectionForm: CorrectionFormScreen,
+  AttendanceRequests: AttendanceRequestsScreen,
+  Team: TeamScreen,
+  MarkAttendance: MarkAttendanceScreen,
+};

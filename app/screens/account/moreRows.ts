@@ -17,11 +17,46 @@ interface MoreSection {
   rows: MoreRow[];
 }
 
-const personalRows: MoreRow[] = [];
+const personalRows: MoreRow[] = [
+  {
+    title: 'Attendance',
+    icon: 'calendar-outline',
+    tone: 'success',
+    onPress: (navigation) => navigation.navigate('Attendance'),
+  },
+];
 
-const workplaceRows: MoreRow[] = [];
+const workplaceRows: MoreRow[] = [
+  {
+    title: 'Team',
+    icon: 'people-circle-outline',
+    permission: 'canApprove',
+    onPress: (navigation) => navigation.navigate('Team'),
+  },
+];
 
-const adminRows: MoreRow[] = [];
+const adminRows: MoreRow[] = [
+  {
+    title: 'People',
+    icon: 'person-outline',
+    onPress: (navigation) => navigation.navigate('People'),
+  },
+  {
+    title: 'Sites and gates',
+    icon: 'business-outline',
+    onPress: (navigation) => navigation.navigate('Sites'),
+  },
+  {
+    title: 'Policy',
+    icon: 'options-outline',
+    onPress: (navigation) => navigation.navigate('Policy'),
+  },
+  {
+    title: 'Audit log',
+    icon: 'document-text-outline',
+    onPress: (navigation) => navigation.navigate('AuditLog'),
+  },
+];
 
 const settingsRows: MoreRow[] = [
   {
