@@ -1,4 +1,4 @@
-import { act, render } from '@testing-library/react-native';
+import { act, fireEventAsync, render, screen } from '@testing-library/react-native';
 
 import { App } from '../app/App';
 import { preparePhone, TEST_API_URL, type Phone, type PhoneOptions } from './preparePhone';
@@ -9,4 +9,8 @@ export async function renderApp(options: PhoneOptions = {}): Promise<Phone> {
   render(<App services={phone.services} apiUrl={TEST_API_URL} />);
   await act(async () => undefined);
   return phone;
+}
+
+export async function openTab(name: string): Promise<void> {
+  await fireEventAsync.press(await screen.findByLabelText(name));
 }

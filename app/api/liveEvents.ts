@@ -1,4 +1,5 @@
 import type { Unsubscribe, WebSocketConnection, WebSocketFactory } from '../services';
+import { getBackoffDelayMs } from '../utils/backoff';
 import type { LiveMessage } from './generated';
 
 const UNAUTHORIZED_CLOSE_CODE = 4401;
@@ -71,7 +72,10 @@ export function subscribeToLiveEvents(options: LiveEventOptions): Unsubscribe {
 
   function scheduleRetry(): void {
     connection.close();
-    restartTimer(openConnection, getRetryDelayMs(failureCount));
+    restartTimer(
+      openConnection,
+      getBackoffDelayMs(failureCount, INITIAL_RETRY_DELAY_MS, MAX_RETRY_DELAY_MS),
+    );
     failureCount += 1;
     options.onInterrupted();
   }
@@ -82,10 +86,4 @@ export function subscribeToLiveEvents(options: LiveEventOptions): Unsubscribe {
     queuedTopics.clear();
     connection.close();
   };
-}
-
-/** The jitter spreads out the clients that a server restart disconnects together. */
-function getRetryDelayMs(failureCount: number): number {
-  const maxDelayMs = Math.min(INITIAL_RETRY_DELAY_MS * 2 ** failureCount, MAX_RETRY_DELAY_MS);
-  return maxDelayMs * (0.5 + Math.random() / 2);
 }

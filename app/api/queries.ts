@@ -28,13 +28,6 @@ export function invalidateTags(queryClient: QueryClient, tags: readonly string[]
   });
 }
 
-/** Spread after a generated `…InfiniteOptions()` to page through an `{items, nextCursor}` list. */
-export const pagedQueryOptions = {
-  initialPageParam: {},
-  getNextPageParam: (page: { nextCursor?: string | null }): string | undefined =>
-    page.nextCursor ?? undefined,
-};
-
 /** Spread into a query's options to keep its last response, encrypted, for an offline start. */
 export const persistedQueryOptions = {
   gcTime: Infinity,

@@ -21,7 +21,7 @@ interface AccountProviderProps {
 export function AccountProvider({ userId, children }: AccountProviderProps): ReactElement | null {
   const services = useServices();
   const { sessionStore } = useAppStores();
-  const account = useLoadedValue(() => loadAccount(services, userId));
+  const account = useLoadedValue(() => loadAccount(services, sessionStore, userId));
 
   useEffect(() => {
     if (!account) return;

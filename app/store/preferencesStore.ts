@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
+import type { PunchMethod } from '../api/generated';
 import type { KeyValueStorage } from '../services';
 import type { ColorScheme } from '../theme';
 
@@ -13,11 +14,12 @@ export interface DevicePreferences {
 
 /** Choices that belong to one user of the phone. */
 export interface UserPreferences {
-  punchMethod: 'nfc' | 'qr' | 'ble';
+  punchMethod: PunchMethod;
   isAutoPunchOutReminderOn: boolean;
   isSiteExitReminderOn: boolean;
   /** The gate at which a guard is working. */
   guardGateId: string | null;
+  isSetupGuideHidden: boolean;
   /** What a guard's scan records. */
   scanMode: 'auto' | 'in' | 'out' | 'verifyOnly';
 }
@@ -37,6 +39,7 @@ export function loadUserPreferences(
     isAutoPunchOutReminderOn: true,
     isSiteExitReminderOn: false,
     guardGateId: null,
+    isSetupGuideHidden: false,
     scanMode: 'auto',
   });
 }

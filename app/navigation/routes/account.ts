@@ -1,5 +1,6 @@
 import { AppearanceScreen } from '../../screens/account/AppearanceScreen';
 import { ProfileScreen } from '../../screens/account/ProfileScreen';
+import { RemindersScreen } from '../../screens/account/RemindersScreen';
 import type { RouteGroup } from './RouteGroup';
 
 export type AccountParamList = {
@@ -11,4 +12,5 @@ export type AccountParamList = {
 export const accountRoutes: RouteGroup<AccountParamList> = {
   Profile: ProfileScreen,
   Appearance: AppearanceScreen,
+  Reminders: RemindersScreen,
 };

@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { ConfirmSheet } from '../../components';
+import { Banner, ConfirmSheet } from '../../components';
+import { usePunchQueue } from '../../hooks/usePunchQueue';
 import { useSignOut } from '../../hooks/useSignOut';
+import { formatCount } from '../../utils/format';
 
 interface SignOutSheetProps {
   visible: boolean;
@@ -10,6 +12,7 @@ interface SignOutSheetProps {
 
 export function SignOutSheet(props: SignOutSheetProps): ReactElement {
   const signOut = useSignOut();
+  const waitingCount = usePunchQueue().waitingPunches.length;
 
   return (
     <ConfirmSheet
@@ -20,6 +23,15 @@ export function SignOutSheet(props: SignOutSheetProps): ReactElement {
       confirmLabel="Yes, sign out"
       cancelLabel="Stay signed in"
       onConfirm={signOut}
-    />
+    >
+      {waitingCount > 0 && (
+        <Banner
+          tone="warning"
+          icon="cloud-upload-outline"
+          title={`${formatCount(waitingCount, 'punch', 'punches')} not sent yet`}
+          message="Waiting punches stay on this phone, and are sent when you next sign in on it."
+        />
+      )}
+    </ConfirmSheet>
   );
 }

@@ -2,8 +2,10 @@ import { useEffect, useEffectEvent, useRef } from 'react';
 
 import type { Notification, NotificationSubject } from '../../api/generated';
 import { useServices } from '../../context/ServicesContext';
+import { useAppNavigation } from '../../hooks/navigation';
 import { useInvalidateTags } from '../../hooks/useInvalidateTags';
 import { useLatestNotifications } from '../../hooks/useLatestNotifications';
+import { openReminder } from '../../hooks/usePunchReminders';
 import type { LocalNotificationService, NotificationData } from '../../services';
 import { useOpenNotification } from './useOpenNotification';
 import { usePushService } from './usePushService';
@@ -14,6 +16,7 @@ const MAX_ALERTS_AT_ONCE = 3;
 /** Raises a system notification for each new inbox entry, and opens its subject on a tap. */
 export function useNotificationAlerts(): void {
   const { localNotifications } = useServices();
+  const navigation = useAppNavigation();
   const push = usePushService();
   const invalidateTags = useInvalidateTags();
   const openNotification = useOpenNotification();
@@ -40,8 +43,10 @@ export function useNotificationAlerts(): void {
     [push, invalidateTags],
   );
 
-  const handleTap = useEffectEvent(({ notificationId, subject }: NotificationData) => {
-    if (!notificationId || !subject) return;
+  // The tap that launched the app reaches one subscriber only, so this one also opens reminders.
+  const handleTap = useEffectEvent((data: NotificationData) => {
+    const { notificationId, subject } = data;
+    if (!notificationId || !subject) return openReminder(navigation, data);
     openNotification({ id: notificationId, subject: JSON.parse(subject) as NotificationSubject });
   });
   useEffect(() => localNotifications.onTap((data) => handleTap(data)), [localNotifications]);

@@ -1,0 +1,69 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { createFakeServices } from '../../../test/createFakeServices';
+import { createPunchQueue } from '../../../test/createPunchQueue';
+import { buildAccessEvent, buildQueuedPunch } from '../../../test/fixtures/punch';
+import { pressButton } from '../../../test/pressButton';
+import { renderScreen } from '../../../test/renderScreen';
+import type { PunchOutcome } from '../../offline/punchQueue';
+import { PunchResultScreen } from './PunchResultScreen';
+
+function renderResult(outcome: PunchOutcome, services = createFakeServices()) {
+  return renderScreen(PunchResultScreen, { params: { outcome }, services });
+}
+
+it('confirms the time, gate and method', async () => {
+  await renderResult({ status: 'accepted', event: buildAccessEvent() });
+
+  for (const expected of ['You’re punched in', '8:58 AM', 'Main gate', 'NFC tag']) {
+    expect(screen.getByText(expected)).toBeOnTheScreen();
+  }
+});
+
+it('names the punch that counts for a duplicate', async () => {
+  await renderResult({ status: 'duplicate', event: buildAccessEvent() });
+
+  expect(screen.getByText('Already punched in at 8:58 AM')).toBeOnTheScreen();
+});
+
+it('labels an unverified punch and says that it goes to review', async () => {
+  const event = buildAccessEvent({
+    locationStatus: 'unverified',
+    reviewReasons: ['locationUnverified'],
+  });
+
+  await renderResult({ status: 'accepted', event });
+
+  expect(screen.getByText('Location unverified')).toBeOnTheScreen();
+  expect(screen.getByText(/for review/)).toBeOnTheScreen();
+});
+
+it('leads from an out without an in to a prefilled correction', async () => {
+  const event = buildAccessEvent({ direction: 'out', at: '2027-01-21T17:05:00Z', missingIn: true });
+  const { navigations } = await renderResult({ status: 'accepted', event });
+
+  await pressButton('Request a correction');
+
+  expect(navigations).toEqual([
+    { name: 'CorrectionForm', params: { date: '2027-01-21', outTime: '17:05' } },
+  ]);
+});
+
+it('warns when a queued QR code names no known gate', async () => {
+  const services = createFakeServices();
+  const punch = { input: buildQueuedPunch({ qrPayload: 'https://example.com' }).input };
+  await createPunchQueue(services).submitPunch(punch, { isOnline: false });
+
+  await renderResult({ status: 'queued', punch }, services);
+
+  expect(screen.getByText(/doesn’t know that code/)).toBeOnTheScreen();
+});
+
+it('asks for the notification permission that the reminders need', async () => {
+  const services = createFakeServices();
+  services.localNotifications.permission = 'undetermined';
+
+  await renderResult({ status: 'accepted', event: buildAccessEvent() }, services);
+
+  await waitFor(() => expect(services.localNotifications.permission).toBe('granted'));
+});

@@ -1,0 +1,52 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState, type ReactElement } from 'react';
+
+import { Banner, Button, Card, ConfirmSheet, Row } from '../../../components';
+import { useAccount } from '../../../context/AccountContext';
+import { useAppNavigation } from '../../../hooks/navigation';
+import { useFormatter } from '../../../hooks/useFormatter';
+import type { QueuedPunch } from '../../../offline/punchQueue';
+import { spacing } from '../../../theme';
+import { QueuedPunchRow } from './QueuedPunchRow';
+
+export function RejectedPunchCard({ punch }: { punch: QueuedPunch }): ReactElement {
+  const navigation = useAppNavigation();
+  const { punchQueue } = useAccount();
+  const { getDate, getWallTime } = useFormatter();
+  const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
+  const { id, at, direction } = punch.input;
+  const removal = useMutation({ mutationFn: () => punchQueue.removePunch(id) });
+
+  function openCorrection(): void {
+    const timeField = direction === 'in' ? 'inTime' : 'outTime';
+    navigation.navigate('CorrectionForm', { date: getDate(at), [timeField]: getWallTime(at) });
+  }
+
+  return (
+    <Card style={{ paddingTop: spacing.xs }}>
+      <QueuedPunchRow punch={punch} />
+      <Banner tone="danger" message={punch.rejectionMessage ?? ''} />
+      <Row>
+        <Button
+          compact
+          label="Remove"
+          variant="secondary"
+          onPress={() => setIsConfirmingRemoval(true)}
+        />
+        <Button compact fill label="Request correction" onPress={openCorrection} />
+      </Row>
+      <ConfirmSheet
+        destructive
+        visible={isConfirmingRemoval}
+        title="Remove this punch?"
+        description="It doesn’t count toward your hours. If you worked then, request a correction first."
+        confirmLabel="Remove punch"
+        cancelLabel="Keep it"
+        loading={removal.isPending}
+        error={removal.error}
+        onConfirm={removal.mutate}
+        onClose={() => setIsConfirmingRemoval(false)}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,79 @@
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+import {
+  Button,
+  Column,
+  IconCircle,
+  Screen,
+  Text,
+  type Action,
+  type IconName,
+} from '../../../components';
+import { useAppNavigation } from '../../../hooks/navigation';
+import { spacing, type Tone } from '../../../theme';
+
+export interface ResultSummary {
+  icon: IconName;
+  tone: Tone;
+  title: string;
+  time?: string;
+  message: string;
+}
+
+interface ResultLayoutProps extends ResultSummary {
+  /** Becomes the main button, above Done. */
+  action?: Action;
+  children: ReactNode;
+}
+
+export function ResultLayout({
+  icon,
+  tone,
+  title,
+  time,
+  message,
+  action,
+  children,
+}: ResultLayoutProps): ReactElement {
+  const navigation = useAppNavigation();
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(`${title} ${time ?? ''}`);
+  }, [title, time]);
+
+  return (
+    <Screen
+      footer={
+        <>
+          {action && <Button {...action} />}
+          <Button
+            label="Done"
+            variant={action ? 'secondary' : 'primary'}
+            onPress={() => navigation.navigate('Tabs', { screen: 'Home' }, { pop: true })}
+          />
+        </>
+      }
+    >
+      <Column
+        align="center"
+        gap="sm"
+        style={{ paddingTop: spacing.xxl, paddingBottom: spacing.md }}
+      >
+        <IconCircle icon={icon} tone={tone} size={96} />
+        <Text role="heading" variant="title" align="center" style={{ marginTop: spacing.xs }}>
+          {title}
+        </Text>
+        {time && (
+          <Text variant="display" align="center">
+            {time}
+          </Text>
+        )}
+        <Text color="textSecondary" align="center">
+          {message}
+        </Text>
+      </Column>
+      {children}
+    </Screen>
+  );
+}

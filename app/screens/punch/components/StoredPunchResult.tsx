@@ -1,0 +1,71 @@
+import type { ReactElement } from 'react';
+
+import type { AccessEvent } from '../../../api/generated';
+import { Banner, KeyValueRow, ListCard, StatusPill } from '../../../components';
+import { useAppNavigation } from '../../../hooks/navigation';
+import { useFormatter } from '../../../hooks/useFormatter';
+import { accessMethodLabels, locationStatusAppearances } from '../../../utils/attendanceLabels';
+import { formatDate } from '../../../utils/format';
+import { ResultLayout, type ResultSummary } from './ResultLayout';
+
+interface StoredPunchResultProps {
+  /** For a duplicate, the earlier punch that counts. */
+  event: AccessEvent;
+  isDuplicate: boolean;
+}
+
+export function StoredPunchResult({ event, isDuplicate }: StoredPunchResultProps): ReactElement {
+  const navigation = useAppNavigation();
+  const { formatTime, getDate, getWallTime } = useFormatter();
+  const time = formatTime(event.at);
+
+  const summary: ResultSummary = isDuplicate
+    ? {
+        icon: 'checkmark-done',
+        tone: 'info',
+        title: `Already punched ${event.direction} at ${time}`,
+        message: 'That punch counts, so nothing has changed.',
+      }
+    : {
+        icon: 'checkmark',
+        tone: 'success',
+        title: `You’re punched ${event.direction}`,
+        time,
+        message: formatDate(getDate(event.at), 'long'),
+      };
+
+  const correctionAction = {
+    label: 'Request a correction',
+    onPress: () =>
+      navigation.replace('CorrectionForm', {
+        date: event.workDate,
+        outTime: getWallTime(event.at),
+      }),
+  };
+
+  return (
+    <ResultLayout {...summary} action={event.missingIn ? correctionAction : undefined}>
+      {event.missingIn && (
+        <Banner
+          tone="warning"
+          title="No punch in to match"
+          message="Tell us when you started, so that these hours count."
+        />
+      )}
+      <ListCard>
+        <KeyValueRow label="Gate" value={event.gateName} />
+        <KeyValueRow label="Site" value={event.siteName} />
+        <KeyValueRow label="Method" value={accessMethodLabels[event.method]} />
+        {event.locationStatus && (
+          <KeyValueRow
+            label="Location"
+            value={<StatusPill {...locationStatusAppearances[event.locationStatus]} />}
+          />
+        )}
+      </ListCard>
+      {event.reviewReasons.length > 0 && (
+        <Banner message="This punch goes to your approver for review. It counts in the meantime." />
+      )}
+    </ResultLayout>
+  );
+}

@@ -1,0 +1,42 @@
+import type { Direction, PunchSite } from '../../../api/generated';
+import type { QueuedPunch } from '../../../offline/punchQueue';
+import type { LocationFix } from '../../../services';
+import { findGate, type GateProof } from './gateProof';
+import { findNearestSite } from './geofence';
+
+interface PunchDetails {
+  id: string;
+  atMs: number;
+  direction: Direction;
+  proof: GateProof;
+  fix: LocationFix | null;
+  sites: readonly PunchSite[];
+}
+
+export function createQueuedPunch({
+  id,
+  atMs,
+  direction,
+  proof,
+  fix,
+  sites,
+}: PunchDetails): QueuedPunch {
+  const match = findGate(sites, proof);
+  const nearest = fix ? findNearestSite(sites, fix) : undefined;
+  const site = match?.site ?? (nearest?.isInside ? nearest.site : undefined);
+
+  const location = fix && {
+    lat: fix.lat,
+    lng: fix.lng,
+    accuracyM: fix.accuracyM,
+    mocked: fix.isMocked,
+    ageSeconds: Math.max(0, Math.round((atMs - fix.timestampMs) / 1000)),
+  };
+
+  return {
+    input: { id, at: new Date(atMs).toISOString(), direction, location, ...proof },
+    gateName: match?.gate.name,
+    siteId: site?.id,
+    siteName: site?.name,
+  };
+}

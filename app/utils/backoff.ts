@@ -1,0 +1,12 @@
+/**
+ * Returns the delay before retry number `retryIndex`, counted from 0. It doubles up to `maxDelayMs`,
+ * and is jittered so that the phones of a whole shift do not retry together.
+ */
+export function getBackoffDelayMs(
+  retryIndex: number,
+  initialDelayMs: number,
+  maxDelayMs: number,
+): number {
+  const delayMs = Math.min(maxDelayMs, initialDelayMs * 2 ** retryIndex);
+  return delayMs * (0.5 + Math.random() / 2);
+}

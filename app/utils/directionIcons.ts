@@ -1,0 +1,1 @@
+export const directionIcons = { in: 'log-in-outline', out: 'log-out-outline' } as const;
