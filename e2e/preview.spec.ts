@@ -1,0 +1,23 @@
+import { expect, test } from './support/fixtures';
+import { getServerUrls } from './support/serverUrls';
+
+test.beforeEach(async ({ page }) => {
+  const { previewUrl, apiUrl, devApiUrl } = getServerUrls();
+  await page.goto(`${previewUrl}?${new URLSearchParams({ apiUrl, devApiUrl })}`);
+});
+
+test('the control panel signs in as a test login', async ({ page }) => {
+  await page.getByRole('button', { name: /^Asha Rao/ }).click();
+
+  await expect(page.frameLocator('iframe').getByRole('tab', { name: 'More' })).toBeVisible();
+});
+
+test('the session survives a reload of the preview', async ({ page }) => {
+  const moreTab = page.frameLocator('iframe').getByRole('tab', { name: 'More' });
+  await page.getByRole('button', { name: /^Asha Rao/ }).click();
+  await moreTab.waitFor();
+
+  await page.reload();
+
+  await expect(moreTab).toBeVisible();
+});
