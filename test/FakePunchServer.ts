@@ -7,7 +7,8 @@ import {
   type PunchResult,
 } from '../app/api/generated';
 import { FakeApi } from './FakeApi';
-import { buildAccessEvent, buildPunchOverview } from './fixtures/punch';
+import { buildAccessEvent } from './fixtures/attendance';
+import { buildPunchOverview } from './fixtures/punch';
 
 /** Serves the punch operations from a list of events, and stores each punch ID once. */
 export class FakePunchServer {

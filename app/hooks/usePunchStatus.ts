@@ -1,7 +1,7 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useMemo, useState } from 'react';
 
-import type { PunchOverview, PunchSite } from '../api/generated';
+import type { Direction, PunchOverview, PunchSite } from '../api/generated';
 import { getPunchStatusOptions } from '../api/generated/@tanstack/react-query.gen';
 import { persistedQueryOptions } from '../api/queries';
 import { deriveLocalPunchState, type LocalPunchState } from '../offline/punchState';
@@ -12,6 +12,10 @@ import { usePunchQueue } from './usePunchQueue';
 const NO_SITES: PunchSite[] = [];
 
 export interface OwnPunchStatus extends LocalPunchState {
+  /** False when the status has never loaded and no punch is waiting. */
+  isKnown: boolean;
+  /** Undefined when the user has to choose, as after an auto punch-out. */
+  nextDirection: Direction | undefined;
   sites: PunchSite[];
   query: UseQueryResult<PunchOverview, unknown>;
 }
@@ -40,5 +44,9 @@ export function usePunchStatus(): OwnPunchStatus {
     return () => clearTimeout(timer);
   }, [expiresAtMs, isForeground, serverClockOffsetMs]);
 
-  return { ...state, sites: query.data?.sites ?? NO_SITES, query };
+  const isKnown = serverState !== undefined || state.lastPunch !== undefined;
+  const flippedDirection = state.isPunchedIn ? 'out' : 'in';
+  const nextDirection = isKnown && !state.isDirectionRequired ? flippedDirection : undefined;
+
+  return { ...state, isKnown, nextDirection, sites: query.data?.sites ?? NO_SITES, query };
 }

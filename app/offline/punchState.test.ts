@@ -1,4 +1,5 @@
-import { buildAccessEvent, buildPunchOverview, buildQueuedPunch } from '../../test/fixtures/punch';
+import { buildAccessEvent } from '../../test/fixtures/attendance';
+import { buildPunchOverview, buildQueuedPunch } from '../../test/fixtures/punch';
 import type { Direction, PunchState } from '../api/generated';
 import { applyStoredEvent, deriveLocalPunchState } from './punchState';
 

@@ -60,6 +60,16 @@ const adminRows: MoreRow[] = [
 
 const settingsRows: MoreRow[] = [
   {
+    title: 'Saved punches',
+    icon: 'cloud-upload-outline',
+    onPress: (navigation) => navigation.navigate('PunchQueue'),
+  },
+  {
+    title: 'Reminders',
+    icon: 'alarm-outline',
+    onPress: (navigation) => navigation.navigate('Reminders'),
+  },
+  {
     title: 'Appearance',
     icon: 'contrast-outline',
     onPress: (navigation) => navigation.navigate('Appearance'),

@@ -2,7 +2,8 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeServices } from '../../../test/createFakeServices';
 import { createPunchQueue } from '../../../test/createPunchQueue';
-import { buildAccessEvent, buildQueuedPunch } from '../../../test/fixtures/punch';
+import { buildAccessEvent } from '../../../test/fixtures/attendance';
+import { buildQueuedPunch } from '../../../test/fixtures/punch';
 import { pressButton } from '../../../test/pressButton';
 import { renderScreen } from '../../../test/renderScreen';
 import type { PunchOutcome } from '../../offline/punchQueue';
@@ -15,7 +16,7 @@ function renderResult(outcome: PunchOutcome, services = createFakeServices()) {
 it('confirms the time, gate and method', async () => {
   await renderResult({ status: 'accepted', event: buildAccessEvent() });
 
-  for (const expected of ['You’re punched in', '8:58 AM', 'Main gate', 'NFC tag']) {
+  for (const expected of ['You’re punched in', '9:02 AM', 'Main gate', 'NFC tag']) {
     expect(screen.getByText(expected)).toBeOnTheScreen();
   }
 });
@@ -23,7 +24,7 @@ it('confirms the time, gate and method', async () => {
 it('names the punch that counts for a duplicate', async () => {
   await renderResult({ status: 'duplicate', event: buildAccessEvent() });
 
-  expect(screen.getByText('Already punched in at 8:58 AM')).toBeOnTheScreen();
+  expect(screen.getByText('Already punched in at 9:02 AM')).toBeOnTheScreen();
 });
 
 it('labels an unverified punch and says that it goes to review', async () => {
@@ -39,13 +40,13 @@ it('labels an unverified punch and says that it goes to review', async () => {
 });
 
 it('leads from an out without an in to a prefilled correction', async () => {
-  const event = buildAccessEvent({ direction: 'out', at: '2027-01-21T17:05:00Z', missingIn: true });
+  const event = buildAccessEvent({ direction: 'out', at: '2027-01-20T17:05:00Z', missingIn: true });
   const { navigations } = await renderResult({ status: 'accepted', event });
 
   await pressButton('Request a correction');
 
   expect(navigations).toEqual([
-    { name: 'CorrectionForm', params: { date: '2027-01-21', outTime: '17:05' } },
+    { name: 'CorrectionForm', params: { date: '2027-01-20', outTime: '17:05' } },
   ]);
 });
 

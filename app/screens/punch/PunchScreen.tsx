@@ -52,7 +52,7 @@ function GatePunchScreen({ status }: { status: OwnPunchStatus }): ReactElement {
         status.isPunchedIn ? (
           <StatusPill showsDot label="Punched in" tone="success" />
         ) : (
-          status.query.data && <StatusPill label="Not punched in" />
+          status.isKnown && <StatusPill label="Not punched in" />
         )
       }
     >

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 
-import type { Direction } from '../../../api/generated';
 import { Button } from '../../../components';
 import type { OwnPunchStatus } from '../../../hooks/usePunchStatus';
 import type { PunchAttempt } from '../hooks/usePunchAttempt';
@@ -33,7 +32,7 @@ export function PunchPanel({
       return (
         <ReadyStep
           {...methodChoice}
-          defaultDirection={getDefaultDirection(status)}
+          defaultDirection={status.nextDirection}
           hasLocationAccess={location.status !== 'denied'}
           onPunch={attempt.startPunch}
         />
@@ -94,15 +93,4 @@ export function PunchPanel({
         />
       );
   }
-}
-
-function getDefaultDirection({
-  isPunchedIn,
-  isDirectionRequired,
-  lastPunch,
-  query,
-}: OwnPunchStatus): Direction | undefined {
-  const isStateKnown = query.data !== undefined || lastPunch !== undefined;
-  if (isDirectionRequired || !isStateKnown) return undefined;
-  return isPunchedIn ? 'out' : 'in';
 }
