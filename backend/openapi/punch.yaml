@@ -25,6 +25,7 @@ paths:
       operationId: syncPunches
       tags: [attendance]
       summary: Submit up to 200 queued punches, at their device times
+      x-max-body-bytes: 524288
       x-roles: [employee, supervisor, guard, admin]
       requestBody:
         required: true
