@@ -22,6 +22,7 @@ const organizationAge = 60 * 24 * time.Hour
 // featureSeeds add each feature's history, in this order.
 var featureSeeds = []func(ctx context.Context, s *seeder) error{
 	seedLeave,
+	seedAttendance,
 }
 
 // seeder builds one organization through the real services, so its data obeys every rule.
