@@ -19,6 +19,29 @@ security:
   - bearerAuth: []
 
 paths:
+  /activity:
+    get:
+      operationId: listActivity
+      tags: [activity]
+      summary: List punches, visitor movements, vehicle logs and denials, newest first
+      description: >-
+        Everyone reads their own punches, denials and visits. A supervisor also reads those of their
+        direct reports and the team's vehicles, a guard the visitors, vehicles and denials at their
+        sites, and an admin everything.
+      x-roles: [employee, supervisor, guard, admin]
+      parameters:
+        - { name: kind, in: query, schema: { $ref: '#/components/schemas/ActivityKind' } }
+        - { name: siteId, in: query, schema: { type: string, format: uuid } }
+        - { $ref: '#/components/parameters/Cursor' }
+        - { $ref: '#/components/parameters/Limit' }
+      responses:
+        '200':
+          description: One page of the feed.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ActivityPage' }
+        default: { $ref: '#/components/responses/Problem' }
+
   /approvals:
     get:
       operationId: listApprovals
@@ -548,6 +571,25 @@ paths:
           content:
             application/json:
               schema: { $ref: '#/components/schemas/Card' }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /dashboard:
+    get:
+      operationId: getDashboard
+      tags: [dashboard]
+      summary: Get everything that Home shows for the caller's roles
+      x-roles: [employee, supervisor, guard, admin]
+      parameters:
+        - name: siteId
+          in: query
+          description: Narrows everything except `personal`, approvals and notifications.
+          schema: { type: string, format: uuid }
+      responses:
+        '200':
+          description: The dashboard.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Dashboard' }
         default: { $ref: '#/components/responses/Problem' }
 
   /gates:
@@ -1107,6 +1149,7 @@ paths:
       operationId: syncPunches
       tags: [attendance]
       summary: Submit up to 200 queued punches, at their device times
+      x-max-body-bytes: 524288
       x-roles: [employee, supervisor, guard, admin]
       requestBody:
         required: true
@@ -1795,6 +1838,86 @@ components:
         url: { type: string }
         expiresAt: { type: string, format: date-time }
 
+    ActivityKind:
+      type: string
+      enum: [punch, visitor, vehicle, denial]
+    ActivityItem:
+      type: object
+      description: >-
+        An event, with its details in the property that `kind` names. A vehicle item's `id` is that
+        of its log.
+      required: [id, kind, at, siteName]
+      properties:
+        id: { type: string, format: uuid }
+        kind: { $ref: '#/components/schemas/ActivityKind' }
+        at: { type: string, format: date-time }
+        siteName: { type: string }
+        gateName: { type: string }
+        punch: { $ref: '#/components/schemas/PunchActivity' }
+        visitor: { $ref: '#/components/schemas/VisitorActivity' }
+        vehicle: { $ref: '#/components/schemas/VehicleActivity' }
+        denial: { $ref: '#/components/schemas/DenialActivity' }
+    PunchActivity:
+      type: object
+      required: [userId, userName, direction, method, source, cardScan, workDate]
+      properties:
+        userId: { type: string, format: uuid }
+        userName: { type: string }
+        direction: { $ref: '#/components/schemas/Direction' }
+        method: { $ref: '#/components/schemas/AccessMethod' }
+        source: { $ref: '#/components/schemas/AttendanceSource' }
+        cardScan: { type: boolean }
+        workDate: { type: string, format: date }
+    VisitorActivity:
+      type: object
+      required: [visitorId, name, hostName, direction]
+      properties:
+        visitorId: { type: string, format: uuid }
+        name: { type: string }
+        hostName: { type: string }
+        direction: { $ref: '#/components/schemas/Direction' }
+    VehicleActivity:
+      type: object
+      required: [plate, type, direction, status]
+      properties:
+        plate: { type: string }
+        type: { $ref: '#/components/schemas/VehicleType' }
+        direction: { $ref: '#/components/schemas/Direction' }
+        status: { $ref: '#/components/schemas/ApprovalStatus' }
+    DenialReason:
+      type: string
+      description: The first seven concern a card, and the rest a visitor pass.
+      enum:
+        - cardUnknown
+        - cardRevoked
+        - cardExpired
+        - holderDeactivated
+        - cardLocked
+        - cardCodeInvalid
+        - cardCodeReused
+        - outsideWindow
+        - wrongSite
+        - notApproved
+        - cancelled
+        - notCheckedIn
+    DenialActivity:
+      type: object
+      description: Has `cardId` or `visitorId`, and that person's `name`, unless the card is unknown.
+      required: [reason]
+      properties:
+        reason: { $ref: '#/components/schemas/DenialReason' }
+        name: { type: string }
+        cardId: { type: string, format: uuid }
+        visitorId: { type: string, format: uuid }
+    ActivityPage:
+      type: object
+      required: [items]
+      properties:
+        items:
+          type: array
+          items: { $ref: '#/components/schemas/ActivityItem' }
+        nextCursor: { type: string }
+
     ApprovalKind:
       type: string
       enum: [attendance, leave, visitor, vehicle]
@@ -2367,6 +2490,121 @@ components:
           maxItems: 200
           items: { $ref: '#/components/schemas/UserWithoutCard' }
         nextCursor: { type: string, maxLength: 2048 }
+
+    Dashboard:
+      type: object
+      description: >-
+        A property that the caller's roles do not grant is omitted. Each count is the length of the
+        list that it names, for the same caller and site.
+      required: [date, personal, unreadNotificationCount]
+      properties:
+        date: { type: string, format: date }
+        personal: { $ref: '#/components/schemas/PersonalSummary' }
+        unreadNotificationCount: { type: integer }
+        headcount: { type: integer, description: Supervisor and admin. The team list. }
+        presentCount: { type: integer, description: Supervisor and admin. Team filter `present`. }
+        onSiteCount: { type: integer, description: Supervisor and admin. Team filter `onSite`. }
+        onLeaveCount: { type: integer, description: Supervisor and admin. Team filter `leave`. }
+        notInCount: { type: integer, description: Supervisor and admin. Team filter `notIn`. }
+        pendingApprovalCount: { type: integer, description: Supervisor and admin. Approvals. }
+        visitorsInsideCount:
+          type: integer
+          description: Supervisor, guard and admin. Visitor view `inside`.
+        vehiclesInsideCount:
+          type: integer
+          description: Supervisor, guard and admin. Vehicle view `inside`.
+        pendingVehicleCount:
+          type: integer
+          description: Supervisor, guard and admin. Vehicle view `pending`.
+        recentActivity:
+          type: array
+          description: Supervisor, guard and admin.
+          maxItems: 5
+          items: { $ref: '#/components/schemas/ActivityItem' }
+        notInYet:
+          type: array
+          description: Supervisor. The start of team filter `notIn`.
+          maxItems: 5
+          items: { $ref: '#/components/schemas/TeamMember' }
+        expectedVisitors:
+          type: array
+          description: Guard. Today's next pending or approved visits at their sites.
+          maxItems: 5
+          items: { $ref: '#/components/schemas/ExpectedVisitor' }
+        arrivalsByHour:
+          type: array
+          description: Admin. The number of today's first ins, indexed by local hour.
+          minItems: 24
+          maxItems: 24
+          items: { type: integer }
+        presenceTrend:
+          type: array
+          description: Admin. The last seven dates, ending today.
+          minItems: 7
+          maxItems: 7
+          items: { $ref: '#/components/schemas/DailyPresence' }
+        setup: { $ref: '#/components/schemas/OrganizationSummary' }
+    PersonalSummary:
+      type: object
+      required: [punchState, weekWorkedMinutes, weekDays, expectedVisitorCount, attentionItems]
+      properties:
+        punchState: { $ref: '#/components/schemas/PunchState' }
+        weekWorkedMinutes: { type: integer, description: Excludes the open interval. }
+        weekDays:
+          type: array
+          description: Monday to Sunday of the current week.
+          minItems: 7
+          maxItems: 7
+          items: { $ref: '#/components/schemas/DailyMinutes' }
+        cardStatus: { $ref: '#/components/schemas/CardStatus' }
+        leaveDaysLeft:
+          type: number
+          format: double
+          description: This year's total. Omitted when the organization has no leave type.
+        expectedVisitorCount:
+          type: integer
+          description: Today's pending or approved visits that the caller hosts.
+        attentionItems:
+          type: array
+          items: { $ref: '#/components/schemas/AttentionItem' }
+    AttentionKind:
+      type: string
+      enum: [visitApproval, autoOut, missingIn, cardExpiring]
+    AttentionItem:
+      type: object
+      description: >-
+        `autoOut` has `inTime` and `missingIn` has `outTime`, to prefill a correction of `date`.
+        `visitApproval` has the visitor and the date of the visit. `cardExpiring` has the last
+        valid date.
+      required: [kind, date]
+      properties:
+        kind: { $ref: '#/components/schemas/AttentionKind' }
+        date: { type: string, format: date }
+        inTime: { $ref: '#/components/schemas/WallClockTime' }
+        outTime: { $ref: '#/components/schemas/WallClockTime' }
+        visitorId: { type: string, format: uuid }
+        visitorName: { type: string }
+    DailyMinutes:
+      type: object
+      required: [date, workedMinutes]
+      properties:
+        date: { type: string, format: date }
+        workedMinutes: { type: integer }
+    DailyPresence:
+      type: object
+      required: [date, presentCount]
+      properties:
+        date: { type: string, format: date }
+        presentCount: { type: integer }
+    ExpectedVisitor:
+      type: object
+      required: [id, name, hostName, windowStart, status]
+      properties:
+        id: { type: string, format: uuid }
+        name: { type: string }
+        hostName: { type: string }
+        windowStart: { type: string, format: date-time }
+        status: { $ref: '#/components/schemas/VisitorStatus' }
 
     Gate:
       type: object

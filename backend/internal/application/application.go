@@ -11,6 +11,7 @@ import (
 	"lintel/internal/attendance"
 	"lintel/internal/auth"
 	"lintel/internal/card"
+	"lintel/internal/dashboard"
 	"lintel/internal/decision"
 	"lintel/internal/encryption"
 	"lintel/internal/gate"
@@ -57,6 +58,7 @@ type Application struct {
 	Attendance    *attendance.Service
 	Auth          *auth.Service
 	Cards         *card.Service
+	Dashboard     *dashboard.Service
 	Decisions     *decision.Service
 	Gates         *gate.Service
 	Leave         *leave.Service
@@ -90,6 +92,15 @@ func New(deps Dependencies) *Application {
 	app.Visitors = visitor.NewService(db, keyring, hub, app.Approvals, app.Notifications, photos, deps.PublicURL)
 	app.Leave = leave.NewService(db, keyring, hub, app.Approvals, app.Notifications, app.Attendance)
 	app.Vehicles = vehicle.NewService(db, hub, app.Approvals)
+	app.Dashboard = dashboard.NewService(db, dashboard.Features{
+		Approvals:     app.Approvals,
+		Attendance:    app.Attendance,
+		Cards:         app.Cards,
+		Leave:         app.Leave,
+		Notifications: app.Notifications,
+		Organizations: app.Organizations,
+		Vehicles:      app.Vehicles,
+	})
 	app.Decisions = decision.NewService(db, app.Approvals, decision.Features{
 		Attendance: app.Attendance,
 		Leave:      app.Leave,

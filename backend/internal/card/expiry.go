@@ -16,7 +16,8 @@ import (
 const (
 	defaultValidityYears = 1
 	maxValidityYears     = 10
-	expiryWarningPeriod  = 14 * 24 * time.Hour
+	// ExpiryWarningPeriod is how long before its expiry a card's holder is warned.
+	ExpiryWarningPeriod = 14 * 24 * time.Hour
 )
 
 // computeExpiry returns the last second of expiryDate, which defaults to a year from today.
@@ -69,7 +70,7 @@ func (s *Service) SendExpiryWarnings(ctx context.Context) error {
 		expiryDate     string
 	}
 	return s.db.InTransaction(ctx, func(tx *postgres.Tx) error {
-		cards, err := tx.MarkCardExpiryWarningsSent(ctx, tx.Now.Add(expiryWarningPeriod))
+		cards, err := tx.MarkCardExpiryWarningsSent(ctx, tx.Now.Add(ExpiryWarningPeriod))
 		if err != nil {
 			return fmt.Errorf("mark card expiry warnings as sent: %w", err)
 		}

@@ -115,7 +115,7 @@ func (s *Service) insertCards(
 		IssuedBy:       caller.UserID,
 		ExpiresAt:      expiresAt,
 		// The notification below already names the expiry of a short-lived card.
-		ExpiryWarningSent: expiresAt.Before(tx.Now.Add(expiryWarningPeriod)),
+		ExpiryWarningSent: expiresAt.Before(tx.Now.Add(ExpiryWarningPeriod)),
 	}
 	for range userIDs {
 		params.CardNumbers = append(params.CardNumbers, generateNumber())

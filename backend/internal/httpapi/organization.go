@@ -6,6 +6,7 @@ import (
 	"lintel/internal/httpapi/generated"
 	"lintel/internal/identity"
 	"lintel/internal/organization"
+	"lintel/internal/postgres"
 )
 
 // GetMe handles GET /me.
@@ -52,12 +53,16 @@ func (s *Server) GetOrganizationSummary(
 	if err != nil {
 		return nil, err
 	}
-	return generated.GetOrganizationSummary200JSONResponse{
+	return generated.GetOrganizationSummary200JSONResponse(toAPIOrganizationSummary(summary)), nil
+}
+
+func toAPIOrganizationSummary(summary postgres.GetOrganizationSummaryRow) generated.OrganizationSummary {
+	return generated.OrganizationSummary{
 		SiteCount: summary.SiteCount,
 		GateCount: summary.GateCount,
 		UserCount: summary.UserCount,
 		CardCount: summary.CardCount,
-	}, nil
+	}
 }
 
 func (s *Server) buildMe(ctx context.Context, caller identity.Caller) (generated.Me, error) {
