@@ -19,6 +19,12 @@ interface MoreSection {
 
 const personalRows: MoreRow[] = [
   {
+    title: 'My card',
+    icon: 'id-card-outline',
+    tone: 'info',
+    onPress: (navigation) => navigation.navigate('MyCard'),
+  },
+  {
     title: 'Attendance',
     icon: 'calendar-outline',
     tone: 'success',
@@ -27,6 +33,13 @@ const personalRows: MoreRow[] = [
 ];
 
 const workplaceRows: MoreRow[] = [
+  {
+    title: 'Scanner',
+    icon: 'scan-outline',
+    tone: 'info',
+    permission: 'canGuard',
+    onPress: (navigation) => navigation.navigate('Scanner'),
+  },
   {
     title: 'Team',
     icon: 'people-circle-outline',
@@ -40,6 +53,11 @@ const adminRows: MoreRow[] = [
     title: 'People',
     icon: 'person-outline',
     onPress: (navigation) => navigation.navigate('People'),
+  },
+  {
+    title: 'Cards',
+    icon: 'card-outline',
+    onPress: (navigation) => navigation.navigate('Cards'),
   },
   {
     title: 'Sites and gates',

@@ -1,0 +1,90 @@
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
+import type { ReactElement } from 'react';
+
+import { Banner, EmptyState, QueryFallback, Screen, StaleDataBanner } from '../../components';
+import { useCurrentUser } from '../../hooks/useCurrentUser';
+import { useMyCard } from '../../hooks/useMyCard';
+import { CardFace } from './components/CardFace';
+import { InactiveCardState } from './components/InactiveCardState';
+import { CodeSkeleton, MyCardSkeleton } from './components/MyCardSkeleton';
+import { PresentByNfc } from './components/PresentByNfc';
+import { RotatingCode } from './components/RotatingCode';
+import { useCanEmulateCard } from './hooks/useCanEmulateCard';
+import { useServerNow } from './hooks/useServerNow';
+import { useTotpSecret } from './hooks/useTotpSecret';
+
+const EXPIRY_WARNING_MS = 14 * millisecondsInDay;
+
+export function MyCardScreen(): ReactElement {
+  const { user } = useCurrentUser();
+  const nowMs = useServerNow(millisecondsInMinute);
+  const canEmulateCard = useCanEmulateCard();
+  const cardQuery = useMyCard();
+  const card = cardQuery.data;
+
+  // A cached card can pass its expiry while the phone is offline.
+  const remainingMs = card ? Date.parse(card.expiresAt) - nowMs : 0;
+  const status = card?.status === 'active' && remainingMs < 0 ? 'expired' : card?.status;
+  const secretQuery = useTotpSecret(status === 'active' ? card?.id : undefined);
+
+  async function refetchCard(): Promise<void> {
+    const { data } = await cardQuery.refetch();
+    if (data && secretQuery.isError) await secretQuery.refetch();
+  }
+
+  if (!card || !status) {
+    return (
+      <Screen title="My card" onRefresh={refetchCard}>
+        <StaleDataBanner query={cardQuery} />
+        {card === null ? (
+          <EmptyState
+            icon="card-outline"
+            title="No card yet"
+            message="Ask your admin to issue you a card. It will appear here right away."
+          />
+        ) : (
+          <QueryFallback query={cardQuery} skeleton={<MyCardSkeleton />} />
+        )}
+      </Screen>
+    );
+  }
+
+  const face = <CardFace card={{ ...card, status }} holderName={user.fullName} />;
+  if (status !== 'active') {
+    return (
+      <Screen title="My card" onRefresh={refetchCard}>
+        <StaleDataBanner query={cardQuery} />
+        {face}
+        <InactiveCardState status={status} />
+      </Screen>
+    );
+  }
+
+  const cardKey = secretQuery.data
+    ? { cardNumber: card.cardNumber, totpSecret: secretQuery.data }
+    : null;
+  return (
+    <Screen
+      title="My card"
+      onRefresh={refetchCard}
+      footer={cardKey && canEmulateCard && <PresentByNfc cardKey={cardKey} />}
+    >
+      {face}
+      {remainingMs < EXPIRY_WARNING_MS && (
+        <Banner tone="warning" message="This card expires soon. Ask your admin for a new one." />
+      )}
+      {cardKey ? (
+        <>
+          <RotatingCode cardKey={cardKey} />
+          {/* Under the code, which works offline and must stay in view. */}
+          <StaleDataBanner query={cardQuery} />
+        </>
+      ) : (
+        <QueryFallback
+          query={{ ...secretQuery, refetch: refetchCard }}
+          skeleton={<CodeSkeleton />}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,25 @@
+import { encodeCardPayload, generateTotpCode, getRemainingSeconds } from '../../../utils/cardCode';
+import { useServerNow } from './useServerNow';
+
+export interface CardKey {
+  cardNumber: string;
+  totpSecret: string;
+}
+
+interface CardCode {
+  totpCode: string;
+  /** The text of the QR code and of the emulated NFC tag. */
+  payload: string;
+  remainingSeconds: number;
+}
+
+/** Returns the current code, and renders its caller every second. */
+export function useCardCode({ cardNumber, totpSecret }: CardKey): CardCode {
+  const nowMs = useServerNow(1000);
+  const totpCode = generateTotpCode(totpSecret, nowMs);
+  return {
+    totpCode,
+    payload: encodeCardPayload({ cardNumber, totpCode }),
+    remainingSeconds: getRemainingSeconds(nowMs),
+  };
+}
