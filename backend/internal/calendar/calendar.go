@@ -6,6 +6,7 @@ package calendar
 
 import (
 	"fmt"
+	"regexp"
 	"slices"
 	"sync"
 	"time"
@@ -14,13 +15,16 @@ import (
 
 var locationsByName sync.Map
 
+// zoneNamePattern excludes host files such as "localtime" and "posix/UTC", which a phone cannot load.
+var zoneNamePattern = regexp.MustCompile(`^[A-Z][\w+-]*(/[A-Z][\w+-]*)*$`)
+
 // LoadLocation is time.LoadLocation for IANA names only, cached because every request needs one.
 func LoadLocation(name string) (*time.Location, error) {
 	if cached, ok := locationsByName.Load(name); ok {
 		return cached.(*time.Location), nil
 	}
 	location, err := time.LoadLocation(name)
-	if err != nil || name == "" || name == "Local" {
+	if err != nil || !zoneNamePattern.MatchString(name) || name == "Local" {
 		return nil, fmt.Errorf("timezone=%q is not an IANA time zone name", name)
 	}
 	locationsByName.Store(name, location)

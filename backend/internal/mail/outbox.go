@@ -12,9 +12,9 @@ import (
 )
 
 const (
-	pollInterval = 30 * time.Second
-	// The delay doubles from one minute to one hour, so these attempts span about two days.
-	maxDeliveryAttempts = 54
+	pollInterval = 5 * time.Second
+	// The delay doubles from 10 seconds to one hour, so these attempts span about two days.
+	maxDeliveryAttempts = 60
 )
 
 // Outbox stores mail in the transaction that causes it, and delivers it at least once afterwards.

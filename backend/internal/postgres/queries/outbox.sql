@@ -6,7 +6,7 @@ SELECT unnest(@recipients::text[]), unnest(@subjects::text[]), unnest(@encrypted
 -- Schedules the retry before the attempt, so a crash loses nothing and other replicas skip the row.
 UPDATE outbox_messages
 SET attempt_count = attempt_count + 1,
-    next_attempt_at = sqlc.arg(now)::timestamptz + least(power(2, attempt_count), 60) * interval '1 minute'
+    next_attempt_at = sqlc.arg(now)::timestamptz + least(10 * power(2, attempt_count), 3600) * interval '1 second'
 WHERE id = (
     SELECT due.id FROM outbox_messages AS due
     WHERE due.next_attempt_at <= sqlc.arg(now)::timestamptz
