@@ -1,4 +1,9 @@
 CREATE EXTENSION IF NOT EXISTS pg_trgm;
+CREATE EXTENSION IF NOT EXISTS unaccent;
+
+-- Text as searches compare it: without case, accents or typographic apostrophes.
+CREATE FUNCTION fold_text(value text) RETURNS text LANGUAGE sql IMMUTABLE PARALLEL SAFE
+    AS $$ SELECT lower(public.unaccent('public.unaccent', value)) $$;
 
 CREATE TABLE organizations (
     id uuid PRIMARY KEY,
@@ -19,6 +24,7 @@ CREATE TABLE users (
     id uuid PRIMARY KEY,
     organization_id uuid NOT NULL REFERENCES organizations (id),
     full_name text NOT NULL,
+    search_name text NOT NULL GENERATED ALWAYS AS (fold_text(full_name)) STORED,
     email text NOT NULL CONSTRAINT users_email_key UNIQUE CHECK (email = lower(btrim(email))),
     roles text[] NOT NULL
         CHECK (cardinality(roles) > 0 AND roles <@ '{employee,supervisor,guard,admin}'),
@@ -37,7 +43,7 @@ CREATE TABLE users (
 );
 CREATE INDEX users_name_idx ON users (organization_id, full_name, id);
 CREATE INDEX users_reporting_head_idx ON users (reporting_head_id, full_name, id);
-CREATE INDEX users_search_idx ON users USING gin (full_name gin_trgm_ops, email gin_trgm_ops);
+CREATE INDEX users_search_idx ON users USING gin (search_name gin_trgm_ops, email gin_trgm_ops);
 CREATE INDEX users_admin_idx ON users (organization_id) WHERE active AND 'admin' = ANY (roles);
 
 CREATE TABLE sites (
@@ -97,7 +103,7 @@ CREATE INDEX user_sites_site_idx ON user_sites (site_id);
 CREATE VIEW user_profiles AS
 SELECT
     users.id, users.organization_id, users.full_name, users.email, users.roles, users.work_week,
-    users.active, users.invited_at, users.created_by, users.created_at,
+    users.search_name, users.active, users.invited_at, users.created_by, users.created_at,
     heads.id AS reporting_head_id,
     heads.full_name AS reporting_head_name,
     (CASE

@@ -3,6 +3,7 @@ package httpapi
 import (
 	"encoding/json"
 	"fmt"
+	"slices"
 	"sync"
 
 	"github.com/getkin/kin-openapi/openapi3"
@@ -16,9 +17,10 @@ const defaultMaxBodyBytes = 64 << 10
 
 // Operation is an operation of the OpenAPI document with its extension fields.
 type Operation struct {
-	Route        *routers.Route  `json:"-"`
-	Roles        []identity.Role `json:"x-roles"`
-	MaxBodyBytes int64           `json:"x-max-body-bytes"`
+	Route        *routers.Route      `json:"-"`
+	Parameters   openapi3.Parameters `json:"-"`
+	Roles        []identity.Role     `json:"x-roles"`
+	MaxBodyBytes int64               `json:"x-max-body-bytes"`
 }
 
 // LoadOperations returns every operation by its ServeMux pattern, such as "GET /sites/{id}".
@@ -41,6 +43,7 @@ func parseOperations() (map[string]Operation, error) {
 		for method, definition := range pathItem.Operations() {
 			operation := Operation{
 				Route:        &routers.Route{Spec: document, Path: path, PathItem: pathItem, Method: method, Operation: definition},
+				Parameters:   slices.Concat(pathItem.Parameters, definition.Parameters),
 				MaxBodyBytes: defaultMaxBodyBytes,
 			}
 			if err := decodeExtensions(definition.Extensions, &operation); err != nil {

@@ -8,7 +8,6 @@ import (
 	"mime"
 	"net/http"
 	"net/url"
-	"slices"
 	"strings"
 	"unicode/utf8"
 
@@ -47,7 +46,7 @@ func validateParameters(operation Operation, r *http.Request) error {
 	}
 
 	input := &openapi3filter.RequestValidationInput{Request: r, PathParams: map[string]string{}}
-	for _, reference := range slices.Concat(operation.Route.PathItem.Parameters, operation.Route.Operation.Parameters) {
+	for _, reference := range operation.Parameters {
 		parameter := reference.Value
 		if parameter.In == openapi3.ParameterInPath {
 			input.PathParams[parameter.Name] = r.PathValue(parameter.Name)

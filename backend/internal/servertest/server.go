@@ -38,6 +38,9 @@ const (
 	InstallURL = "https://apps.test/lintel"
 )
 
+// SecretKey is the key from which every test server derives its Keyring.
+var SecretKey = make([]byte, encryption.KeySize)
+
 // StartTime is the clock's initial time: Monday, 8 March 2027, 09:00 UTC.
 var StartTime = time.Date(2027, time.March, 8, 9, 0, 0, 0, time.UTC)
 
@@ -61,7 +64,7 @@ type Server struct {
 // Start returns a server that stops when t ends. Jobs and queued mail wait for RunJobs and ListMail.
 func Start(t testing.TB) *Server {
 	t.Helper()
-	keyring, err := encryption.NewKeyring(make([]byte, encryption.KeySize))
+	keyring, err := encryption.NewKeyring(SecretKey)
 	require.NoError(t, err)
 
 	server := &Server{

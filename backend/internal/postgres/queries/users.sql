@@ -13,7 +13,7 @@ SELECT * FROM user_profiles
 WHERE organization_id = @organization_id
     AND (CASE WHEN sqlc.arg(status)::text = '' THEN active ELSE status = sqlc.arg(status) END)
     AND (sqlc.arg(any_role)::boolean OR roles && sqlc.arg(roles))
-    AND (full_name ILIKE @search_pattern OR email ILIKE @search_pattern)
+    AND (search_name LIKE fold_text(@search_pattern) OR email LIKE lower(@search_pattern))
     AND (full_name, id) > (sqlc.arg(after_name)::text, sqlc.arg(after_id)::uuid)
 ORDER BY full_name, id
 LIMIT sqlc.arg(row_limit)::int;
@@ -21,7 +21,7 @@ LIMIT sqlc.arg(row_limit)::int;
 -- name: ListDirectoryEntries :many
 SELECT id, full_name FROM users
 WHERE organization_id = @organization_id AND active
-    AND full_name ILIKE @search_pattern
+    AND search_name LIKE fold_text(@search_pattern)
     AND (full_name, id) > (sqlc.arg(after_name)::text, sqlc.arg(after_id)::uuid)
 ORDER BY full_name, id
 LIMIT sqlc.arg(row_limit)::int;
