@@ -5,6 +5,9 @@ import { preparePhone, TEST_API_URL, type Phone, type PhoneOptions } from './pre
 
 /** Renders the whole app. To restart it, call `screen.unmount()` and pass the same `services`. */
 export async function renderApp(options: PhoneOptions = {}): Promise<Phone> {
+  // Navigation transitions and sync retries run on their own timers, outside any act() scope.
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+
   const phone = await preparePhone(options);
   render(<App services={phone.services} apiUrl={TEST_API_URL} />);
   await act(async () => undefined);

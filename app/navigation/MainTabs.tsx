@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon, type IconName } from '../components';
 import { MoreScreen } from '../screens/account/MoreScreen';
+import { HomeScreen } from '../screens/home/HomeScreen';
 import { PunchScreen } from '../screens/punch/PunchScreen';
 import { fontFamilies, spacing, typography, useTheme } from '../theme';
 import type { TabParamList } from './routes';
@@ -45,6 +46,7 @@ export function MainTabs(): ReactElement {
         ),
       })}
     >
+      <Tab.Screen name="Home" component={HomeScreen} />
       <Tab.Screen name="Punch" component={PunchScreen} />
       <Tab.Screen name="More" component={MoreScreen} />
     </Tab.Navigator>

@@ -30,6 +30,12 @@ const personalRows: MoreRow[] = [
     tone: 'success',
     onPress: (navigation) => navigation.navigate('Attendance'),
   },
+  {
+    title: 'Activity',
+    icon: 'pulse-outline',
+    tone: 'info',
+    onPress: (navigation) => navigation.navigate('Activity'),
+  },
 ];
 
 const workplaceRows: MoreRow[] = [
