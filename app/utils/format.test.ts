@@ -1,0 +1,101 @@
+import {
+  createFormatter,
+  formatAge,
+  formatCount,
+  formatDateRange,
+  formatDuration,
+  joinDetails,
+} from './format';
+
+const kolkata = createFormatter({ timeZone: 'Asia/Kolkata', uses24HourClock: false });
+const berlin = createFormatter({ timeZone: 'Europe/Berlin', uses24HourClock: true });
+
+beforeAll(() => jest.useFakeTimers({ now: new Date('2027-01-21T20:00:00Z') }));
+
+it('takes today from the organization’s zone', () => {
+  expect([berlin.getToday(), kolkata.getToday()]).toEqual(['2027-01-21', '2027-01-22']);
+});
+
+it.each([
+  ['2027-01-21T03:28:00Z', '8:58 AM'],
+  ['2027-01-21T06:30:00Z', '12:00 PM'],
+  ['2027-01-21T18:35:00Z', '12:05 AM'],
+])('formats %s on the 12-hour clock as %s', (instant, expected) => {
+  expect(kolkata.formatTime(instant)).toBe(expected);
+});
+
+it.each([
+  ['2027-03-28T00:59:00Z', '01:59'],
+  ['2027-03-28T01:00:00Z', '03:00'],
+  ['2027-10-31T00:30:00Z', '02:30'],
+  ['2027-10-31T01:30:00Z', '02:30'],
+])('formats %s around a DST change as %s', (instant, expected) => {
+  expect(berlin.formatTime(instant)).toBe(expected);
+});
+
+it('applies a negative offset that has minutes', () => {
+  const formatter = createFormatter({ timeZone: 'America/St_Johns', uses24HourClock: true });
+
+  expect(formatter.formatTime('2027-01-21T12:00:00Z')).toBe('08:30');
+});
+
+it('converts a date and a wall time to an instant', () => {
+  expect(kolkata.toInstant('2027-01-21', '08:58')).toBe('2027-01-21T03:28:00.000Z');
+});
+
+it.each([
+  ['2027-01-21T09:30:00Z', '2027-01-21T11:00:00Z', '3:00 – 4:30 PM'],
+  ['2027-01-21T03:32:00Z', '2027-01-21T12:01:00Z', '9:02 AM – 5:31 PM'],
+  ['2027-01-21T16:30:00Z', '2027-01-22T07:00:00Z', '10:00 PM – 12:30 PM'],
+])('formats the range from %s to %s as %s', (start, end, expected) => {
+  expect(kolkata.formatTimeRange(start, end)).toBe(expected);
+});
+
+it.each([
+  ['2027-01-20', 'Yesterday'],
+  ['2027-01-21', 'Today'],
+  ['2027-01-22', 'Tomorrow'],
+  ['2027-01-12', 'Tue, 12 Jan'],
+  ['2028-01-04', '4 Jan 2028'],
+])('names the date %s %s', (date, expected) => {
+  expect(berlin.formatRelativeDate(date)).toBe(expected);
+});
+
+it.each([
+  ['2027-01-29', '2027-01-29', 'Fri, 29 Jan'],
+  ['2027-02-04', '2027-02-05', '4 – 5 Feb'],
+  ['2027-01-29', '2027-02-02', '29 Jan – 2 Feb'],
+  ['2027-12-29', '2028-01-04', '29 Dec 2027 – 4 Jan 2028'],
+])('formats the dates %s to %s as %s', (startDate, endDate, expected) => {
+  expect(formatDateRange(startDate, endDate)).toBe(expected);
+});
+
+it.each([
+  [-1, '0m'],
+  [45, '45m'],
+  [480, '8h'],
+  [5770, '96h 10m'],
+])('formats %d minutes as %s', (minutes, expected) => {
+  expect(formatDuration(minutes)).toBe(expected);
+});
+
+it.each([
+  ['2027-01-21T20:05:00Z', 'now'],
+  ['2027-01-21T19:58:00Z', '2 min'],
+  ['2027-01-21T17:30:00Z', '2 h'],
+  ['2027-01-18T19:00:00Z', '3 d'],
+])('formats the age of %s as %s', (instant, expected) => {
+  expect(formatAge(instant)).toBe(expected);
+});
+
+it.each([
+  [0.5, '0.5 days'],
+  [1, '1 day'],
+  [1200, '1,200 days'],
+])('formats a count of %d as %s', (count, expected) => {
+  expect(formatCount(count, 'day')).toBe(expected);
+});
+
+it('joins only the details that are present', () => {
+  expect(joinDetails('Main gate', undefined, false, '', 'QR')).toBe('Main gate · QR');
+});
