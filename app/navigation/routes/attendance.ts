@@ -8,7 +8,8 @@ import { TeamScreen } from '../../screens/attendance/TeamScreen';
 import type { RouteGroup } from './RouteGroup';
 
 export type AttendanceParamList = {
-  Attendance: { userId?: string } | undefined;
+  /** `date` selects the month that is shown first. */
+  Attendance: { userId?: string; date?: string } | undefined;
   AttendanceDay: { date: string; userId?: string };
   CorrectionForm: { date?: string; inTime?: string; outTime?: string; userId?: string } | undefined;
   AttendanceRequests: { userId?: string } | undefined;

@@ -25,6 +25,7 @@ import (
 	"lintel/internal/push"
 	"lintel/internal/realtime"
 	"lintel/internal/site"
+	"lintel/internal/timesheet"
 	"lintel/internal/user"
 	"lintel/internal/vehicle"
 	"lintel/internal/visitor"
@@ -65,6 +66,7 @@ type Application struct {
 	Notifications *notification.Service
 	Organizations *organization.Service
 	Sites         *site.Service
+	Timesheets    *timesheet.Service
 	Users         *user.Service
 	Vehicles      *vehicle.Service
 	Visitors      *visitor.Service
@@ -87,6 +89,7 @@ func New(deps Dependencies) *Application {
 	app.Gates = gate.NewService(db, keyring, hub)
 
 	app.Attendance = attendance.NewService(db, keyring, hub, app.Approvals, app.Notifications)
+	app.Timesheets = timesheet.NewService(db)
 	app.Cards = card.NewService(db, keyring, hub, app.Notifications, app.Attendance)
 	photos := photo.NewStore(deps.PhotoDirectory, keyring)
 	app.Visitors = visitor.NewService(db, keyring, hub, app.Approvals, app.Notifications, photos, deps.PublicURL)

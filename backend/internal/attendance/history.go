@@ -76,11 +76,16 @@ func (q HistoryQuery) resolveRange(today time.Time) (from, to time.Time, err err
 	anchor := *cmp.Or(q.From, q.To, &today)
 	monthStart := calendar.NewDate(anchor.Year(), anchor.Month(), 1)
 	from, to = *cmp.Or(q.From, &monthStart), *cmp.Or(q.To, new(monthStart.AddDate(0, 1, -1)))
+	return from, to, ValidateDateRange(from, to)
+}
+
+// ValidateDateRange accepts an inclusive range of at most a year.
+func ValidateDateRange(from, to time.Time) error {
 	if to.Before(from) || !to.Before(from.AddDate(0, 0, maxRangeDays)) {
-		return from, to, problem.New(problem.Invalid, "invalidDateRange", "Choose a period of up to a year.",
+		return problem.New(problem.Invalid, "invalidDateRange", "Choose a period of up to a year.",
 			"from=%s to=%s is not a range of 1 to %d dates", from.Format(time.DateOnly), to.Format(time.DateOnly), maxRangeDays).WithField("to")
 	}
-	return from, to, nil
+	return nil
 }
 
 // readDayInputs also returns the name of each date's editor.

@@ -24,14 +24,10 @@ func (s *Server) ListAttendanceDays(
 		return nil, err
 	}
 	slices.Reverse(history.Days)
-	totals := history.Totals
 	return generated.ListAttendanceDays200JSONResponse{
 		UserName: history.User.FullName,
 		Items:    mapItems(history.Days, toAPIAttendanceDay),
-		Totals: generated.AttendanceTotals{
-			PresentDays: totals.PresentDays, AbsentDays: totals.AbsentDays, AutoOutDays: totals.AutoOutDays,
-			LeaveDays: totals.LeaveDays, WorkedMinutes: totals.WorkedMinutes,
-		},
+		Totals:   toAPIAttendanceTotals(history.Totals),
 	}, nil
 }
 
@@ -82,6 +78,13 @@ func (s *Server) ListTeamAttendance(
 		response.Counts = new(toAPITeamCounts(counts))
 	}
 	return response, nil
+}
+
+func toAPIAttendanceTotals(totals attendance.Totals) generated.AttendanceTotals {
+	return generated.AttendanceTotals{
+		PresentDays: totals.PresentDays, AbsentDays: totals.AbsentDays, AutoOutDays: totals.AutoOutDays,
+		LeaveDays: totals.LeaveDays, WorkedMinutes: totals.WorkedMinutes,
+	}
 }
 
 func toAPIAttendanceDay(day attendance.HistoryDay) generated.AttendanceDay {

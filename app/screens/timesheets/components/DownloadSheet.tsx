@@ -1,0 +1,63 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState, type ReactElement } from 'react';
+
+import { createTimesheetExportLink, type TimesheetLayout } from '../../../api/generated';
+import { ConfirmSheet, DividedList, OptionRow, type Option } from '../../../components';
+import { useServices } from '../../../context/ServicesContext';
+import { formatDateRange } from '../../../utils/format';
+import type { Period } from '../period';
+
+const layoutOptions: Option<TimesheetLayout>[] = [
+  {
+    value: 'person',
+    label: 'By person',
+    description: 'Total hours, leave and absences, for payroll',
+  },
+  { value: 'day', label: 'By day', description: 'Each day with its in and out times' },
+];
+
+interface DownloadSheetProps {
+  visible: boolean;
+  period: Period;
+  onClose: () => void;
+}
+
+export function DownloadSheet({ visible, period, onClose }: DownloadSheetProps): ReactElement {
+  const { system } = useServices();
+  const [layout, setLayout] = useState<TimesheetLayout>('person');
+  const download = useMutation({
+    mutationFn: async () => {
+      const { data: link } = await createTimesheetExportLink({ body: { ...period, layout } });
+      await system.openUrl(link.url);
+    },
+    onSuccess: onClose,
+  });
+
+  return (
+    <ConfirmSheet
+      visible={visible}
+      title="Download timesheets"
+      description={`${formatDateRange(period.from, period.to)}. Your browser saves a CSV file that opens in Excel.`}
+      confirmLabel="Download"
+      loading={download.isPending}
+      error={download.error}
+      onConfirm={() => download.mutate()}
+      onClose={() => {
+        download.reset();
+        onClose();
+      }}
+    >
+      <DividedList>
+        {layoutOptions.map(({ value, ...optionProps }) => (
+          <OptionRow
+            key={value}
+            {...optionProps}
+            role="radio"
+            checked={value === layout}
+            onPress={() => setLayout(value)}
+          />
+        ))}
+      </DividedList>
+    </ConfirmSheet>
+  );
+}
