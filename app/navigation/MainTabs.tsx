@@ -3,9 +3,11 @@ import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon, type IconName } from '../components';
+import { useCurrentUser } from '../hooks/useCurrentUser';
 import { MoreScreen } from '../screens/account/MoreScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { PunchScreen } from '../screens/punch/PunchScreen';
+import { VisitorsScreen } from '../screens/visitors/VisitorsScreen';
 import { fontFamilies, spacing, typography, useTheme } from '../theme';
 import type { TabParamList } from './routes';
 
@@ -24,6 +26,7 @@ const tabIcons: Record<keyof TabParamList, { focused: IconName; unfocused: IconN
 export function MainTabs(): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const { canApprove } = useCurrentUser();
 
   return (
     <Tab.Navigator
@@ -48,6 +51,7 @@ export function MainTabs(): ReactElement {
     >
       <Tab.Screen name="Home" component={HomeScreen} />
       <Tab.Screen name="Punch" component={PunchScreen} />
+      {!canApprove && <Tab.Screen name="Visitors" component={VisitorsScreen} />}
       <Tab.Screen name="More" component={MoreScreen} />
     </Tab.Navigator>
   );

@@ -31,6 +31,13 @@ const personalRows: MoreRow[] = [
     onPress: (navigation) => navigation.navigate('Attendance'),
   },
   {
+    title: 'Visitors',
+    icon: 'people-outline',
+    tone: 'warning',
+    permission: 'canApprove',
+    onPress: (navigation) => navigation.navigate('VisitorList'),
+  },
+  {
     title: 'Activity',
     icon: 'pulse-outline',
     tone: 'info',
@@ -59,6 +66,11 @@ const adminRows: MoreRow[] = [
     title: 'People',
     icon: 'person-outline',
     onPress: (navigation) => navigation.navigate('People'),
+  },
+  {
+    title: 'Invite from a list',
+    icon: 'clipboard-outline',
+    onPress: (navigation) => navigation.navigate('PeopleImport'),
   },
   {
     title: 'Cards',

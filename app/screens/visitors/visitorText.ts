@@ -1,0 +1,62 @@
+import type { Visitor, VisitorStatus, VisitorView } from '../../api/generated';
+import type { StatusAppearance } from '../../components';
+import { formatDate, type Formatter } from '../../utils/format';
+
+const statusAppearances: Record<VisitorStatus, StatusAppearance> = {
+  pending: { label: 'Pending', tone: 'warning' },
+  approved: { label: 'Approved', tone: 'info' },
+  rejected: { label: 'Rejected', tone: 'danger' },
+  cancelled: { label: 'Cancelled', tone: 'neutral' },
+  checkedIn: { label: 'Checked in', tone: 'success' },
+  checkedOut: { label: 'Checked out', tone: 'neutral' },
+  expired: { label: 'Expired', tone: 'neutral' },
+};
+
+export function getStatusAppearance({ status, overstay }: Visitor): StatusAppearance {
+  if (!overstay) return statusAppearances[status];
+  return { label: 'Overstay', tone: status === 'checkedIn' ? 'danger' : 'neutral' };
+}
+
+export function getSectionTitle(visitor: Visitor, view: VisitorView, formatter: Formatter): string {
+  if (view === 'upcoming' && isFinished(visitor)) return 'Not going ahead';
+  if (view === 'upcoming' || view === 'past') {
+    return formatter.formatRelativeDate(formatter.getDate(visitor.windowStart));
+  }
+  if (visitor.status === 'checkedIn') return 'Inside now';
+  return isFinished(visitor) ? 'Finished' : 'Expected';
+}
+
+function isFinished({ status }: Visitor): boolean {
+  return status !== 'pending' && status !== 'approved' && status !== 'checkedIn';
+}
+
+/** The time that matters in a list: when the visitor is expected, came, is due out or left. */
+export function formatVisitTime(visitor: Visitor, formatter: Formatter): string {
+  const { windowStart, windowEnd, inAt, outAt } = visitor;
+  const { getDate, getToday, formatTime, formatDateTime } = formatter;
+  const impliedDate = visitor.status === 'checkedIn' ? getToday() : getDate(windowStart);
+  const formatInstant = (instant: string): string =>
+    getDate(instant) === impliedDate ? formatTime(instant) : formatDateTime(instant);
+
+  if (outAt) return `Left ${formatInstant(outAt)}`;
+  if (visitor.overstay) return `Due out ${formatInstant(windowEnd)}`;
+  if (inAt) return `Since ${formatInstant(inAt)}`;
+  return getDate(windowEnd) === impliedDate
+    ? formatter.formatTimeRange(windowStart, windowEnd)
+    : formatter.formatDateTimeRange(windowStart, windowEnd);
+}
+
+/** Has an absolute date, because the visitor may read the message on another day. */
+export function buildPassMessage(
+  visitor: Visitor,
+  organizationName: string,
+  { getDate, formatTime }: Formatter,
+): string {
+  const { name, siteName, windowStart, passCode, passUrl } = visitor;
+  return [
+    `Hello ${name}, here is your visitor pass for ${organizationName}.`,
+    `${siteName}, ${formatDate(getDate(windowStart))} at ${formatTime(windowStart)}`,
+    `Show it at the gate, or give the code ${passCode}.`,
+    passUrl,
+  ].join('\n');
+}
