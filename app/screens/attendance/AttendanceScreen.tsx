@@ -14,11 +14,11 @@ import {
   StatusPill,
   TextLink,
 } from '../../components';
+import { DateTile } from '../../components/DateTile';
 import type { ScreenProps } from '../../hooks/navigation';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useNow } from '../../hooks/useNow';
 import { attendanceStatusAppearances } from '../../utils/attendanceLabels';
-import { DateTile } from './components/DateTile';
 import { MonthCard } from './components/MonthCard';
 import { formatDaySubtitle, formatDayTitle, WORKED_TIME_UPDATE_INTERVAL_MS } from './daySummary';
 import { getMonthEnd, getMonthStart } from './month';

@@ -54,9 +54,9 @@ function AdjustmentForm({ typeOptions, params }: AdjustmentFormProps): ReactElem
     resolver: zodResolver(adjustmentFormSchema),
     defaultValues: {
       person: params?.person ?? null,
-      typeId: typeOptions[0]?.value,
+      typeId: typeOptions[0]?.value ?? '',
       year: String(params?.year ?? currentYear),
-      operation: 'add',
+      operation: 'add' as const,
       days: '',
       reason: '',
     },

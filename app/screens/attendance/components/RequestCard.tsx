@@ -11,6 +11,7 @@ import {
   Text,
   type StatusAppearance,
 } from '../../../components';
+import { DateTile } from '../../../components/DateTile';
 import {
   ApprovalProgressNote,
   approvalStatusAppearances,
@@ -21,7 +22,6 @@ import { spacing } from '../../../theme';
 import { requestKindLabels, reviewReasonLabels } from '../../../utils/attendanceLabels';
 import { formatDate, formatDuration, joinDetails } from '../../../utils/format';
 import { useAttendanceInvalidation } from '../useAttendanceInvalidation';
-import { DateTile } from './DateTile';
 
 function getStatusAppearance({ status, approval }: AttendanceRequest): StatusAppearance {
   if (status === 'cancelled') return { label: 'Withdrawn', tone: 'neutral' };

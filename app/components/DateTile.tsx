@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Text } from '../../../components';
-import { createThemedStyles, FIXED_BOX_FONT_SCALE, radii, sizes } from '../../../theme';
-import { formatDate } from '../../../utils/format';
+import { Text } from './Text';
+import { createThemedStyles, FIXED_BOX_FONT_SCALE, radii, sizes } from '../theme';
+import { formatDate } from '../utils/format';
 
 interface DateTileProps {
   date: string;
