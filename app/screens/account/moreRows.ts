@@ -31,6 +31,12 @@ const personalRows: MoreRow[] = [
     onPress: (navigation) => navigation.navigate('Attendance'),
   },
   {
+    title: 'Leave',
+    icon: 'sunny-outline',
+    tone: 'accent',
+    onPress: (navigation) => navigation.navigate('Leave'),
+  },
+  {
     title: 'Visitors',
     icon: 'people-outline',
     tone: 'warning',
@@ -81,6 +87,11 @@ const adminRows: MoreRow[] = [
     title: 'Sites and gates',
     icon: 'business-outline',
     onPress: (navigation) => navigation.navigate('Sites'),
+  },
+  {
+    title: 'Leave settings',
+    icon: 'sunny-outline',
+    onPress: (navigation) => navigation.navigate('LeaveSettings'),
   },
   {
     title: 'Policy',

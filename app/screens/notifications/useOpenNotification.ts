@@ -36,7 +36,9 @@ function openSubject(navigation: AppNavigation, subject: NotificationSubject): v
     case 'card':
       return navigation.navigate('MyCard');
     case 'leave':
-      return navigation.navigate('Leave');
+      // A balance adjustment has no request.
+      if (id === '') return navigation.navigate('Leave');
+      return navigation.navigate('LeaveRequest', { requestId: id });
     case 'visitor':
       return navigation.navigate('Visitor', { visitorId: id });
     case 'vehicle':
