@@ -41,10 +41,20 @@ func (p *pipeline) Query(ctx context.Context, sql string, args ...any) (pgx.Rows
 }
 
 func (p *pipeline) QueryRow(ctx context.Context, sql string, args ...any) pgx.Row {
-	if err := p.flush(ctx); err != nil {
-		return errorRow{err}
-	}
-	return p.conn.QueryRow(ctx, sql, args...)
+	return lazyRow(func(destinations ...any) error {
+		var scanErr error
+		p.pending.Queue(sql, args...).QueryRow(func(row pgx.Row) error {
+			// Any error that ends a batch evicts its prepared statements, so an empty result must not.
+			if scanErr = row.Scan(destinations...); IsNoRows(scanErr) {
+				return nil
+			}
+			return scanErr
+		})
+		if err := p.flush(ctx); err != nil {
+			return err
+		}
+		return scanErr
+	})
 }
 
 func (p *pipeline) commit(ctx context.Context) error {
@@ -74,10 +84,9 @@ func (p deferredPipeline) Exec(_ context.Context, sql string, args ...any) (pgco
 	return pgconn.CommandTag{}, nil
 }
 
-type errorRow struct {
-	err error
-}
+// lazyRow sends its query when it is scanned, because a batch needs the destinations in advance.
+type lazyRow func(destinations ...any) error
 
-func (r errorRow) Scan(...any) error {
-	return r.err
+func (r lazyRow) Scan(destinations ...any) error {
+	return r(destinations...)
 }
