@@ -35,7 +35,7 @@ CREATE VIEW card_details AS
 SELECT
     cards.id, cards.organization_id, cards.user_id, cards.card_number, cards.status,
     cards.issued_at, cards.issued_by, cards.expires_at, cards.revoked_at, cards.revocation_reason,
-    holders.full_name AS user_name, holders.active AS user_active,
+    holders.full_name AS user_name, holders.search_name AS user_search_name, holders.active AS user_active,
     issuers.full_name AS issued_by_name, revokers.full_name AS revoked_by_name
 FROM cards
 JOIN users AS holders ON holders.organization_id = cards.organization_id AND holders.id = cards.user_id

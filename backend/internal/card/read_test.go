@@ -47,7 +47,7 @@ func TestSearchMatchesANameOrANumber(t *testing.T) {
 	groupedNumber := f.card.CardNumber[4:8] + " " + f.card.CardNumber[8:]
 
 	for search, expected := range map[string][]string{
-		"dan KIM":     {"Daniel Kim"},
+		"dán KIM":     {"Daniel Kim"},
 		groupedNumber: {"Daniel Kim"},
 		"%":           nil,
 	} {

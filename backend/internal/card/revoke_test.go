@@ -11,6 +11,7 @@ import (
 	"lintel/internal/card"
 	"lintel/internal/httpapi/generated"
 	"lintel/internal/postgres"
+	"lintel/internal/realtime"
 	"lintel/internal/servertest"
 )
 
@@ -64,6 +65,17 @@ func TestRevocationNotifiesTheHolderOnce(t *testing.T) {
 	f.revokeCard("other").RequireSuccess()
 
 	assert.Equal(t, []string{"Your new access card is ready", "Your access card was revoked"}, f.listNotificationTitles())
+}
+
+func TestRevocationIsALiveEventForTheHolderButNotForAGuard(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	holderConnection, guardConnection := f.holder.OpenLiveConnection(), f.guard.OpenLiveConnection()
+
+	f.revokeCard("other").RequireSuccess()
+
+	assert.Contains(t, holderConnection.ReadTopics(), realtime.TopicCards)
+	assert.Empty(t, guardConnection.ReadTopics())
 }
 
 func TestLostPhoneCannotFetchTheNextCard(t *testing.T) {

@@ -12,7 +12,7 @@ SELECT * FROM card_details
 WHERE organization_id = @organization_id
     AND (sqlc.narg(status)::text IS NULL OR status = sqlc.narg(status))
     AND (sqlc.narg(user_id)::uuid IS NULL OR user_id = sqlc.narg(user_id))
-    AND (user_name ILIKE @name_pattern OR card_number LIKE @number_pattern)
+    AND (user_search_name LIKE fold_text(@name_pattern) OR card_number LIKE @number_pattern)
     -- The name and the id are in different tables, so only this comparison can use an index.
     AND user_name >= @after_name::text
     AND (user_name, id) > (@after_name::text, @after_id::uuid)
@@ -36,7 +36,7 @@ WHERE cards.organization_id = @organization_id;
 SELECT users.id, full_name, email FROM users
 WHERE users.organization_id = @organization_id AND active
     AND NOT EXISTS (SELECT FROM cards WHERE cards.user_id = users.id AND cards.status = 'active')
-    AND full_name ILIKE @name_pattern
+    AND search_name LIKE fold_text(@name_pattern)
     AND (full_name, users.id) > (@after_name::text, @after_id::uuid)
 ORDER BY full_name, users.id
 LIMIT @row_limit::int;
