@@ -27,7 +27,7 @@ import { useMemberId } from './useMemberId';
 export function AttendanceScreen({ route, navigation }: ScreenProps<'Attendance'>): ReactElement {
   const userId = useMemberId(route.params?.userId);
   const today = useFormatter().getToday();
-  const [monthStart, setMonthStart] = useState(getMonthStart(today));
+  const [monthStart, setMonthStart] = useState(getMonthStart(route.params?.date ?? today));
   const query = useQuery({
     ...listAttendanceDaysOptions({
       query: { userId, from: monthStart, to: getMonthEnd(monthStart) },
