@@ -14,27 +14,36 @@ import (
 )
 
 type presentation struct {
-	noun string
-	// requestTitleFormat takes the name of the routing user.
-	requestTitleFormat string
-	outcomeSubject     notification.SubjectType
+	noun           string
+	outcomeSubject notification.SubjectType
 }
 
 var presentationsByKind = map[Kind]presentation{
-	KindAttendance: {"Attendance request", "Attendance request from %s", notification.SubjectAttendanceRequest},
-	KindLeave:      {"Leave request", "Leave request from %s", notification.SubjectLeave},
-	KindVisitor:    {"Visit", "Visitor for %s", notification.SubjectVisitor},
-	KindVehicle:    {"Vehicle entry", "Vehicle at the gate for %s", notification.SubjectVehicle},
+	KindAttendance: {"Attendance request", notification.SubjectAttendanceRequest},
+	KindLeave:      {"Leave request", notification.SubjectLeave},
+	KindVisitor:    {"Visit", notification.SubjectVisitor},
+	KindVehicle:    {"Vehicle entry", notification.SubjectVehicle},
 }
 
 var verbsByStatus = map[Status]string{StatusApproved: "Approved", StatusRejected: "Rejected"}
+
+func formatRequestTitle(kind Kind, routingUserName string) string {
+	switch kind {
+	case KindVehicle:
+		return "A vehicle is waiting at the gate"
+	case KindVisitor:
+		return "Visitor for " + routingUserName
+	default:
+		return presentationsByKind[kind].noun + " from " + routingUserName
+	}
+}
 
 func buildRequestMessage(request postgres.Approval, routingUserName string, recipientIDs []uuid.UUID) notification.Message {
 	return notification.Message{
 		OrganizationID:  request.OrganizationID,
 		RecipientIDs:    recipientIDs,
 		Kind:            notification.KindApprovalRequested,
-		Title:           fmt.Sprintf(presentationsByKind[Kind(request.Kind)].requestTitleFormat, routingUserName),
+		Title:           formatRequestTitle(Kind(request.Kind), routingUserName),
 		Body:            request.Summary,
 		Subject:         notification.Subject{Type: notification.SubjectApproval, ID: request.ID, ApprovalKind: request.Kind},
 		EmailWhenUnread: request.IsUrgent,
@@ -82,13 +91,17 @@ func buildOutcomeMessage(request postgres.Approval, approver identity.Caller, de
 
 func buildAuditEntry(row postgres.LockApprovalRow, approver identity.Caller, decision Decision) audit.Entry {
 	verb := verbsByStatus[decision.Status]
-	noun := strings.ToLower(presentationsByKind[decision.Kind].noun)
+	subject := strings.ToLower(presentationsByKind[decision.Kind].noun)
+	// The routing user of a vehicle may be only the guard who logged it.
+	if decision.Kind != KindVehicle {
+		subject += " for " + row.RoutingUserName
+	}
 	return audit.Entry{
 		OrganizationID: approver.Organization.ID,
 		ActorID:        approver.UserID,
 		Category:       audit.CategoryDecisions,
 		Action:         string(decision.Kind) + verb,
 		SubjectID:      decision.ID,
-		Summary:        fmt.Sprintf("%s the %s for %s: %s", verb, noun, row.RoutingUserName, row.Approval.Summary),
+		Summary:        fmt.Sprintf("%s the %s: %s", verb, subject, row.Approval.Summary),
 	}
 }

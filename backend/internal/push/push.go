@@ -8,7 +8,8 @@ import (
 	"github.com/google/uuid"
 )
 
-// Message is one notification for one device.
+// Message is one notification for one device. The app reads NotificationID and Subject from the
+// push's data, as strings under the keys notificationId and subject.
 type Message struct {
 	NotificationID uuid.UUID
 	UserID         uuid.UUID

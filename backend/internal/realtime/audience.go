@@ -1,6 +1,8 @@
 package realtime
 
 import (
+	"slices"
+
 	"github.com/google/uuid"
 
 	"lintel/internal/identity"
@@ -62,5 +64,5 @@ func listCallerChannels(caller identity.Caller) []channel {
 	if caller.HasRole(identity.RoleGuard) {
 		membership.GuardsOfSites = caller.SiteIDs
 	}
-	return membership.listChannels()
+	return slices.Sorted(slices.Values(membership.listChannels()))
 }

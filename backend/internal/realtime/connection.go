@@ -2,7 +2,9 @@ package realtime
 
 import (
 	"context"
+	"fmt"
 	"net/http"
+	"slices"
 	"time"
 
 	"github.com/gorilla/websocket"
@@ -72,11 +74,17 @@ func (c *connection) serve(ctx context.Context) int {
 	}
 	defer c.hub.subscribers.unsubscribe(member)
 
+	// A Disconnect between authenticating and subscribing would otherwise be missed.
+	verifySession := func() error { return c.verifyChannels(ctx, token, member.channels) }
+	if err := verifySession(); err != nil {
+		return getCloseCode(err)
+	}
+
 	go func() {
 		defer member.close()
 		c.discardMessages()
 	}()
-	return getCloseCode(member.streamMessages(c.writeMessage, func() error { return c.verifyToken(ctx, token) }))
+	return getCloseCode(member.streamMessages(c.writeMessage, verifySession))
 }
 
 func (c *connection) readToken() (string, error) {
@@ -103,11 +111,18 @@ func (c *connection) subscribe(ctx context.Context, token string) (*subscription
 	return c.hub.subscribers.subscribe(ctx, listCallerChannels(caller))
 }
 
-func (c *connection) verifyToken(ctx context.Context, token string) error {
+// verifyChannels fails unless token is valid and still grants exactly channels.
+func (c *connection) verifyChannels(ctx context.Context, token string, channels []channel) error {
 	ctx, cancel := context.WithTimeout(ctx, authenticationTimeout)
 	defer cancel()
-	_, err := c.authenticate(ctx, token)
-	return err
+	caller, err := c.authenticate(ctx, token)
+	if err != nil {
+		return err
+	}
+	if !slices.Equal(listCallerChannels(caller), channels) {
+		return fmt.Errorf("roles or sites of userId=%s have changed", caller.UserID)
+	}
+	return nil
 }
 
 // discardMessages returns when the peer closes. Reading is what processes its control frames.
