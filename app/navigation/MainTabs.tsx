@@ -1,10 +1,15 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import {
+  createBottomTabNavigator,
+  type BottomTabNavigationOptions,
+} from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon, type IconName } from '../components';
 import { useCurrentUser } from '../hooks/useCurrentUser';
 import { MoreScreen } from '../screens/account/MoreScreen';
+import { ApprovalsScreen } from '../screens/approvals/ApprovalsScreen';
+import { useApprovalCounts } from '../screens/approvals/hooks/useApprovalCounts';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { PunchScreen } from '../screens/punch/PunchScreen';
 import { VisitorsScreen } from '../screens/visitors/VisitorsScreen';
@@ -27,6 +32,7 @@ export function MainTabs(): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const { canApprove } = useCurrentUser();
+  const pendingCount = useApprovalCounts().data?.total ?? 0;
 
   return (
     <Tab.Navigator
@@ -52,7 +58,22 @@ export function MainTabs(): ReactElement {
       <Tab.Screen name="Home" component={HomeScreen} />
       <Tab.Screen name="Punch" component={PunchScreen} />
       {!canApprove && <Tab.Screen name="Visitors" component={VisitorsScreen} />}
+      {canApprove && (
+        <Tab.Screen
+          name="Approvals"
+          component={ApprovalsScreen}
+          options={getBadgeOptions(pendingCount)}
+        />
+      )}
       <Tab.Screen name="More" component={MoreScreen} />
     </Tab.Navigator>
   );
+}
+
+function getBadgeOptions(pendingCount: number): BottomTabNavigationOptions {
+  if (pendingCount === 0) return {};
+  return {
+    tabBarBadge: pendingCount > 99 ? '99+' : pendingCount,
+    tabBarAccessibilityLabel: `Approvals, ${pendingCount} waiting`,
+  };
 }

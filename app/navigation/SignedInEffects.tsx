@@ -1,7 +1,9 @@
+import { useLiveEvents } from '../hooks/useLiveEvents';
+import { useCardSync } from '../hooks/useMyCard';
 import { usePunchReminders } from '../hooks/usePunchReminders';
 import { usePunchSync } from '../hooks/usePunchSync';
-import { useCardSync } from '../hooks/useMyCard';
 import { useSessionRenewal } from '../hooks/useSessionRenewal';
+import { useNotificationAlerts } from '../screens/notifications/useNotificationAlerts';
 
 /** Runs the work that lasts for the whole session, whichever screen is open. */
 export function SignedInEffects(): null {
@@ -9,5 +11,7 @@ export function SignedInEffects(): null {
   useCardSync();
   usePunchSync();
   usePunchReminders();
+  useLiveEvents();
+  useNotificationAlerts();
   return null;
 }

@@ -15,6 +15,7 @@ export interface Permissions {
   canApprove: boolean;
   /** Scans cards and passes, and logs vehicles. */
   canGuard: boolean;
+  canReadVehicles: boolean;
 }
 
 /** Decides only what the app offers. The server checks the roles on every call. */
@@ -26,6 +27,7 @@ export function getPermissions(roles: readonly Role[]): Permissions {
     isGuard,
     canApprove: isAdmin || roles.includes('supervisor'),
     canGuard: isAdmin || isGuard,
+    canReadVehicles: roles.some((role) => role !== 'employee'),
   };
 }
 

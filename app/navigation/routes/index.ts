@@ -1,7 +1,9 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 
+import type { ApprovalKind } from '../../api/generated';
 import { accountRoutes, type AccountParamList } from './account';
 import { adminRoutes, type AdminParamList } from './admin';
+import { approvalRoutes, type ApprovalParamList } from './approval';
 import { attendanceRoutes, type AttendanceParamList } from './attendance';
 import { cardRoutes, type CardParamList } from './card';
 import { homeRoutes, type HomeParamList } from './home';
@@ -16,7 +18,7 @@ import { visitorRoutes, type VisitorParamList } from './visitor';
 export type TabParamList = {
   Home: undefined;
   Punch: undefined;
-  Approvals: { kind?: 'attendance' | 'leave' | 'visitor' | 'vehicle' } | undefined;
+  Approvals: { kind?: ApprovalKind } | undefined;
   Visitors: undefined;
   More: undefined;
 };
@@ -25,6 +27,7 @@ export type StackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
 } & AccountParamList &
   AdminParamList &
+  ApprovalParamList &
   AttendanceParamList &
   CardParamList &
   HomeParamList &
@@ -45,6 +48,7 @@ declare global {
 export const stackRoutes = {
   ...accountRoutes,
   ...adminRoutes,
+  ...approvalRoutes,
   ...attendanceRoutes,
   ...cardRoutes,
   ...homeRoutes,

@@ -65,6 +65,12 @@ const workplaceRows: MoreRow[] = [
     permission: 'canApprove',
     onPress: (navigation) => navigation.navigate('Team'),
   },
+  {
+    title: 'Vehicles',
+    icon: 'car-outline',
+    permission: 'canReadVehicles',
+    onPress: (navigation) => navigation.navigate('Vehicles'),
+  },
 ];
 
 const adminRows: MoreRow[] = [

@@ -1,0 +1,77 @@
+import { useState, type ReactElement } from 'react';
+
+import { getErrorMessage } from '../../../api/errors';
+import type { ApprovalItem } from '../../../api/generated';
+import { Button, Card, OptionRow, Row, Text } from '../../../components';
+import { useIsOnline } from '../../../hooks/useIsOnline';
+import { useNow } from '../../../hooks/useNow';
+import { showToast } from '../../../store/toastStore';
+import { formatAge } from '../../../utils/format';
+import { useDecision } from '../hooks/useDecisions';
+import { ApprovalDetails } from './ApprovalDetails';
+import { ApprovalHeading, getSubjectName } from './ApprovalHeading';
+
+const AGE_UPDATE_INTERVAL_MS = 30_000;
+
+interface PendingCardProps {
+  item: ApprovalItem;
+  onReject: () => void;
+}
+
+export function PendingCard({ item, onReject }: PendingCardProps): ReactElement {
+  const now = useNow(AGE_UPDATE_INTERVAL_MS);
+  const isOnline = useIsOnline();
+  const decision = useDecision();
+  const [addToRegister, setAddToRegister] = useState(false);
+  // An approved card stays until the list has been refetched.
+  const isBusy = decision.isPending || decision.isSuccess;
+  const name = getSubjectName(item);
+
+  function approveRequest(): void {
+    // A promise reports the failure even when a live event has removed this card meanwhile.
+    decision
+      .mutateAsync({ item, decision: 'approved', addToRegister })
+      .catch((error) => showToast(getErrorMessage(error), 'error'));
+  }
+
+  return (
+    <Card>
+      <Row>
+        <ApprovalHeading item={item} />
+        <Text variant="caption" color="textSecondary">
+          {formatAge(item.createdAt, now)}
+        </Text>
+      </Row>
+      <ApprovalDetails item={item} />
+      {item.kind === 'vehicle' && (
+        <OptionRow
+          role="checkbox"
+          label="Add to known vehicles"
+          description="It won’t need approval next time"
+          checked={addToRegister}
+          onPress={() => setAddToRegister(!addToRegister)}
+        />
+      )}
+      <Row>
+        <Button
+          compact
+          fill
+          variant="secondary"
+          label="Reject"
+          aria-label={`Reject ${name}`}
+          disabled={!isOnline || isBusy}
+          onPress={onReject}
+        />
+        <Button
+          compact
+          fill
+          label="Approve"
+          aria-label={`Approve ${name}`}
+          disabled={!isOnline}
+          loading={isBusy}
+          onPress={approveRequest}
+        />
+      </Row>
+    </Card>
+  );
+}

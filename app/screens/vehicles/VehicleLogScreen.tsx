@@ -1,0 +1,105 @@
+import { useQuery } from '@tanstack/react-query';
+import { useEffect, useRef, type ReactElement } from 'react';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
+
+import type { VehicleLog } from '../../api/generated';
+import { getVehicleLogOptions } from '../../api/generated/@tanstack/react-query.gen';
+import {
+  Button,
+  Card,
+  CardSkeleton,
+  IconCircle,
+  KeyValueRow,
+  ListCard,
+  QueryView,
+  Screen,
+  Text,
+} from '../../components';
+import { ApprovalProgressNote } from '../../components/ApprovalProgressNote';
+import { LiveIndicator } from '../../components/LiveIndicator';
+import { PlateBadge } from '../../components/PlateBadge';
+import { useServices } from '../../context/ServicesContext';
+import type { ScreenProps } from '../../hooks/navigation';
+import { useCurrentUser } from '../../hooks/useCurrentUser';
+import { useFormatter } from '../../hooks/useFormatter';
+import { spacing } from '../../theme';
+import { vehicleTypeAppearances } from '../../utils/vehicleTypes';
+import { ExitButton } from './components/ExitButton';
+import { getLogAppearance } from './vehicleLogs';
+
+export function VehicleLogScreen({ route, navigation }: ScreenProps<'VehicleLog'>): ReactElement {
+  const { canGuard } = useCurrentUser();
+  const query = useQuery(getVehicleLogOptions({ path: { id: route.params.logId } }));
+  const log = query.data;
+  const isPending = log?.status === 'pending';
+
+  return (
+    <Screen
+      title="Vehicle"
+      headerRight={isPending && <LiveIndicator />}
+      onRefresh={query.refetch}
+      footer={
+        canGuard &&
+        log && (
+          <>
+            {(log.inside || isPending) && <ExitButton key={log.id} entry={log} label="Log exit" />}
+            <Button label="Log another vehicle" onPress={() => navigation.replace('VehicleForm')} />
+          </>
+        )
+      }
+    >
+      <QueryView query={query} skeleton={<CardSkeleton />}>
+        {(data) => <LogDetails key={data.id} log={data} />}
+      </QueryView>
+    </Screen>
+  );
+}
+
+function LogDetails({ log }: { log: VehicleLog }): ReactElement {
+  const { formatDateTime } = useFormatter();
+  const { icon, tone, heading, verb } = getLogAppearance(log);
+  useVerdictFeedback(log.status, heading);
+
+  return (
+    <>
+      <Card style={styles.verdict}>
+        <IconCircle icon={icon} tone={tone} size={72} />
+        <Text role="heading" variant="title" align="center">
+          {heading}
+        </Text>
+        <PlateBadge large plate={log.plate} />
+        <ApprovalProgressNote approval={log.approval} />
+      </Card>
+      <ListCard>
+        <KeyValueRow label="Type" value={vehicleTypeAppearances[log.type].label} />
+        {log.driver ? <KeyValueRow label="Driver" value={log.driver} /> : null}
+        {log.linkedName ? (
+          <KeyValueRow
+            label={log.linkedVisitorId ? 'With visitor' : 'Here for'}
+            value={log.linkedName}
+          />
+        ) : null}
+        <KeyValueRow label={verb} value={formatDateTime(log.at)} />
+        <KeyValueRow label="Gate" value={`${log.gateName}, ${log.siteName}`} />
+        <KeyValueRow label="Logged by" value={log.loggedByName} />
+      </ListCard>
+    </>
+  );
+}
+
+/** Signals a decision that arrives while the guard is waiting for it. */
+function useVerdictFeedback(status: VehicleLog['status'], announcement: string): void {
+  const { haptics } = useServices();
+  const wasPendingRef = useRef(status === 'pending');
+
+  useEffect(() => {
+    if (!wasPendingRef.current || (status !== 'approved' && status !== 'rejected')) return;
+    wasPendingRef.current = false;
+    haptics.playFeedback(status === 'approved' ? 'success' : 'error');
+    AccessibilityInfo.announceForAccessibility(announcement);
+  }, [status, announcement, haptics]);
+}
+
+const styles = StyleSheet.create({
+  verdict: { alignItems: 'center', paddingVertical: spacing.xl },
+});
