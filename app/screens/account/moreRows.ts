@@ -66,6 +66,12 @@ const workplaceRows: MoreRow[] = [
     onPress: (navigation) => navigation.navigate('Team'),
   },
   {
+    title: 'Timesheets',
+    icon: 'download-outline',
+    permission: 'canApprove',
+    onPress: (navigation) => navigation.navigate('Timesheets'),
+  },
+  {
     title: 'Vehicles',
     icon: 'car-outline',
     permission: 'canReadVehicles',
