@@ -23,6 +23,7 @@ const organizationAge = 60 * 24 * time.Hour
 var featureSeeds = []func(ctx context.Context, s *seeder) error{
 	seedLeave,
 	seedAttendance,
+	seedVisitors,
 	seedCards,
 }
 
