@@ -145,8 +145,9 @@ CREATE TABLE outbox_messages (
     recipient text NOT NULL,
     subject text NOT NULL,
     body_encrypted bytea NOT NULL,
+    is_bulk boolean NOT NULL,
     attempt_count integer NOT NULL DEFAULT 0,
     next_attempt_at timestamptz NOT NULL,
     created_at timestamptz NOT NULL
 );
-CREATE INDEX outbox_messages_due_idx ON outbox_messages (next_attempt_at, id);
+CREATE INDEX outbox_messages_due_idx ON outbox_messages (is_bulk, next_attempt_at, id);

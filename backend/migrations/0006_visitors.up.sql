@@ -19,6 +19,7 @@ CREATE TABLE visitors (
     phone_encrypted bytea NOT NULL,
     company text NOT NULL,
     purpose text NOT NULL,
+    search_text text NOT NULL GENERATED ALWAYS AS (fold_text(name || ' ' || company)) STORED,
     photo_id uuid CONSTRAINT visitors_photo_key UNIQUE,
     walk_in boolean NOT NULL,
     window_start timestamptz NOT NULL,
@@ -54,7 +55,7 @@ CREATE INDEX visitors_window_end_idx ON visitors (organization_id, window_end);
 CREATE INDEX visitors_host_idx ON visitors (host_id, window_start, id);
 CREATE INDEX visitors_creator_idx ON visitors (created_by, window_start, id);
 CREATE INDEX visitors_site_idx ON visitors (site_id, window_start, id);
-CREATE INDEX visitors_search_idx ON visitors USING gin (name gin_trgm_ops, company gin_trgm_ops);
+CREATE INDEX visitors_search_idx ON visitors USING gin (search_text gin_trgm_ops);
 CREATE INDEX visitors_inside_idx ON visitors (organization_id, site_id) WHERE status = 'checkedIn';
 CREATE INDEX visitors_expiry_idx ON visitors (window_end) WHERE status IN ('pending', 'approved');
 

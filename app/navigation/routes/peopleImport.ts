@@ -1,7 +1,10 @@
+import { PeopleImportScreen } from '../../screens/peopleImport/PeopleImportScreen';
 import type { RouteGroup } from './RouteGroup';
 
 export type PeopleImportParamList = {
   PeopleImport: undefined;
 };
 
-export const peopleImportRoutes: RouteGroup<PeopleImportParamList> = {};
+export const peopleImportRoutes: RouteGroup<PeopleImportParamList> = {
+  PeopleImport: PeopleImportScreen,
+};

@@ -110,7 +110,7 @@ func New(deps Dependencies) *Application {
 		Vehicles:   app.Vehicles,
 		Visitors:   app.Visitors,
 	})
-	app.Users = user.NewService(db, hub, app.Outbox, app.Cards, deps.InstallURL, app.listDeactivationHooks())
+	app.Users = user.NewService(db, keyring, hub, app.Outbox, app.Cards, deps.InstallURL, app.listDeactivationHooks())
 	app.Jobs = jobs.NewRunner(db, deps.Logger, app.listJobs()...)
 	return app
 }

@@ -35,7 +35,16 @@ func NewOutbox(db *postgres.DB, keyring *encryption.Keyring, sender Sender, logg
 
 // Enqueue stores messages, in one statement, for delivery after tx commits.
 func (o *Outbox) Enqueue(ctx context.Context, tx *postgres.Tx, messages ...Message) error {
-	params := postgres.InsertOutboxMessagesParams{Now: tx.Now}
+	return o.storeMessages(ctx, tx, messages, false)
+}
+
+// EnqueueBulk is Enqueue for a mass mailing, which is delivered after all other mail that is due.
+func (o *Outbox) EnqueueBulk(ctx context.Context, tx *postgres.Tx, messages []Message) error {
+	return o.storeMessages(ctx, tx, messages, true)
+}
+
+func (o *Outbox) storeMessages(ctx context.Context, tx *postgres.Tx, messages []Message, isBulk bool) error {
+	params := postgres.InsertOutboxMessagesParams{Now: tx.Now, IsBulk: isBulk}
 	for _, message := range messages {
 		params.Recipients = append(params.Recipients, message.To)
 		params.Subjects = append(params.Subjects, message.Subject)

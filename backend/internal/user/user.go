@@ -9,6 +9,7 @@ import (
 
 	"lintel/internal/audit"
 	"lintel/internal/card"
+	"lintel/internal/encryption"
 	"lintel/internal/identity"
 	"lintel/internal/mail"
 	"lintel/internal/postgres"
@@ -26,6 +27,7 @@ type DeactivationHook func(ctx context.Context, tx *postgres.Tx, caller identity
 // Service manages users.
 type Service struct {
 	db                *postgres.DB
+	keyring           *encryption.Keyring
 	hub               *realtime.Hub
 	outbox            *mail.Outbox
 	cards             *card.Service
@@ -35,10 +37,13 @@ type Service struct {
 
 // NewService returns a Service whose invites link to installURL, unless that is empty.
 func NewService(
-	db *postgres.DB, hub *realtime.Hub, outbox *mail.Outbox, cards *card.Service,
+	db *postgres.DB, keyring *encryption.Keyring, hub *realtime.Hub, outbox *mail.Outbox, cards *card.Service,
 	installURL string, deactivationHooks []DeactivationHook,
 ) *Service {
-	return &Service{db: db, hub: hub, outbox: outbox, cards: cards, installURL: installURL, deactivationHooks: deactivationHooks}
+	return &Service{
+		db: db, keyring: keyring, hub: hub, outbox: outbox, cards: cards,
+		installURL: installURL, deactivationHooks: deactivationHooks,
+	}
 }
 
 func loadProfile(ctx context.Context, queries *postgres.Queries, caller identity.Caller, id uuid.UUID) (Profile, error) {

@@ -69,7 +69,7 @@ func TestFiltersMatchNameCompanyHostAndSite(t *testing.T) {
 	f := newFixture(t)
 	f.createApprovedVisit()
 	expectedCountsByFilter := map[string]int{
-		"search=YUKI": 1, "search=design": 1, "search=asha+rao": 1, "search=tom": 0, "search=%25": 0,
+		"search=YŪKI": 1, "search=design": 1, "search=asha+rao": 1, "search=tom": 0, "search=%25": 0,
 		"siteId=" + f.org.Site.ID.String(): 1, "siteId=" + f.org.AddSite("Harbor Depot").ID.String(): 0,
 	}
 	for _, view := range []string{"view=today&", "view=past&"} {

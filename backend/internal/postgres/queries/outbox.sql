@@ -1,6 +1,6 @@
 -- name: InsertOutboxMessages :exec
-INSERT INTO outbox_messages (recipient, subject, body_encrypted, next_attempt_at, created_at)
-SELECT unnest(@recipients::text[]), unnest(@subjects::text[]), unnest(@encrypted_bodies::bytea[]), @now, @now;
+INSERT INTO outbox_messages (recipient, subject, body_encrypted, is_bulk, next_attempt_at, created_at)
+SELECT unnest(@recipients::text[]), unnest(@subjects::text[]), unnest(@encrypted_bodies::bytea[]), @is_bulk, @now, @now;
 
 -- name: ClaimOutboxMessage :one
 -- Schedules the retry before the attempt, so a crash loses nothing and other replicas skip the row.
@@ -10,7 +10,7 @@ SET attempt_count = attempt_count + 1,
 WHERE id = (
     SELECT due.id FROM outbox_messages AS due
     WHERE due.next_attempt_at <= sqlc.arg(now)::timestamptz
-    ORDER BY due.next_attempt_at, due.id
+    ORDER BY due.is_bulk, due.next_attempt_at, due.id
     LIMIT 1
     FOR UPDATE SKIP LOCKED
 )

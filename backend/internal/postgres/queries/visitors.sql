@@ -35,7 +35,7 @@ WHERE visitors.organization_id = @organization_id
         OR visitors.site_id = ANY (@site_ids::uuid[]) OR hosts.reporting_head_id = sqlc.narg(supervisor_id)
     )
     AND (sqlc.narg(site_id)::uuid IS NULL OR visitors.site_id = sqlc.narg(site_id))
-    AND (visitors.name ILIKE @pattern OR visitors.company ILIKE @pattern OR hosts.full_name ILIKE @pattern)
+    AND (visitors.search_text LIKE fold_text(@pattern) OR hosts.search_name LIKE fold_text(@pattern))
     AND (visitors.list_rank, visitors.window_start, visitors.id)
         > (@cursor_rank::smallint, @cursor_at::timestamptz, @cursor_id::uuid)
 ORDER BY visitors.list_rank, visitors.window_start, visitors.id
@@ -54,9 +54,9 @@ WHERE visitors.organization_id = @organization_id
     )
     AND (sqlc.narg(site_id)::uuid IS NULL OR visitors.site_id = sqlc.narg(site_id))
     AND (
-        visitors.name ILIKE @pattern OR visitors.company ILIKE @pattern
+        visitors.search_text LIKE fold_text(@pattern)
         OR visitors.host_id = ANY (ARRAY(
-            SELECT users.id FROM users WHERE users.organization_id = @organization_id AND users.full_name ILIKE @pattern
+            SELECT users.id FROM users WHERE users.organization_id = @organization_id AND users.search_name LIKE fold_text(@pattern)
         ))
     )
     AND (visitors.window_start, visitors.id) < (@cursor_at::timestamptz, @cursor_id::uuid)
