@@ -29,7 +29,7 @@ export function DateButton({ value, onChange }: DateButtonProps): ReactElement {
       <View style={styles.button}>
         <Icon name="calendar-outline" size={18} color="info" />
         <Text variant="captionStrong" maxFontSizeMultiplier={FIXED_BOX_FONT_SCALE}>
-          {value ? formatRelativeDate(value) : 'Any date'}
+          {value ? formatRelativeDate(value) : 'Date'}
         </Text>
       </View>
     </DateTimePicker>

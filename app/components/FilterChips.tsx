@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { useRef, type ReactElement } from 'react';
+import { ScrollView, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 
 import { createThemedStyles, radii, sizes, spacing } from '../theme';
 import { Icon } from './Icon';
@@ -15,6 +15,15 @@ export function FilterChips<const Value extends string>({
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
+  const scrollViewRef = useRef<ScrollView>(null);
+  const windowWidth = useWindowDimensions().width;
+
+  // A screen can open with a chip selected that lies beyond the window's edge.
+  function revealChip({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    const overflow = layout.x + layout.width - windowWidth;
+    if (overflow > 0) scrollViewRef.current?.scrollTo({ x: overflow + spacing.xxl });
+  }
+
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
       <ScrollView
@@ -34,6 +43,7 @@ export function FilterChips<const Value extends string>({
               aria-label={text}
               aria-checked={isSelected}
               onPress={() => onChange(option.value)}
+              onLayout={isSelected ? revealChip : undefined}
               style={styles.target}
             >
               <View style={[styles.chip, isSelected && styles.selected]}>

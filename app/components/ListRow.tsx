@@ -9,6 +9,8 @@ import { Touchable } from './Touchable';
 interface ListRowProps {
   title: string;
   titleColor?: ColorName;
+  /** `body` suits a title that is a whole sentence. */
+  titleVariant?: 'body' | 'bodyStrong';
   subtitle?: string;
   /** Truncates the subtitle, which otherwise wraps. */
   subtitleLineCount?: number;
@@ -30,6 +32,7 @@ interface ListRowProps {
 export function ListRow({
   title,
   titleColor,
+  titleVariant = 'bodyStrong',
   subtitle,
   subtitleLineCount,
   leading,
@@ -44,7 +47,7 @@ export function ListRow({
     <>
       {leading}
       <View style={styles.text}>
-        <Text variant="bodyStrong" color={titleColor}>
+        <Text variant={titleVariant} color={titleColor}>
           {title}
         </Text>
         {subtitle ? (

@@ -77,6 +77,8 @@ export function PagedList<Item>({
 
   return (
     <FlatList
+      // Lets a hardware keyboard scroll a list whose rows take no focus.
+      tabIndex={0}
       data={items}
       keyExtractor={getKey}
       renderItem={renderCell}

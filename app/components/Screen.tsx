@@ -54,6 +54,8 @@ export function Screen({
       )}
       {scrollable ? (
         <ScrollView
+          // Lets a hardware keyboard scroll a body that has no controls.
+          tabIndex={0}
           keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl}
           style={styles.fill}

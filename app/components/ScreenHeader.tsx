@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsNarrowWindow } from '../hooks/useIsNarrowWindow';
 import { createThemedStyles, FIXED_BOX_FONT_SCALE, sizes, spacing } from '../theme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -34,6 +35,7 @@ export function ScreenHeader({
 }: ScreenHeaderProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const stackTitleVariant = useIsNarrowWindow() ? 'heading' : 'subtitle';
   return (
     <View style={[styles.header, { paddingTop: insets.top + spacing.sm }]}>
       <View style={styles.titleRow}>
@@ -42,7 +44,7 @@ export function ScreenHeader({
           {typeof title === 'string' ? (
             <Text
               role="heading"
-              variant={large ? 'title' : 'subtitle'}
+              variant={large ? 'title' : stackTitleVariant}
               numberOfLines={2}
               maxFontSizeMultiplier={FIXED_BOX_FONT_SCALE}
             >

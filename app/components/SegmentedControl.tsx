@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
+import { useIsNarrowWindow } from '../hooks/useIsNarrowWindow';
 import { createThemedStyles, radii, shadows, sizes, spacing } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-const NARROW_WINDOW_WIDTH = 360;
 const TRACK_PADDING = 3;
 
 export interface Segment<Value extends string> {
@@ -37,7 +37,7 @@ export function SegmentedControl<const Value extends string>({
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
-  const textVariant = useWindowDimensions().width < NARROW_WINDOW_WIDTH ? 'label' : 'captionStrong';
+  const textVariant = useIsNarrowWindow() ? 'label' : 'captionStrong';
   return (
     <View role="tablist" aria-label={label} style={styles.track}>
       <ScrollView

@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Switch } from 'react-native';
+import { View } from 'react-native';
 
-import { useTheme } from '../theme';
+import { createThemedStyles, opacities, radii, shadows } from '../theme';
 import { ListRow } from './ListRow';
+import { Touchable } from './Touchable';
 
 interface SwitchRowProps {
   label: string;
@@ -13,6 +14,7 @@ interface SwitchRowProps {
   disabled?: boolean;
 }
 
+/** The whole row is the switch, since the system's own control is under 44 high. */
 export function SwitchRow({
   label,
   description,
@@ -21,23 +23,40 @@ export function SwitchRow({
   onChange,
   disabled,
 }: SwitchRowProps): ReactElement {
-  const { colors } = useTheme();
+  const styles = useStyles();
   return (
-    <ListRow
-      title={label}
-      subtitle={description}
-      leading={leading}
-      trailing={
-        <Switch
-          aria-label={label}
-          value={value}
-          onValueChange={onChange}
-          disabled={disabled}
-          trackColor={{ false: colors.controlBorder, true: colors.primary }}
-          thumbColor={colors.onPrimary}
-          style={{ alignSelf: 'center' }}
-        />
-      }
-    />
+    <Touchable
+      role="switch"
+      aria-label={label}
+      aria-checked={value}
+      accessibilityHint={description}
+      disabled={disabled}
+      onPress={() => onChange(!value)}
+      style={disabled && styles.disabled}
+    >
+      <ListRow
+        title={label}
+        subtitle={description}
+        leading={leading}
+        trailing={
+          <View style={[styles.track, value && styles.trackOn]}>
+            <View style={styles.thumb} />
+          </View>
+        }
+      />
+    </Touchable>
   );
 }
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  track: { width: 50, padding: 3, borderRadius: radii.full, backgroundColor: colors.controlBorder },
+  trackOn: { alignItems: 'flex-end', backgroundColor: colors.primary },
+  thumb: {
+    width: 24,
+    height: 24,
+    borderRadius: radii.full,
+    backgroundColor: colors.onPrimary,
+    boxShadow: shadows.raised,
+  },
+  disabled: { opacity: opacities.disabled },
+}));

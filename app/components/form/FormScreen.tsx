@@ -6,6 +6,7 @@ import { useFormSubmission, type FormSubmissionOptions } from '../../hooks/useFo
 import { Button } from '../Button';
 import { Screen } from '../Screen';
 import { ErrorBanner } from '../States';
+import { Text } from '../Text';
 import { DiscardGuard } from './DiscardGuard';
 
 interface FormScreenProps<Values extends FieldValues, Output, Result> extends FormSubmissionOptions<
@@ -33,7 +34,7 @@ export function FormScreen<Values extends FieldValues, Output, Result>({
   ...screenProps
 }: FormScreenProps<Values, Output, Result>): ReactElement {
   const navigation = useNavigation();
-  const { isDirty } = useFormState({ control: form.control });
+  const { isDirty, errors } = useFormState({ control: form.control });
   const isSavedRef = useRef(false);
   const { submitForm, isSubmitting, error } = useFormSubmission({
     form,
@@ -52,6 +53,12 @@ export function FormScreen<Values extends FieldValues, Output, Result>({
       footer={
         <>
           <ErrorBanner error={error} />
+          {/* An invalid field can be scrolled out of view. */}
+          {Object.keys(errors).length > 0 && (
+            <Text variant="caption" color="danger" align="center">
+              Check the marked fields above
+            </Text>
+          )}
           <Button label={submitLabel} loading={isSubmitting} onPress={submitForm} />
         </>
       }

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
+import { View } from 'react-native';
 
+import { spacing } from '../../theme';
 import { toggleItem } from '../../utils/toggleItem';
 import { DividedList } from '../Card';
 import { OptionRow, type Option } from '../OptionRow';
@@ -114,7 +116,10 @@ export function SwitchField<Values extends FieldValues, Output>({
   const { field, fieldState } = useController({ control, name });
   return (
     <FieldFrame error={fieldState.error?.message}>
-      <SwitchRow label={label} description={hint} value={field.value} onChange={field.onChange} />
+      {/* The card around a field already pads it. */}
+      <View style={{ marginVertical: -spacing.sm }}>
+        <SwitchRow label={label} description={hint} value={field.value} onChange={field.onChange} />
+      </View>
     </FieldFrame>
   );
 }

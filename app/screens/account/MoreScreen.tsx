@@ -1,5 +1,7 @@
+import { useQuery } from '@tanstack/react-query';
 import { Fragment, useState, type ReactElement } from 'react';
 
+import { getOrganizationSummaryOptions } from '../../api/generated/@tanstack/react-query.gen';
 import {
   Avatar,
   Card,
@@ -26,6 +28,10 @@ export function MoreScreen(): ReactElement {
   const navigation = useAppNavigation();
   const currentUser = useCurrentUser();
   const { user, organization } = currentUser;
+  const { data: summary } = useQuery({
+    ...getOrganizationSummaryOptions(),
+    enabled: currentUser.isAdmin,
+  });
   const [isSignOutVisible, setIsSignOutVisible] = useState(false);
 
   return (
@@ -52,6 +58,7 @@ export function MoreScreen(): ReactElement {
                 key={row.title}
                 aria-label={row.title}
                 title={row.title}
+                value={summary && row.formatValue?.(summary)}
                 leading={<IconCircle icon={row.icon} tone={row.tone} size={ROW_ICON_SIZE} />}
                 onPress={() => row.onPress(navigation)}
               />

@@ -1,3 +1,4 @@
+import type { OrganizationSummary } from '../../api/generated';
 import type { IconName } from '../../components';
 import type { AppNavigation } from '../../hooks/navigation';
 import type { Tone } from '../../theme';
@@ -9,6 +10,8 @@ export interface MoreRow {
   tone?: Tone;
   /** The row is shown to everyone when this is omitted. */
   permission?: keyof Permissions;
+  /** The count at the end of an admin's row. */
+  formatValue?: (summary: OrganizationSummary) => string;
   onPress: (navigation: AppNavigation) => void;
 }
 
@@ -82,6 +85,7 @@ const workplaceRows: MoreRow[] = [
 const adminRows: MoreRow[] = [
   {
     title: 'People',
+    formatValue: ({ userCount }) => String(userCount),
     icon: 'person-outline',
     onPress: (navigation) => navigation.navigate('People'),
   },
@@ -92,11 +96,13 @@ const adminRows: MoreRow[] = [
   },
   {
     title: 'Cards',
+    formatValue: ({ cardCount }) => `${cardCount} active`,
     icon: 'card-outline',
     onPress: (navigation) => navigation.navigate('Cards'),
   },
   {
     title: 'Sites and gates',
+    formatValue: ({ siteCount }) => String(siteCount),
     icon: 'business-outline',
     onPress: (navigation) => navigation.navigate('Sites'),
   },

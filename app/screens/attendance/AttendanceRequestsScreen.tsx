@@ -29,7 +29,7 @@ export function AttendanceRequestsScreen({
         empty={
           <EmptyState
             icon="create-outline"
-            message="Corrections and their outcomes will appear here."
+            message="Corrections and their outcomes will appear here. A missed punch takes one request to fix."
             action={{
               label: userId ? 'Correct a day' : 'Request correction',
               onPress: () => navigation.navigate('CorrectionForm', { userId }),

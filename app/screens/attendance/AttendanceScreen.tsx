@@ -6,6 +6,7 @@ import { listAttendanceDaysOptions } from '../../api/generated/@tanstack/react-q
 import {
   Button,
   EmptyState,
+  IconCircle,
   ListCard,
   ListRow,
   ListSkeleton,
@@ -61,6 +62,15 @@ export function AttendanceScreen({ route, navigation }: ScreenProps<'Attendance'
         onChangeMonth={setMonthStart}
         onOpenDay={openDay}
       />
+      {userId && (
+        <ListCard>
+          <ListRow
+            leading={<IconCircle icon="sunny-outline" tone="accent" size={32} />}
+            title="Leave and balances"
+            onPress={() => navigation.navigate('Leave', { userId })}
+          />
+        </ListCard>
+      )}
       {query.isPlaceholderData ? (
         <ListSkeleton />
       ) : (

@@ -28,7 +28,7 @@ import { getMemberAppearance } from './teamStatus';
 const MAX_MARK_COUNT = 200;
 
 const scopes = [
-  { value: 'missing', label: 'Expected, no record' },
+  { value: 'missing', label: 'Missing' },
   { value: 'everyone', label: 'Everyone' },
 ] as const;
 

@@ -41,6 +41,7 @@ export function formatDaySubtitle(day: AttendanceDay, nowMs: number): string {
   return joinDetails(
     day.openSince ? `${duration} so far` : day.workedMinutes > 0 && duration,
     day.leaveDays > 0 && (day.leaveDays < 1 ? 'Half day of leave' : 'Full day of leave'),
+    day.status === 'autoOut' && 'No punch out',
     formatEditor(day),
     day.pendingRequestKind && `${requestKindLabels[day.pendingRequestKind]} pending`,
   );

@@ -49,6 +49,7 @@ export function AuditLogScreen(): ReactElement {
       <ListRow
         leading={<IconCircle icon={icon} tone={tone} />}
         title={entry.summary}
+        titleVariant="body"
         subtitle={joinDetails(entry.actorName ?? 'Automatic', formatTime(entry.at))}
       />
     );

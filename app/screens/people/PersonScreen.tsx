@@ -127,7 +127,7 @@ function DetailsCard({ person }: { person: User }): ReactElement {
       <KeyValueRow label="Roles" value={formatRoles(person.roles)} />
       <KeyValueRow label="Reports to" value={person.reportingHeadName ?? 'The admins'} />
       {isGuard && siteNames && (
-        <KeyValueRow label="Guards" value={siteNames.join(', ') || 'No sites'} />
+        <KeyValueRow label="Guard at" value={siteNames.join(', ') || 'No sites'} />
       )}
       <KeyValueRow
         label="Work week"
@@ -146,6 +146,11 @@ function RecordLinks({ person }: { person: User }): ReactElement {
         leading={<IconCircle icon="calendar-outline" tone="success" size={32} />}
         title="Attendance"
         onPress={() => navigation.navigate('Attendance', params)}
+      />
+      <ListRow
+        leading={<IconCircle icon="sunny-outline" tone="accent" size={32} />}
+        title="Leave"
+        onPress={() => navigation.navigate('Leave', params)}
       />
       {person.active && (
         <ListRow

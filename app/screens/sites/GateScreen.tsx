@@ -77,13 +77,13 @@ function BeaconDetails({ gate }: { gate: Gate }): ReactElement | null {
   if (!beaconUuid) return null;
   return (
     <>
-      <SectionHeader small title="iBeacon, for Android" />
+      <SectionHeader title="iBeacon, for Android" />
       <ListCard>
         <KeyValueRow label="UUID" value={beaconUuid} />
         <KeyValueRow label="Major" value={beaconMajor} />
         <KeyValueRow label="Minor" value={beaconMinor} />
       </ListCard>
-      <SectionHeader small title="Eddystone-UID, for all phones" />
+      <SectionHeader title="Eddystone-UID, for all phones" />
       <ListCard>
         <KeyValueRow label="Namespace" value={getEddystoneNamespace(beaconUuid)} />
         <KeyValueRow label="Instance" value={getEddystoneInstance(beaconMajor, beaconMinor)} />

@@ -77,7 +77,7 @@ export function SitePositionCard({ area, onMove }: SitePositionCardProps): React
       onPress={onMove}
     >
       <Text variant="caption" color="textSecondary">
-        People punch inside the circle. Tap the map to move it.
+        Tap the map to move the site area.
       </Text>
       {controls}
     </MapCard>
