@@ -4,6 +4,7 @@
 // control panel, and `apiUrl` and `devApiUrl` replace the addresses of `npm run dev`.
 import axios from 'axios';
 import { registerRootComponent } from 'expo';
+import { enableScreens } from 'react-native-screens';
 
 import { PreviewDevice } from './device/PreviewDevice';
 import { PORTS } from './ports';
@@ -12,6 +13,9 @@ import './preview.css';
 
 const MIN_WIDE_WINDOW_WIDTH = 820;
 const parameters = new URLSearchParams(location.search);
+
+// Detaches the inactive tabs, as phones do by default. Otherwise they stay focusable.
+enableScreens();
 
 function createDevice(): PreviewDevice {
   window.previewDevice = new PreviewDevice({

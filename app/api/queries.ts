@@ -1,4 +1,4 @@
-import { QueryClient } from '@tanstack/react-query';
+import { QueryClient, type QueryKey } from '@tanstack/react-query';
 
 const STALE_TIME_MS = 30_000;
 
@@ -21,11 +21,19 @@ export function createQueryClient(): QueryClient {
 /** Marks every query of the given OpenAPI tags as stale, and refetches the mounted ones. */
 export function invalidateTags(queryClient: QueryClient, tags: readonly string[]): Promise<void> {
   return queryClient.invalidateQueries({
-    predicate: ({ queryKey }) => {
-      const [operation] = queryKey as [{ tags?: readonly string[] }];
-      return tags.some((tag) => operation.tags?.includes(tag));
-    },
+    predicate: ({ queryKey }) => getQueryTags(queryKey).some((tag) => tags.includes(tag)),
   });
+}
+
+/** Like `invalidateTags` for every tag. Queries of the device, such as a location fix, have none. */
+export function invalidateApiQueries(queryClient: QueryClient): Promise<void> {
+  return queryClient.invalidateQueries({
+    predicate: ({ queryKey }) => getQueryTags(queryKey).length > 0,
+  });
+}
+
+function getQueryTags([operation]: QueryKey): readonly string[] {
+  return (operation as { tags?: readonly string[] }).tags ?? [];
 }
 
 /** Spread into a query's options to keep its last response, encrypted, for an offline start. */

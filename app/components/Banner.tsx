@@ -32,25 +32,25 @@ export function Banner({
 }: BannerProps): ReactElement {
   const { colors } = useTheme();
   const { foreground, background } = tones[tone];
+  const link = action && <TextLink small color={foreground} {...action} />;
   return (
     <View style={[styles.banner, { backgroundColor: colors[background] }]}>
       <Icon name={icon} color={foreground} />
-      <View
-        accessible
-        role={tone === 'danger' ? 'alert' : undefined}
-        aria-live="polite"
-        style={styles.text}
-      >
-        {title ? (
-          <Text variant="captionStrong" color={foreground}>
-            {title}
+      <View style={styles.text}>
+        <View accessible role={tone === 'danger' ? 'alert' : undefined} aria-live="polite">
+          {title ? (
+            <Text variant="captionStrong" color={foreground}>
+              {title}
+            </Text>
+          ) : null}
+          <Text variant="caption" color={foreground}>
+            {message}
           </Text>
-        ) : null}
-        <Text variant="caption" color={foreground}>
-          {message}
-        </Text>
+        </View>
+        {/* A banner with a title has too much text to share its row with the link. */}
+        {title && link ? <View style={styles.linkBelow}>{link}</View> : null}
       </View>
-      {action && <TextLink small color={foreground} {...action} />}
+      {title ? null : link}
     </View>
   );
 }
@@ -64,4 +64,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
   },
   text: { flex: 1 },
+  linkBelow: { alignItems: 'flex-start', marginTop: spacing.sm },
 });

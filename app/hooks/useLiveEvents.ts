@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 
 import { getApiUrl } from '../api/client';
 import { subscribeToLiveEvents } from '../api/liveEvents';
-import { invalidateTags } from '../api/queries';
+import { invalidateApiQueries, invalidateTags } from '../api/queries';
 import { useSession } from '../context/AppStoresContext';
 import { useServices } from '../context/ServicesContext';
 import { setLiveStatus } from '../store/liveStatusStore';
@@ -27,7 +27,7 @@ export function useLiveEvents(): void {
       token,
       onReady: () => {
         setLiveStatus('live');
-        void queryClient.invalidateQueries();
+        void invalidateApiQueries(queryClient);
       },
       onTopics: (topics) => invalidateTags(queryClient, topics),
       onInterrupted: () => setLiveStatus('interrupted'),

@@ -18,6 +18,10 @@ const MAX_BATCH_SIZE = 200;
 // a new version and migrates the old entries; an older release leaves the newer ones untouched.
 const ENTRY_PREFIX = 'punch.v1.';
 
+// An online punch takes the server's time. One that is held up longer than this, for example by
+// the system suspending the app, goes through sync instead, which keeps its own time.
+const MAX_ONLINE_DELAY_MS = 30_000;
+
 // Any other failure (no response, 401, 429, 5xx) says nothing about the punch, so it is retried.
 const REFUSAL_STATUSES = [400, 403, 409, 413, 422];
 
@@ -106,6 +110,8 @@ export class PunchQueue {
   private tryDelivery(punch: QueuedPunch): Promise<PunchOutcome | undefined> {
     return this.runExclusive(async () => {
       await this.sendWaitingPunches();
+      if (Date.now() - Date.parse(punch.input.at) > MAX_ONLINE_DELAY_MS) return undefined;
+
       const outcome = await this.sendPunch(punch);
       await this.removePunch(punch.input.id);
       return outcome;
@@ -113,7 +119,6 @@ export class PunchQueue {
   }
 
   private async sendPunch({ input }: QueuedPunch): Promise<PunchOutcome> {
-    // An online punch takes the server's time.
     const { at, ...body } = input;
     try {
       const { data } = await createPunch({ body, auth: this.options.getOwnerToken() });

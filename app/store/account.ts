@@ -50,8 +50,11 @@ function getTokenOfUser(sessionStore: SessionStore, userId: string): string {
 }
 
 function updatePunchStatus(queryClient: QueryClient, events: AccessEvent[]): void {
+  const { queryKey } = getPunchStatusOptions();
+  // A response that is already on its way predates `events`.
+  void queryClient.cancelQueries({ queryKey });
   queryClient.setQueryData(
-    getPunchStatusOptions().queryKey,
+    queryKey,
     (overview) =>
       overview && { ...overview, state: events.reduce(applyStoredEvent, overview.state) },
   );

@@ -4,12 +4,14 @@ import type { ActivityKind } from '../../api/generated';
 import { listActivityInfiniteOptions } from '../../api/generated/@tanstack/react-query.gen';
 import {
   Banner,
+  Column,
   EmptyState,
   FilterChips,
   IconButton,
   PagedList,
   Screen,
   SiteSheet,
+  Text,
   type Segment,
 } from '../../components';
 import { LiveIndicator } from '../../components/LiveIndicator';
@@ -18,6 +20,7 @@ import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useFormatter } from '../../hooks/useFormatter';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { usePunchStatus } from '../../hooks/usePunchStatus';
+import { FIXED_BOX_FONT_SCALE } from '../../theme';
 import { ActivityRow } from './components/ActivityRow';
 
 type KindFilter = ActivityKind | 'all';
@@ -52,19 +55,24 @@ export function ActivityScreen({ route }: ScreenProps<'Activity'>): ReactElement
 
   return (
     <Screen
-      title="Activity"
+      title={
+        <Column gap="none">
+          <Text role="heading" variant="subtitle" maxFontSizeMultiplier={FIXED_BOX_FONT_SCALE}>
+            Activity
+          </Text>
+          <LiveIndicator inline />
+        </Column>
+      }
       scrollable={false}
       headerRight={
-        <>
-          <LiveIndicator />
-          {isAdmin && sites.length > 1 && (
-            <IconButton
-              icon="business-outline"
-              label="Choose a site"
-              onPress={() => setIsSiteSheetVisible(true)}
-            />
-          )}
-        </>
+        isAdmin &&
+        sites.length > 1 && (
+          <IconButton
+            icon="business-outline"
+            label="Choose a site"
+            onPress={() => setIsSiteSheetVisible(true)}
+          />
+        )
       }
       headerBottom={
         <FilterChips

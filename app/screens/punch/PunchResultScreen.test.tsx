@@ -2,15 +2,21 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeServices } from '../../../test/createFakeServices';
 import { createPunchQueue } from '../../../test/createPunchQueue';
+import { FakeApi } from '../../../test/FakeApi';
 import { buildAccessEvent } from '../../../test/fixtures/attendance';
-import { buildQueuedPunch } from '../../../test/fixtures/punch';
+import { buildPunchOverview, buildQueuedPunch } from '../../../test/fixtures/punch';
 import { pressButton } from '../../../test/pressButton';
 import { renderScreen } from '../../../test/renderScreen';
+import { getPunchStatus } from '../../api/generated';
 import type { PunchOutcome } from '../../offline/punchQueue';
 import { PunchResultScreen } from './PunchResultScreen';
 
 function renderResult(outcome: PunchOutcome, services = createFakeServices()) {
-  return renderScreen(PunchResultScreen, { params: { outcome }, services });
+  const api = new FakeApi().setResponse(
+    getPunchStatus,
+    buildPunchOverview({ todayWorkedMinutes: 509 }),
+  );
+  return renderScreen(PunchResultScreen, { api, params: { outcome }, services });
 }
 
 it('confirms the time, gate and method', async () => {
@@ -19,6 +25,12 @@ it('confirms the time, gate and method', async () => {
   for (const expected of ['You’re punched in', '9:02 AM', 'Main gate', 'NFC tag']) {
     expect(screen.getByText(expected)).toBeOnTheScreen();
   }
+});
+
+it('shows the hours of the day after a punch out', async () => {
+  await renderResult({ status: 'accepted', event: buildAccessEvent({ direction: 'out' }) });
+
+  expect(await screen.findByText('8h 29m')).toBeOnTheScreen();
 });
 
 it('names the punch that counts for a duplicate', async () => {

@@ -8,7 +8,6 @@ import { Banner, Button, Column, Row, Text, TextLink } from '../../components';
 import { useSession } from '../../context/AppStoresContext';
 import { useServices } from '../../context/ServicesContext';
 import { useNow } from '../../hooks/useNow';
-import { spacing } from '../../theme';
 import { CODE_LENGTH, CodeInput } from './CodeInput';
 import { SignInLayout } from './SignInLayout';
 
@@ -65,9 +64,9 @@ export function CodeStep({ email, onChangeEmail, onNoOrganization }: CodeStepPro
     <SignInLayout
       title="Check your email"
       description={
-        <Column gap="none">
+        <Column gap="xxs">
           <Text color="textSecondary">We sent a six-digit code to</Text>
-          <Row gap="sm" style={{ marginVertical: -spacing.sm }}>
+          <Row gap="sm">
             <Text variant="bodyStrong" style={{ flexShrink: 1 }}>
               {email}
             </Text>

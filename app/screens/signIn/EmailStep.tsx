@@ -11,9 +11,7 @@ import { useFormSubmission } from '../../hooks/useFormSubmission';
 import { createEmailSchema } from '../../utils/formSchemas';
 import { SignInLayout } from './SignInLayout';
 
-const schema = z.object({
-  email: createEmailSchema('Enter your work email'),
-});
+const schema = z.object({ email: createEmailSchema('Enter your work email') });
 
 interface EmailStepProps {
   defaultEmail: string;

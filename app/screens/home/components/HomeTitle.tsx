@@ -5,6 +5,7 @@ import { Avatar, Column, Icon, Row, Text, Touchable } from '../../../components'
 import { LiveIndicator } from '../../../components/LiveIndicator';
 import { useCurrentUser } from '../../../hooks/useCurrentUser';
 import { useFormatter } from '../../../hooks/useFormatter';
+import { useIsNarrowWindow } from '../../../hooks/useIsNarrowWindow';
 import { useLiveStatus } from '../../../store/liveStatusStore';
 import { FIXED_BOX_FONT_SCALE, sizes } from '../../../theme';
 import { formatDate } from '../../../utils/format';
@@ -18,12 +19,13 @@ interface HomeTitleProps {
 export function HomeTitle({ siteFilter }: HomeTitleProps): ReactElement {
   const { user, canApprove, isGuard } = useCurrentUser();
   const { getToday, getWallTime } = useFormatter();
+  const isNarrowWindow = useIsNarrowWindow();
   // An employee's Home rarely changes, so it mentions the connection only when that is lost.
   const showsLiveStatus = useLiveStatus() === 'interrupted' || canApprove || isGuard;
 
   const content = (
     <Row style={styles.content}>
-      <Avatar name={user.fullName} tone="info" size={44} />
+      {!isNarrowWindow && <Avatar name={user.fullName} tone="info" size={44} />}
       <Column fill gap="none">
         <Text
           role={siteFilter ? undefined : 'heading'}

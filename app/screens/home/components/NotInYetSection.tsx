@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Avatar, IconCircle, ListCard, ListRow, SectionHeader } from '../../../components';
 import { useAppNavigation } from '../../../hooks/navigation';
+import { formatCount } from '../../../utils/format';
 import type { SectionProps } from './SectionProps';
 
 export function NotInYetSection({ dashboard, siteId }: SectionProps): ReactElement | null {
@@ -10,13 +11,13 @@ export function NotInYetSection({ dashboard, siteId }: SectionProps): ReactEleme
   if (!notInYet || !headcount) return null;
 
   const listAction = {
-    label: `See all ${notInCount}`,
+    label: formatCount(notInCount, 'person', 'people'),
     onPress: () => navigation.navigate('Team', { status: 'notIn', siteId }),
   };
 
   return (
     <>
-      <SectionHeader title="Not in yet" action={notInCount > 1 ? listAction : undefined} />
+      <SectionHeader title="Not in yet" action={notInCount > 0 ? listAction : undefined} />
       <ListCard>
         {notInYet.map(({ userId, userName }) => (
           <ListRow

@@ -27,7 +27,7 @@ export function PresenceCard({ dashboard, siteId }: SectionProps): ReactElement 
           style={styles.present}
         >
           <Text variant="caption" color="textSecondary">
-            {isAdmin ? 'Present today' : 'Your team, present today'}
+            {isAdmin ? 'Present today' : 'Team present'}
           </Text>
           <Row gap="xs" align="baseline">
             <Text variant="display">{presentCount.toLocaleString('en-US')}</Text>

@@ -144,12 +144,14 @@ function describeLastPunch(
 ): string {
   if (!lastPunch) return 'Punch at any gate';
 
-  const isToday = formatter.getDate(lastPunch.at) === formatter.getToday();
-  const time = isToday
-    ? formatter.formatTime(lastPunch.at)
-    : formatter.formatDateTime(lastPunch.at).replace('Yesterday', 'yesterday');
-  if (isPunchedIn) return `Since ${time}`;
-  return lastPunch.origin === 'auto' ? `Punched out automatically, ${time}` : `Out since ${time}`;
+  const date = formatter.getDate(lastPunch.at);
+  const isToday = date === formatter.getToday();
+  const timeText = formatter.formatTime(lastPunch.at);
+  const dateText = formatter.formatRelativeDate(date).replace('Yesterday', 'yesterday');
+  if (isPunchedIn) return isToday ? `Since ${timeText}` : `Since ${timeText} ${dateText}`;
+
+  const prefix = lastPunch.origin === 'auto' ? 'Punched out automatically,' : 'Out since';
+  return `${prefix} ${isToday ? timeText : dateText}`;
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({

@@ -5,7 +5,7 @@ import { EmptyState, PermissionDeniedState } from '../../../components';
 import { Viewfinder } from '../../../components/Viewfinder';
 import { useServices } from '../../../context/ServicesContext';
 import { usePermission } from '../../../hooks/usePermission';
-import { spacing } from '../../../theme';
+import { radii, spacing } from '../../../theme';
 
 export function GateCodeScanner({ onScan }: { onScan: (code: string) => void }): ReactElement {
   const { camera, views } = useServices();
@@ -31,7 +31,7 @@ export function GateCodeScanner({ onScan }: { onScan: (code: string) => void }):
         />
       )}
       {permission !== 'denied' && !hasCameraFailed && (
-        <Viewfinder hint="Point the camera at the gate’s QR code" style={styles.viewfinder}>
+        <Viewfinder hint="Fit the code in the frame" style={styles.viewfinder}>
           {permission === 'granted' && (
             <views.CodeScanner
               isActive
@@ -48,5 +48,5 @@ export function GateCodeScanner({ onScan }: { onScan: (code: string) => void }):
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, justifyContent: 'center', padding: spacing.lg },
-  viewfinder: { flex: 1, minHeight: 200 },
+  viewfinder: { flex: 1, minHeight: 200, borderRadius: radii.card },
 });

@@ -10,7 +10,6 @@ import {
   type IconName,
 } from '../../../components';
 import { useIsOnline } from '../../../hooks/useIsOnline';
-import { spacing } from '../../../theme';
 import { directionIcons } from '../../../utils/directionIcons';
 import type { PunchMethodChoice } from '../hooks/usePunchMethod';
 import { PanelMessage } from './PanelMessage';
@@ -62,7 +61,7 @@ export function ReadyStep({
             icon={directionIcons[defaultDirection]}
             onPress={() => onPunch(defaultDirection)}
           />
-          <Column align="center" style={{ marginTop: -spacing.sm, marginBottom: -spacing.md }}>
+          <Column align="center">
             <TextLink
               small
               label={`Missed a punch? Punch ${otherDirection} instead`}

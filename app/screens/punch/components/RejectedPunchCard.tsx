@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 
-import { Banner, Button, Card, ConfirmSheet, Row } from '../../../components';
+import { Banner, Button, Card, ConfirmSheet } from '../../../components';
 import { useAccount } from '../../../context/AccountContext';
 import { useAppNavigation } from '../../../hooks/navigation';
 import { useFormatter } from '../../../hooks/useFormatter';
@@ -26,15 +26,13 @@ export function RejectedPunchCard({ punch }: { punch: QueuedPunch }): ReactEleme
     <Card style={{ paddingTop: spacing.xs }}>
       <QueuedPunchRow punch={punch} />
       <Banner tone="danger" message={punch.rejectionMessage ?? ''} />
-      <Row>
-        <Button
-          compact
-          label="Remove"
-          variant="secondary"
-          onPress={() => setIsConfirmingRemoval(true)}
-        />
-        <Button compact fill label="Request correction" onPress={openCorrection} />
-      </Row>
+      <Button compact label="Request correction" onPress={openCorrection} />
+      <Button
+        compact
+        label="Remove"
+        variant="secondary"
+        onPress={() => setIsConfirmingRemoval(true)}
+      />
       <ConfirmSheet
         destructive
         visible={isConfirmingRemoval}

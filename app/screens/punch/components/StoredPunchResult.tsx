@@ -4,8 +4,9 @@ import type { AccessEvent } from '../../../api/generated';
 import { Banner, KeyValueRow, ListCard, StatusPill } from '../../../components';
 import { useAppNavigation } from '../../../hooks/navigation';
 import { useFormatter } from '../../../hooks/useFormatter';
+import { usePunchStatus } from '../../../hooks/usePunchStatus';
 import { accessMethodLabels, locationStatusAppearances } from '../../../utils/attendanceLabels';
-import { formatDate } from '../../../utils/format';
+import { formatDate, formatDuration } from '../../../utils/format';
 import { ResultLayout, type ResultSummary } from './ResultLayout';
 
 interface StoredPunchResultProps {
@@ -17,6 +18,7 @@ interface StoredPunchResultProps {
 export function StoredPunchResult({ event, isDuplicate }: StoredPunchResultProps): ReactElement {
   const navigation = useAppNavigation();
   const { formatTime, getDate, getWallTime } = useFormatter();
+  const workedMinutes = usePunchStatus().query.data?.state.todayWorkedMinutes ?? 0;
   const time = formatTime(event.at);
 
   const summary: ResultSummary = isDuplicate
@@ -53,6 +55,9 @@ export function StoredPunchResult({ event, isDuplicate }: StoredPunchResultProps
         />
       )}
       <ListCard>
+        {event.direction === 'out' && workedMinutes > 0 && (
+          <KeyValueRow label="Worked today" value={formatDuration(workedMinutes)} />
+        )}
         <KeyValueRow label="Gate" value={event.gateName} />
         <KeyValueRow label="Site" value={event.siteName} />
         <KeyValueRow label="Method" value={accessMethodLabels[event.method]} />

@@ -31,8 +31,7 @@ export function usePunchLocation(): PunchLocationState {
 
   const options = queryOptions({
     queryKey: QUERY_KEY,
-    // Android's prompt itself sends the app to the background and back, so prompt only once.
-    queryFn: () => readLocation(location, queryClient.getQueryData(QUERY_KEY) === undefined),
+    queryFn: () => readLocation(location, queryClient.getQueryData<LocationReading>(QUERY_KEY)),
     staleTime: 0,
     refetchOnReconnect: false,
   });
@@ -60,8 +59,10 @@ export function usePunchLocation(): PunchLocationState {
 
 async function readLocation(
   location: LocationService,
-  mayPrompt: boolean,
+  previousReading: LocationReading | undefined,
 ): Promise<LocationReading> {
+  // Android reports a first refusal as undetermined, which must not prompt on every read.
+  const mayPrompt = previousReading?.permission !== 'denied';
   let permission = await location.getPermission();
   if (permission === 'undetermined' && mayPrompt) permission = await location.requestPermission();
 

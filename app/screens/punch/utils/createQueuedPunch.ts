@@ -30,7 +30,8 @@ export function createQueuedPunch({
     lng: fix.lng,
     accuracyM: fix.accuracyM,
     mocked: fix.isMocked,
-    ageSeconds: Math.max(0, Math.round((atMs - fix.timestampMs) / 1000)),
+    // A fix from long after the punch, when the app was suspended, is as unusable as an old one.
+    ageSeconds: Math.round(Math.abs(atMs - fix.timestampMs) / 1000),
   };
 
   return {
