@@ -25,6 +25,7 @@ var featureSeeds = []func(ctx context.Context, s *seeder) error{
 	seedAttendance,
 	seedVisitors,
 	seedCards,
+	seedVehicles,
 }
 
 // seeder builds one organization through the real services, so its data obeys every rule.
