@@ -31,6 +31,9 @@ linters:
     nolintlint:
       require-explanation: true
       require-specific: true
+    testifylint:
+      # Leave is counted in halves, which float64 represents exactly.
+      disable: [float-compare]
   exclusions:
     generated: strict
 

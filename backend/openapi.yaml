@@ -3085,12 +3085,13 @@ components:
         workWeek: { $ref: '#/components/schemas/WorkWeek' }
     OrganizationSummary:
       type: object
-      required: [siteCount, gateCount, userCount, cardCount]
+      required: [siteCount, gateCount, userCount, cardCount, leaveTypeCount]
       properties:
         siteCount: { type: integer }
         gateCount: { type: integer }
         userCount: { type: integer }
         cardCount: { type: integer }
+        leaveTypeCount: { type: integer }
 
     AccessMethod:
       type: string

@@ -125,7 +125,7 @@ it('widens the arrivals chart to the whole day for a night shift', async () => {
 
 it('shows a new organization the set-up guide instead of zero counts', async () => {
   await renderHome(['admin'], {
-    setup: { siteCount: 0, gateCount: 0, userCount: 1, cardCount: 0 },
+    setup: { siteCount: 0, gateCount: 0, userCount: 1, cardCount: 0, leaveTypeCount: 0 },
   });
 
   expect(screen.getByText('Add a site')).toBeOnTheScreen();

@@ -7,7 +7,14 @@ import { SetupGuide } from './SetupGuide';
 import { useSetupSteps } from './useSetupSteps';
 
 function renderGuide(counts = {}) {
-  const summary = { siteCount: 0, gateCount: 0, userCount: 1, cardCount: 0, ...counts };
+  const summary = {
+    siteCount: 0,
+    gateCount: 0,
+    userCount: 1,
+    cardCount: 0,
+    leaveTypeCount: 0,
+    ...counts,
+  };
   return renderScreen(function Home() {
     const steps = useSetupSteps(summary);
     return steps ? <SetupGuide steps={steps} /> : <Text>Dashboard</Text>;

@@ -3,6 +3,7 @@ package main
 import (
 	"context"
 	"crypto/x509"
+	"encoding/base64"
 	"encoding/pem"
 	"errors"
 	"fmt"
@@ -22,6 +23,7 @@ import (
 	"lintel/internal/postgres/localdb"
 	"lintel/internal/postgres/postgrestest"
 	"lintel/internal/serverprocess"
+	"lintel/internal/servertest"
 )
 
 var createOrganizationArguments = []string{
@@ -42,7 +44,7 @@ func newInstallation(t *testing.T, databaseURL string) *installation {
 	t.Helper()
 	smtp := mailtest.StartSMTPServer(t, mailtest.SMTPOptions{})
 	environment, err := serverprocess.BuildEnvironment(serverprocess.Options{
-		DatabaseURL: databaseURL, SecretKey: make([]byte, 32), SMTPAddress: smtp.Address, OutputDirectory: t.TempDir(),
+		DatabaseURL: databaseURL, SecretKey: servertest.SecretKey, SMTPAddress: smtp.Address, OutputDirectory: t.TempDir(),
 	})
 	require.NoError(t, err)
 	return &installation{
@@ -160,4 +162,15 @@ func TestMetricsAreServedOnlyOnThePrivateAddress(t *testing.T) {
 
 	assert.Equal(t, http.StatusNotFound, publicStatus)
 	assert.Contains(t, metrics, `lintel_http_request_duration_seconds_count{route="GET /readyz",status="200"}`)
+}
+
+func TestServerRefusesKeyThatDidNotEncryptTheDatabase(t *testing.T) {
+	server := servertest.Start(t)
+	server.CreateOrganization()
+	lintel := newInstallation(t, server.App.DB.Pool.Config().ConnString())
+	lintel.environment["LINTEL_SECRET_KEY"] = base64.StdEncoding.EncodeToString([]byte(strings.Repeat("k", 32)))
+
+	err := lintel.runCommand("serve")
+
+	require.ErrorContains(t, err, "LINTEL_SECRET_KEY: the database was encrypted with another key")
 }

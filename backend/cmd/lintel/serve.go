@@ -35,7 +35,7 @@ func runServe(ctx context.Context, call invocation) error {
 	defer db.Close()
 
 	logger := slog.New(slog.NewJSONHandler(call.output, &slog.HandlerOptions{Level: settings.LogLevel}))
-	app, err := buildApplication(settings, db, logger)
+	app, err := buildApplication(ctx, settings, db, logger)
 	if err != nil {
 		return err
 	}
@@ -58,8 +58,30 @@ func openDatabase(ctx context.Context, database config.Database) (*postgres.DB, 
 	return db, nil
 }
 
-func buildApplication(settings config.Server, db *postgres.DB, logger *slog.Logger) (*application.Application, error) {
-	keyring, err := encryption.NewKeyring(settings.SecretKey)
+// loadKeyring refuses a key that did not encrypt the stored data. Serving with it would leave rows
+// under two keys, and no single key could read them all.
+func loadKeyring(ctx context.Context, secretKey []byte, db *postgres.DB) (*encryption.Keyring, error) {
+	keyring, err := encryption.NewKeyring(secretKey)
+	if err != nil {
+		return nil, err
+	}
+	ciphertext, err := db.GetAnyGateSecret(ctx)
+	if postgres.IsNoRows(err) {
+		return keyring, nil
+	}
+	if err != nil {
+		return nil, fmt.Errorf("read a stored secret: %w", err)
+	}
+	if _, err := keyring.Decrypt(ciphertext); err != nil {
+		return nil, fmt.Errorf("the database was encrypted with another key: %w", err)
+	}
+	return keyring, nil
+}
+
+func buildApplication(
+	ctx context.Context, settings config.Server, db *postgres.DB, logger *slog.Logger,
+) (*application.Application, error) {
+	keyring, err := loadKeyring(ctx, settings.SecretKey, db)
 	if err != nil {
 		return nil, fmt.Errorf("LINTEL_SECRET_KEY: %w", err)
 	}

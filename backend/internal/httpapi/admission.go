@@ -15,10 +15,8 @@ import (
 const (
 	maxConcurrentRequests       = 512
 	maxConcurrentPublicRequests = 128
-	maxConcurrentUploads        = 32
-	// An operation that accepts a larger body than this counts as an upload.
-	uploadThresholdBytes = 512 << 10
-	overloadRetryDelay   = 2 * time.Second
+	maxConcurrentUploads        = 16
+	overloadRetryDelay          = 2 * time.Second
 )
 
 var errOverloaded = problem.New(problem.Unavailable, "overloaded", "The server is busy. Try again in a moment.",
@@ -53,7 +51,7 @@ func (a *admissionController) admitRequest(operation Operation, r *http.Request)
 			return nil, err
 		}
 		capacity = a.publicRequests
-	case operation.MaxBodyBytes > uploadThresholdBytes:
+	case operation.IsUpload():
 		capacity = a.uploads
 	}
 	if !capacity.TryAcquire(1) {

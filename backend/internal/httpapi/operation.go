@@ -13,7 +13,10 @@ import (
 	"lintel/internal/identity"
 )
 
-const defaultMaxBodyBytes = 64 << 10
+const (
+	defaultMaxBodyBytes  = 64 << 10
+	uploadThresholdBytes = 512 << 10
+)
 
 // Operation is an operation of the OpenAPI document with its extension fields.
 type Operation struct {
@@ -30,6 +33,11 @@ var LoadOperations = sync.OnceValues(parseOperations)
 func (o Operation) IsPublic() bool {
 	security := o.Route.Operation.Security
 	return security != nil && len(*security) == 0
+}
+
+// IsUpload reports whether the operation accepts a body too large to buffer for an unknown caller.
+func (o Operation) IsUpload() bool {
+	return o.MaxBodyBytes > uploadThresholdBytes
 }
 
 func parseOperations() (map[string]Operation, error) {

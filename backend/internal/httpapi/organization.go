@@ -58,10 +58,11 @@ func (s *Server) GetOrganizationSummary(
 
 func toAPIOrganizationSummary(summary postgres.GetOrganizationSummaryRow) generated.OrganizationSummary {
 	return generated.OrganizationSummary{
-		SiteCount: summary.SiteCount,
-		GateCount: summary.GateCount,
-		UserCount: summary.UserCount,
-		CardCount: summary.CardCount,
+		SiteCount:      summary.SiteCount,
+		GateCount:      summary.GateCount,
+		UserCount:      summary.UserCount,
+		CardCount:      summary.CardCount,
+		LeaveTypeCount: summary.LeaveTypeCount,
 	}
 }
 

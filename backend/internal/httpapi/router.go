@@ -74,6 +74,14 @@ func (rt *router) serveOperation(operation Operation, handler http.HandlerFunc, 
 		}
 	}()
 
+	// A small body is received before admission, so that slow clients hold no capacity.
+	if !operation.IsUpload() {
+		body, err := readBody(w, r, operation.MaxBodyBytes)
+		if err != nil {
+			return err
+		}
+		setBody(r, body)
+	}
 	release, err := rt.admission.admitRequest(operation, r)
 	if err != nil {
 		return err

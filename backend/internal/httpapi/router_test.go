@@ -9,6 +9,7 @@ import (
 	"net/http/httptest"
 	"path"
 	"strings"
+	"sync"
 	"testing"
 	"time"
 
@@ -125,4 +126,20 @@ func TestRequestBeyondConcurrencyLimitIsRefusedAtOnce(t *testing.T) {
 	}
 	refused.RequireProblem(http.StatusServiceUnavailable, "overloaded")
 	assert.Equal(t, "2", refused.Header.Get("Retry-After"))
+}
+
+func TestSlowClientsHoldNoCapacity(t *testing.T) {
+	const publicConcurrencyLimit = 128
+	server := servertest.Start(t)
+	var slowRequests sync.WaitGroup
+	t.Cleanup(slowRequests.Wait)
+	for range publicConcurrencyLimit {
+		reader, writer := io.Pipe()
+		t.Cleanup(func() { require.NoError(t, writer.Close()) })
+		slowRequests.Go(func() { server.Anonymous.SendRequest(httptest.NewRequest(http.MethodPost, "/auth/code", reader)) })
+		_, err := writer.Write([]byte("{"))
+		require.NoError(t, err)
+	}
+
+	server.Anonymous.Post("/auth/code", generated.SignInCodeRequest{Email: "asha@example.com"}).RequireSuccess()
 }

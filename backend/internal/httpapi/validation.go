@@ -35,8 +35,12 @@ func validateRequest(operation Operation, w http.ResponseWriter, r *http.Request
 			return err
 		}
 	}
-	r.Body = io.NopCloser(bytes.NewReader(body))
+	setBody(r, body)
 	return nil
+}
+
+func setBody(r *http.Request, body []byte) {
+	r.Body = io.NopCloser(bytes.NewReader(body))
 }
 
 func validateParameters(operation Operation, r *http.Request) error {

@@ -23,7 +23,7 @@ func NewService(db *postgres.DB, hub *realtime.Hub) *Service {
 	return &Service{db: db, hub: hub}
 }
 
-// GetSummary counts the active sites, gates, users and cards of the caller's organization.
+// GetSummary counts the active sites, gates, users, cards and leave types of the caller's organization.
 func (s *Service) GetSummary(ctx context.Context, caller identity.Caller) (postgres.GetOrganizationSummaryRow, error) {
 	return s.db.GetOrganizationSummary(ctx, caller.Organization.ID)
 }

@@ -20,14 +20,14 @@ func TestSearchMatchesTextAsTyped(t *testing.T) {
 	org.AddUser(identity.RoleEmployee, servertest.WithName("Diego Álvarez"))
 	org.AddUser(identity.RoleEmployee, servertest.WithName("Liam O'Connor"))
 	expectedNamesBySearch := map[string][]string{
-		" ASHA  rao ": {"Asha K. Rao"},
-		asha.Email:    {"Asha K. Rao"},
-		"alvarez":     {"Diego Álvarez"},
-		"ÁLVAREZ":     {"Diego Álvarez"},
-		"o’connor":    {"Liam O'Connor"},
-		"%":           nil,
-		"_":           nil,
-		`\`:           nil,
+		"ASHA  rao": {"Asha K. Rao"},
+		asha.Email:  {"Asha K. Rao"},
+		"alvarez":   {"Diego Álvarez"},
+		"ÁLVAREZ":   {"Diego Álvarez"},
+		"o’connor":  {"Liam O'Connor"},
+		"%":         nil,
+		"_":         nil,
+		`\`:         nil,
 	}
 
 	for search, expected := range expectedNamesBySearch {

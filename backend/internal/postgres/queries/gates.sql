@@ -27,3 +27,6 @@ SET name = @name, nfc_tag_id = @nfc_tag_id,
     beacon_uuid = @beacon_uuid, beacon_major = @beacon_major, beacon_minor = @beacon_minor,
     qr_secret_encrypted = @qr_secret_encrypted, qr_rotated_at = @qr_rotated_at, archived_at = @archived_at
 WHERE organization_id = @organization_id AND id = @id;
+
+-- name: GetAnyGateSecret :one
+SELECT qr_secret_encrypted FROM gates LIMIT 1;

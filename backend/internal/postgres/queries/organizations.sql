@@ -21,6 +21,8 @@ SELECT
     (SELECT count(*) FROM sites WHERE organization_id = organizations.id AND archived_at IS NULL)::int AS site_count,
     (SELECT count(*) FROM gates WHERE organization_id = organizations.id AND archived_at IS NULL)::int AS gate_count,
     (SELECT count(*) FROM users WHERE organization_id = organizations.id AND active)::int AS user_count,
-    (SELECT count(*) FROM cards WHERE organization_id = organizations.id AND status = 'active')::int AS card_count
+    (SELECT count(*) FROM cards WHERE organization_id = organizations.id AND status = 'active')::int AS card_count,
+    (SELECT count(*) FROM leave_types WHERE organization_id = organizations.id AND archived_at IS NULL)::int
+        AS leave_type_count
 FROM organizations
 WHERE organizations.id = @id;
