@@ -9,6 +9,7 @@ import { DevApi, type PhysicalGate } from '../DevApi';
 import { BrowserNetwork } from './BrowserNetwork';
 import { BrowserDateTimePicker, BrowserPicker } from './BrowserPickers';
 import { BrowserStorage } from './BrowserStorage';
+import { BrowserSystem } from './BrowserSystem';
 import { applySettings, DEFAULT_SETTINGS, type DeviceSettings } from './deviceSettings';
 import { getStorageKeys } from './storageKeys';
 
@@ -36,7 +37,7 @@ declare global {
 
 /** A simulated phone: the services that the app receives, and the controls that operate them. */
 export class PreviewDevice {
-  readonly fakes = createFakeServices();
+  readonly fakes = { ...createFakeServices(), system: new BrowserSystem() };
   readonly network = new BrowserNetwork();
   readonly store = createStore<DeviceState>(() => ({
     settings: DEFAULT_SETTINGS,

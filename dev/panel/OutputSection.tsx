@@ -5,14 +5,13 @@ import type { PreviewDevice } from '../device/PreviewDevice';
 
 const URL_PATTERN = /https?:\/\/\S+/;
 
-/** Shows what would leave the app: the latest mail, opened link and shared message. */
+/** Shows what would leave the app: the latest mail and the latest shared link. */
 export function OutputSection({ device }: { device: PreviewDevice }): ReactElement {
   const { system } = device.fakes;
   const { data } = useQuery({
     queryKey: ['output'],
     queryFn: async () => ({
       mail: (await device.devApi.listMail())[0],
-      openedUrl: system.openedUrls.at(-1),
       sharedUrl: system.sharedContents.at(-1)?.message.match(URL_PATTERN)?.[0],
     }),
   });
@@ -29,18 +28,11 @@ export function OutputSection({ device }: { device: PreviewDevice }): ReactEleme
       ) : (
         <small>Nothing yet. Sign-in codes and invitations appear here.</small>
       )}
-      <div className="actions">
-        {data?.openedUrl && (
-          <a href={data.openedUrl} target="_blank" rel="noreferrer">
-            Link opened by the app
-          </a>
-        )}
-        {data?.sharedUrl && (
-          <a href={data.sharedUrl} target="_blank" rel="noreferrer">
-            Link shared by the app
-          </a>
-        )}
-      </div>
+      {data?.sharedUrl && (
+        <a href={data.sharedUrl} target="_blank" rel="noreferrer">
+          Link shared by the app
+        </a>
+      )}
     </section>
   );
 }
