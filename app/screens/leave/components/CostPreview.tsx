@@ -32,7 +32,7 @@ function PreviewBanner({ preview }: { preview: LeavePreview }): ReactElement {
   return (
     <Banner
       icon="calendar-outline"
-      title={`Uses ${formatCount(days, 'day')}`}
+      title={`Uses ${days === 0.5 ? 'half a day' : formatCount(days, 'day')}`}
       message={holidayNames ? `${balanceText} Not counted: ${holidayNames}.` : balanceText}
     />
   );
