@@ -1,0 +1,37 @@
+import { test } from '../support/fixtures';
+import { requestMailedCode } from '../support/signIn';
+import { createUniqueEmail } from '../support/Workplace';
+
+test('sign-in', async ({ openPhone, devApi, captureScene }) => {
+  const { page } = await openPhone();
+  await page.getByText('Welcome to Lintel').waitFor();
+  await captureScene(page, 'sign-in-email');
+
+  const code = await requestMailedCode(page, devApi, createUniqueEmail());
+  const codeField = page.getByLabel('Six-digit code');
+  await codeField.fill('481');
+  await captureScene(page, 'sign-in-code');
+
+  await codeField.fill(code === '000000' ? '111111' : '000000');
+  await page.getByRole('alert').waitFor();
+  await captureScene(page, 'sign-in-wrong-code');
+
+  await codeField.fill(code);
+  await page.getByText('Ask your admin for an invite').waitFor();
+  await captureScene(page, 'sign-in-no-invite');
+});
+
+test('More', async ({ openPhone, captureScene }) => {
+  const { page } = await openPhone({ email: 'mira@example.com' });
+  await page.getByRole('tab', { name: 'More' }).click();
+  await captureScene(page, 'more');
+
+  for (const name of ['Profile', 'Reminders', 'Appearance']) {
+    await page.getByRole('button', { name }).click();
+    await captureScene(page, name.toLowerCase());
+    await page.getByRole('button', { name: 'Back' }).click();
+  }
+
+  await page.getByRole('button', { name: 'Sign out' }).click();
+  await captureScene(page, 'sign-out');
+});

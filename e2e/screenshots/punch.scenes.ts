@@ -1,0 +1,107 @@
+import { randomUUID } from 'node:crypto';
+
+import { subHours } from 'date-fns';
+
+import { syncPunches } from '../../app/api/generated';
+import { test } from '../support/fixtures';
+import { startPunchIn, startPunchOut } from '../support/punch';
+
+test('an online punch', async ({ openPhone, workplace, captureScene }) => {
+  const phone = await openPhone({ email: workplace.employee.email, distanceM: 245 });
+  const { page } = phone;
+  await startPunchIn(page, 'Tap tag');
+  await page.getByText('Outside site area').waitFor();
+  await captureScene(page, 'outside');
+
+  await phone.updateSettings({ distanceM: 60 });
+  await page.getByRole('button', { name: 'Try again' }).click();
+  await page.getByText('Inside Harbor Depot').waitFor();
+  await captureScene(page, 'ready');
+
+  await startPunchIn(page, 'Tap tag');
+  await page.getByText('You’re punched in').waitFor();
+  await captureScene(page, 'confirmed');
+});
+
+test('reading the gate', async ({ openPhone, workplace, captureScene }) => {
+  const phone = await openPhone({
+    email: workplace.employee.email,
+    cameraTarget: 'none',
+    bluetoothStatus: 'off',
+  });
+  const { page } = phone;
+  const cancelButton = page.getByRole('button', { name: 'Cancel' });
+  await startPunchIn(page, 'Scan QR');
+  await captureScene(page, 'scanning');
+  await cancelButton.click();
+
+  await phone.updateSettings({ cameraPermission: 'denied' });
+  await startPunchIn(page, 'Scan QR');
+  await page.getByText('Allow the camera').waitFor();
+  await captureScene(page, 'camera-denied');
+  await cancelButton.click();
+
+  await startPunchIn(page, 'Nearby');
+  await page.getByText('Bluetooth is off').waitFor();
+  await captureScene(page, 'bluetooth-off');
+
+  await phone.updateSettings({ bluetoothStatus: 'on' });
+  await page.getByText('You’re at Main gate').waitFor();
+  await captureScene(page, 'beacon-found');
+});
+
+test('without location', async ({ openPhone, workplace, captureScene }) => {
+  const { page } = await openPhone({
+    email: workplace.employee.email,
+    locationPermission: 'denied',
+  });
+  await page.getByRole('tab', { name: 'Punch' }).click();
+  await page.getByText('Location isn’t allowed').waitFor();
+  await captureScene(page, 'location-denied');
+
+  await page.getByRole('button', { name: 'Punch out instead' }).click();
+  await page.getByText('No punch in to match').waitFor();
+  await captureScene(page, 'unverified-missing-in');
+});
+
+test('after an auto punch-out', async ({ openPhone, workplace, captureScene }) => {
+  const { employee, gate } = workplace;
+  const at = subHours(Date.now(), 13).toISOString();
+  await syncPunches({
+    client: employee.client,
+    body: {
+      sentAt: new Date().toISOString(),
+      punches: [{ id: randomUUID(), at, direction: 'in', method: 'qr', qrPayload: gate.qrPayload }],
+    },
+  });
+  const { page } = await openPhone({ email: employee.email, nfcTarget: 'none' });
+  await page.getByRole('tab', { name: 'Punch' }).click();
+  await page.getByText('Leaving now, or starting a shift?').waitFor();
+  await captureScene(page, 'direction-required');
+
+  await page.getByRole('button', { name: 'Leaving now' }).click();
+  await page.getByText('Ready to scan').waitFor();
+  await captureScene(page, 'nfc-waiting');
+});
+
+test('the offline queue', async ({ openPhone, workplace, captureScene }) => {
+  const phone = await openPhone({ email: workplace.employee.email });
+  const { page } = phone;
+  await page.getByText('Not punched in').waitFor();
+  await phone.updateSettings({ isOnline: false });
+  await startPunchIn(page, 'Scan QR');
+  await page.getByText('Saved on this phone').waitFor();
+  await captureScene(page, 'queued');
+
+  await phone.updateSettings({ cameraTarget: 'unknown' });
+  await startPunchOut(page);
+  await page.getByRole('button', { name: 'Done' }).click();
+  await captureScene(page, 'home-offline');
+
+  await page.getByRole('button', { name: 'View', exact: true }).click();
+  await captureScene(page, 'queue-waiting');
+
+  await phone.updateSettings({ isOnline: true });
+  await page.getByRole('button', { name: 'Request correction' }).waitFor();
+  await captureScene(page, 'queue-rejected');
+});
