@@ -108,10 +108,14 @@ func Parse(content []byte, catalog Catalog) (Table, error) {
 		if hasUnclosedQuote(cells, start.delimiter) {
 			return Table{}, newUnclosedQuoteError(line)
 		}
+		row := parser.parseRow(line, cells)
+		if isAnnotationRow(row, cells) {
+			continue
+		}
 		if len(table.Rows) == MaxRowCount {
 			return Table{}, newTooManyRowsError(line)
 		}
-		table.Rows = append(table.Rows, parser.parseRow(line, cells))
+		table.Rows = append(table.Rows, row)
 	}
 	if len(table.Rows) == 0 {
 		return Table{}, newEmptyListError()
@@ -158,6 +162,12 @@ func readCells(reader *csv.Reader) ([]string, error) {
 
 func isInvisible(character rune) bool {
 	return unicode.IsSpace(character) || unicode.Is(unicode.Cf, character)
+}
+
+// isAnnotationRow detects a row of totals, units or punctuation, which describes nobody.
+func isAnnotationRow(row Row, cells []string) bool {
+	return row.Email == "" && !slices.ContainsFunc(cells, resemblesEmail) &&
+		slices.Contains([]string{"", "total", "totals", "grandtotal"}, normalizeKey(row.FullName))
 }
 
 // hasUnclosedQuote detects a cell that has absorbed other people's rows, which LazyQuotes permits.

@@ -9,6 +9,8 @@ import (
 	"strconv"
 	"strings"
 
+	"golang.org/x/text/unicode/norm"
+
 	"lintel/internal/identity"
 	"lintel/internal/textinput"
 )
@@ -32,7 +34,7 @@ var (
 
 	roleSeparatorPattern = regexp.MustCompile(`(?i)[,;|/+&\n]|\band\b`)
 	siteSeparatorPattern = regexp.MustCompile(`[,;|/\n]`)
-	balancePattern       = regexp.MustCompile(`(?i)^\+?(\d*[.,]?\d+)\s*(?:d|days?)?$`)
+	balancePattern       = regexp.MustCompile(`(?i)^\+?(\d*[.,]?\d+(?:e[+-]?\d+)?)\s*(?:d|days?)?$`)
 )
 
 type rowParser struct {
@@ -143,7 +145,7 @@ func (parser rowParser) parseBalances(cells []string) ([]Balance, *Fault) {
 
 // parseDays reads a comma as a decimal separator, since no valid balance has a thousands separator.
 func parseDays(cell string) (days float64, isValid bool) {
-	match := balancePattern.FindStringSubmatch(cell)
+	match := balancePattern.FindStringSubmatch(norm.NFKC.String(cell))
 	if match == nil {
 		return 0, false
 	}

@@ -1,0 +1,116 @@
+import { expect, test } from './support/fixtures';
+import {
+  bookEndedVisit,
+  bookVisit,
+  fetchVisit,
+  fillWalkIn,
+  openVisitorsTab,
+  takeVisitorPhoto,
+} from './support/visitors';
+
+test('check 6: a scanned pass checks the visitor in and notifies the host', async ({
+  workplace,
+  openPhone,
+}) => {
+  const { page: hostPage } = await openPhone({ email: workplace.employee.email });
+  await openVisitorsTab(hostPage);
+  await hostPage.getByRole('button', { name: 'New visitor' }).click();
+  await hostPage.getByRole('textbox', { name: 'Name', exact: true }).fill('Yuki Mori');
+  await takeVisitorPhoto(hostPage);
+  await hostPage.getByRole('button', { name: 'Create pass' }).click();
+  const passCode = await hostPage.getByText(/^[A-Z\d]{4}-[A-Z\d]{4}$/).innerText();
+  const guardPhone = await openPhone({ email: workplace.guard.email, cameraTarget: 'none' });
+  await openVisitorsTab(guardPhone.page);
+  await guardPhone.page.getByRole('button', { name: 'Scan pass' }).click();
+
+  await guardPhone.presentCode(passCode);
+
+  await expect(guardPhone.page.getByRole('heading', { name: 'Checked in' })).toBeVisible();
+  await expect(guardPhone.page.getByLabel('Photo of Yuki Mori')).toBeVisible();
+  await expect(hostPage.getByText('Checked in', { exact: true }).last()).toBeVisible();
+  await hostPage.getByRole('button', { name: 'Back' }).click();
+  await hostPage.getByRole('tab', { name: 'Home' }).click();
+  await hostPage.getByRole('button', { name: /Notifications/ }).click();
+  await expect(hostPage.getByRole('button', { name: /Yuki Mori has arrived/ })).toBeVisible();
+});
+
+test('check 7: a pass after its window is not valid and keeps its status', async ({
+  workplace,
+  devApi,
+  openPhone,
+}) => {
+  const visit = await bookEndedVisit(workplace);
+  // Otherwise the periodic expiry could change the status during the test.
+  await devApi.runJobs();
+  const expected = await fetchVisit(workplace, visit.id);
+  const phone = await openPhone({ email: workplace.guard.email, cameraTarget: 'none' });
+  await openVisitorsTab(phone.page);
+  await phone.page.getByRole('button', { name: 'Scan pass' }).click();
+
+  await phone.presentCode(visit.passCode);
+
+  await expect(phone.page.getByText('Pass not valid now', { exact: true }).last()).toBeVisible();
+  expect(await fetchVisit(workplace, visit.id)).toEqual(expected);
+});
+
+test('a guard sees the host’s answer to a walk-in live, and checks them in and out', async ({
+  workplace,
+  openPhone,
+}) => {
+  const { page } = await openPhone({ email: workplace.guard.email });
+  await openVisitorsTab(page);
+  await fillWalkIn(page, 'Noor Rahman', workplace.employee.fullName);
+  await page.getByRole('button', { name: 'Ask the host' }).click();
+  await expect(page.getByText('Waiting for Elif Demir')).toBeVisible();
+
+  const { page: hostPage } = await openPhone({ email: workplace.employee.email });
+  await openVisitorsTab(hostPage);
+  await hostPage.getByRole('button', { name: /Noor Rahman/ }).click();
+  await hostPage.getByRole('button', { name: 'Approve', exact: true }).click();
+
+  await page.getByRole('button', { name: 'Check in' }).click();
+  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('button', { name: 'Check out Noor Rahman' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Check out' }).click();
+  await expect(page.getByRole('button', { name: /Noor Rahman.*Checked out/ })).toBeVisible();
+});
+
+test('a file that is no image is refused, and the form keeps its input', async ({
+  workplace,
+  openPhone,
+}) => {
+  const { page } = await openPhone({ email: workplace.employee.email });
+  await openVisitorsTab(page);
+  await page.evaluate(() => {
+    window.previewDevice.fakes.camera.photo.appendTo = (formData, fieldName) =>
+      formData.append(fieldName, new Blob(['%PDF-1.7']));
+  });
+  await page.getByRole('button', { name: 'New visitor' }).click();
+  const nameField = page.getByRole('textbox', { name: 'Name', exact: true });
+  await nameField.fill('Yuki Mori');
+  await takeVisitorPhoto(page);
+
+  await page.getByRole('button', { name: 'Create pass' }).click();
+
+  await expect(page.getByText("That file isn't a photo.")).toBeVisible();
+  await expect(nameField).toHaveValue('Yuki Mori');
+});
+
+test('the shared link opens without sign-in and shows a name as text', async ({
+  workplace,
+  openPhone,
+  page: visitorPage,
+}) => {
+  const name = '<script>alert(1)</script>';
+  const { passCode } = await bookVisit(workplace, { name });
+  const { page } = await openPhone({ email: workplace.employee.email });
+  await openVisitorsTab(page);
+  await page.getByRole('button', { name }).click();
+  await page.getByRole('button', { name: 'Share pass' }).click();
+  const [content] = await page.evaluate(() => window.previewDevice.fakes.system.sharedContents);
+
+  await visitorPage.goto(content!.message.split('\n').at(-1)!);
+
+  await expect(visitorPage.getByRole('heading')).toHaveText(name);
+  await expect(visitorPage.getByText(passCode)).toBeVisible();
+});
