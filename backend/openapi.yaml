@@ -257,7 +257,7 @@ paths:
         - { name: status, in: query, schema: { $ref: '#/components/schemas/TeamFilter' } }
         - name: siteId
           in: query
-          description: Keeps people whose latest punch in, up to the date, was at this site.
+          description: Keeps people by their site on the date, or else that of their latest punch in.
           schema: { type: string, format: uuid }
         - { $ref: '#/components/parameters/Search' }
         - { $ref: '#/components/parameters/Cursor' }

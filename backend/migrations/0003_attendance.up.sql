@@ -96,5 +96,14 @@ CREATE TABLE attendance_days (
     FOREIGN KEY (organization_id, user_id) REFERENCES users (organization_id, id)
 );
 CREATE INDEX attendance_days_date_idx ON attendance_days (organization_id, date, site_id);
-CREATE INDEX attendance_days_open_idx ON attendance_days (organization_id)
+CREATE INDEX attendance_days_open_idx ON attendance_days (organization_id, date)
     WHERE open_since IS NOT NULL OR has_unrecorded_auto_out;
+
+-- The site of each person's latest in, under which site filters list them until they punch again.
+CREATE TABLE latest_punch_sites (
+    organization_id uuid NOT NULL,
+    user_id uuid PRIMARY KEY,
+    site_id uuid NOT NULL,
+    FOREIGN KEY (organization_id, user_id) REFERENCES users (organization_id, id),
+    FOREIGN KEY (organization_id, site_id) REFERENCES sites (organization_id, id)
+);

@@ -58,11 +58,14 @@ CREATE VIEW approved_leave_days AS
 SELECT
     leave_dates.organization_id, leave_dates.user_id, leave_dates.date,
     sum(leave_dates.days)::double precision AS days,
-    string_agg(DISTINCT leave_types.name, ', ')::text AS type_name
+    string_agg(DISTINCT (
+        SELECT leave_types.name
+        FROM leave_requests JOIN leave_types ON leave_types.id = leave_requests.type_id
+        WHERE leave_requests.id = leave_dates.request_id
+    ), ', ')::text AS type_name
 FROM leave_dates
-JOIN leave_requests ON leave_requests.id = leave_dates.request_id
-JOIN leave_types ON leave_types.id = leave_requests.type_id
-WHERE leave_requests.status = 'approved'
+-- Unlike a join, a subquery reads only the requests of the selected dates.
+WHERE (SELECT status FROM leave_requests WHERE leave_requests.id = leave_dates.request_id) = 'approved'
 GROUP BY leave_dates.organization_id, leave_dates.user_id, leave_dates.date;
 
 CREATE TABLE leave_adjustments (

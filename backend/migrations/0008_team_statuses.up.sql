@@ -1,18 +1,30 @@
--- Each active person's status on a date. The team list
--- and its counts both read this function, so they agree.
--- A NULL for_head_id selects the whole organization, and a NULL for_site_id every site.
+-- Each active person's status on a date. The team list and its counts both read this function, so
+-- they agree. A NULL for_head_id selects the whole organization, and a NULL for_site_id every site.
+--
+-- Statistics never cover today's rows, so the planner expects none and would join them by nested
+-- loops. Each IN below is therefore a hashed subplan and not a join, and (SELECT for_date) makes
+-- the planner assume an average date.
 CREATE FUNCTION list_team_statuses(
     for_organization_id uuid, for_head_id uuid, for_site_id uuid, for_date date, today date, now timestamptz
 ) RETURNS TABLE (
-    user_id uuid, user_name text, status text, on_site boolean, work_date date, leave_days double precision
+    user_id uuid, user_name text, search_name text, status text, on_site boolean, on_leave boolean
 ) LANGUAGE sql STABLE AS $$
+    WITH night_shifts AS NOT MATERIALIZED (
+        SELECT user_id FROM attendance_days
+        WHERE organization_id = for_organization_id AND for_date = today AND date < today
+            AND open_since IS NOT NULL AND auto_out_at >= now
+    ), leave AS NOT MATERIALIZED (
+        SELECT user_id, days FROM approved_leave_days WHERE organization_id = for_organization_id AND date = for_date
+    )
     SELECT
         users.id,
         users.full_name,
+        users.search_name,
         CASE
             WHEN days.status IS NOT NULL THEN days.status
-            WHEN open_days.user_id IS NOT NULL THEN 'present'
-            WHEN leave.days >= 1 OR (leave.days > 0 AND for_date <> today) THEN 'leave'
+            WHEN users.id IN (SELECT user_id FROM night_shifts) THEN 'present'
+            -- Someone with a half day of leave is still expected today.
+            WHEN users.id IN (SELECT user_id FROM leave WHERE leave.days >= 1 OR for_date <> today) THEN 'leave'
             WHEN NOT extract(isodow FROM for_date)::smallint = ANY (coalesce(
                 users.work_week, (SELECT work_week FROM organizations WHERE id = for_organization_id)
             )) THEN 'dayOff'
@@ -23,23 +35,13 @@ CREATE FUNCTION list_team_statuses(
             WHEN (SELECT min(date) FROM attendance_days WHERE user_id = users.id) < for_date THEN 'absent'
             ELSE 'dayOff'
         END,
-        open_days.user_id IS NOT NULL,
-        coalesce(open_days.date, for_date),
-        coalesce(leave.days, 0)
+        (for_date = today AND days.auto_out_at >= now) IS TRUE OR users.id IN (SELECT user_id FROM night_shifts),
+        users.id IN (SELECT user_id FROM leave)
     FROM users
     LEFT JOIN attendance_days AS days
-        ON days.organization_id = for_organization_id AND days.user_id = users.id AND days.date = for_date
-    LEFT JOIN attendance_days AS open_days
-        ON open_days.organization_id = for_organization_id AND open_days.user_id = users.id
-        AND open_days.open_since IS NOT NULL AND open_days.auto_out_at >= now AND for_date = today
-    LEFT JOIN approved_leave_days AS leave
-        ON leave.organization_id = for_organization_id AND leave.user_id = users.id AND leave.date = for_date
+        ON days.organization_id = for_organization_id AND days.user_id = users.id AND days.date = (SELECT for_date)
+    LEFT JOIN latest_punch_sites ON latest_punch_sites.user_id = users.id
     WHERE users.organization_id = for_organization_id AND users.active
         AND (for_head_id IS NULL OR users.reporting_head_id = for_head_id)
-        AND (for_site_id IS NULL OR for_site_id = coalesce(open_days.site_id, days.site_id, (
-            SELECT site_id FROM attendance_days
-            WHERE user_id = users.id AND date < for_date AND site_id IS NOT NULL
-            ORDER BY date DESC
-            LIMIT 1
-        )))
+        AND (for_site_id IS NULL OR for_site_id = coalesce(days.site_id, latest_punch_sites.site_id))
 $$;

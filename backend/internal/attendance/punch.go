@@ -1,7 +1,6 @@
 package attendance
 
 import (
-	"cmp"
 	"context"
 	"time"
 
@@ -51,6 +50,13 @@ type delivery struct {
 	reviewReasons []string
 }
 
+func (d delivery) lockWindow(ctx context.Context, tx *postgres.Tx, caller identity.Caller) (*window, error) {
+	if d.at.IsZero() {
+		return lockLatestWindow(ctx, tx, caller.Organization, caller.UserID)
+	}
+	return lockWindow(ctx, tx, caller.Organization.ID, caller.UserID, calendar.GetDate(d.at, caller.Organization.Location))
+}
+
 // submitPunch stores a punch at most once. Its ID is looked up only after a failure: a new punch
 // saves that query, and a retry still gets its record when the gate or policy has since changed.
 func (s *Service) submitPunch(ctx context.Context, caller identity.Caller, input PunchInput, origin delivery) (PunchResult, error) {
@@ -86,7 +92,7 @@ func (s *Service) validateAndRecord(
 
 	var gates []postgres.FindGateByProofRow
 	tx.QueueFindGateByProof(&gates, gateQuery)
-	w, err := lockWindow(ctx, tx, organization.ID, caller.UserID, calendar.GetDate(cmp.Or(origin.at, tx.Now), organization.Location))
+	w, err := origin.lockWindow(ctx, tx, caller)
 	if err != nil {
 		return PunchResult{}, err
 	}

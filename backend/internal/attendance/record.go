@@ -27,7 +27,7 @@ type Scan struct {
 // RecordScan records scan as its holder's punch in tx. The guard vouches for the holder's presence,
 // so there is no geofence check or review. The writes are deferred: see postgres.Tx.Deferred.
 func (s *Service) RecordScan(ctx context.Context, tx *postgres.Tx, organization identity.Organization, scan Scan) (PunchResult, error) {
-	w, err := lockWindow(ctx, tx, organization.ID, scan.UserID, calendar.GetDate(tx.Now, organization.Location))
+	w, err := lockLatestWindow(ctx, tx, organization, scan.UserID)
 	if err != nil {
 		return PunchResult{}, err
 	}

@@ -21,6 +21,8 @@ type rowChanges struct {
 	updatedEvents  []postgres.AccessEvent
 	upsertedDays   []postgres.AttendanceDay
 	deletedDays    []postgres.AttendanceDay
+	// latestSite is nil unless the site of the latest in has changed.
+	latestSite *postgres.UpsertLatestPunchSiteParams
 }
 
 // RecomputeDays locks the user and derives their days again from fromDate on. Package leave calls
@@ -69,6 +71,9 @@ func writeChanges(ctx context.Context, queries *postgres.Queries, changes rowCha
 			OrganizationID: day.OrganizationID, UserID: day.UserID, Date: day.Date,
 		}))
 	}
+	if changes.latestSite != nil {
+		err = errors.Join(err, queries.UpsertLatestPunchSite(ctx, *changes.latestSite))
+	}
 	return err
 }
 
@@ -103,7 +108,21 @@ func (w *window) computeChanges(now time.Time) rowChanges {
 			changes.deletedDays = append(changes.deletedDays, storedDay)
 		}
 	}
+	if siteID := getLatestSiteID(days); siteID != uuid.Nil && siteID != getLatestSiteID(w.stored.Days) {
+		changes.latestSite = &postgres.UpsertLatestPunchSiteParams{OrganizationID: w.organizationID, UserID: w.userID, SiteID: siteID}
+	}
 	return changes
+}
+
+// getLatestSiteID returns the site of the latest of days that has one, or uuid.Nil.
+func getLatestSiteID(days []postgres.AttendanceDay) uuid.UUID {
+	var latest postgres.AttendanceDay
+	for _, day := range days {
+		if day.SiteID != nil && day.Date.After(latest.Date) {
+			latest = day
+		}
+	}
+	return fromNullable(latest.SiteID)
 }
 
 func (w *window) resolveEvents(result workday.Result) {

@@ -41,10 +41,10 @@ func TestAdminsTeamIsEveryonePagedByName(t *testing.T) {
 	assert.Equal(t, []string{"Ravi Shah notIn"}, formatTeam(secondPage))
 }
 
-func TestTeamSearchIgnoresCaseAndTakesWildcardsLiterally(t *testing.T) {
+func TestTeamSearchIgnoresCaseAndAccentsAndTakesWildcardsLiterally(t *testing.T) {
 	f := newFixture(t)
 
-	assert.Equal(t, []string{"Asha Rao notIn"}, formatTeam(listTeam(f.org.Admin, "?search=+ASHA++rao")))
+	assert.Equal(t, []string{"Asha Rao notIn"}, formatTeam(listTeam(f.org.Admin, "?search=+ASHA++r%C3%A1o")))
 	assert.Empty(t, listTeam(f.org.Admin, "?search=%25").Items)
 }
 

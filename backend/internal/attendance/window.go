@@ -1,8 +1,6 @@
 package attendance
 
 import (
-	"context"
-	"fmt"
 	"slices"
 	"time"
 
@@ -12,10 +10,6 @@ import (
 	"lintel/internal/attendance/workday"
 	"lintel/internal/postgres"
 )
-
-// maxSpanDays is the most days by which a punch can follow its work date: a re-entry 16 h after a
-// first in at midnight, open for the longest limit of 24 h, and an exit 4 h after that.
-const maxSpanDays = 2
 
 // outcomeSuperseded hides an automatic out that a late punch has replaced.
 const outcomeSuperseded workday.Outcome = "superseded"
@@ -31,56 +25,6 @@ type window struct {
 	fullLeaveDates []time.Time
 	// events starts as a copy of stored.Events. A change edits it in place or appends to it.
 	events []postgres.AccessEvent
-}
-
-func newWindow(organizationID, userID uuid.UUID, changeDate time.Time, stored postgres.AttendanceRecords) *window {
-	return &window{
-		organizationID: organizationID, userID: userID, firstDate: changeDate.AddDate(0, 0, -maxSpanDays),
-		stored: stored, events: slices.Clone(stored.Events),
-	}
-}
-
-// getWindowStartDate returns the first work date to read. It precedes the window's firstDate,
-// because the intervals of earlier dates can take minutes from that day.
-func getWindowStartDate(changeDate time.Time) time.Time {
-	return changeDate.AddDate(0, 0, -2*maxSpanDays)
-}
-
-// lockWindow locks the user and reads the records that a change on changeDate depends on.
-func lockWindow(ctx context.Context, tx *postgres.Tx, organizationID, userID uuid.UUID, changeDate time.Time) (*window, error) {
-	stored, err := tx.LockAttendanceRecords(ctx, organizationID, userID, getWindowStartDate(changeDate))
-	if err != nil {
-		return nil, fmt.Errorf("lock attendance records of userId=%s: %w", userID, err)
-	}
-	w := newWindow(organizationID, userID, changeDate, stored)
-
-	var markedDates []time.Time
-	for _, edit := range stored.Edits {
-		if RequestKind(edit.Kind) == KindSupervisorMark {
-			markedDates = append(markedDates, edit.Date)
-		}
-	}
-	if len(markedDates) > 0 {
-		w.fullLeaveDates, err = listFullLeaveDates(ctx, tx, postgres.ListApprovedLeaveDaysParams{
-			OrganizationID: organizationID, UserID: userID,
-			FromDate: slices.MinFunc(markedDates, time.Time.Compare), ToDate: slices.MaxFunc(markedDates, time.Time.Compare),
-		})
-	}
-	return w, err
-}
-
-func listFullLeaveDates(ctx context.Context, tx *postgres.Tx, params postgres.ListApprovedLeaveDaysParams) ([]time.Time, error) {
-	leaveDays, err := tx.ListApprovedLeaveDays(ctx, params)
-	if err != nil {
-		return nil, fmt.Errorf("list leave days of userId=%s: %w", params.UserID, err)
-	}
-	var dates []time.Time
-	for _, leaveDay := range leaveDays {
-		if leaveDay.Days >= 1 {
-			dates = append(dates, leaveDay.Date)
-		}
-	}
-	return dates, nil
 }
 
 func (w *window) derive(now time.Time) workday.Result {

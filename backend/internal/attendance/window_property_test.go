@@ -38,14 +38,34 @@ type memoryStore struct {
 	now time.Time
 }
 
-func (s *memoryStore) applyChange(changeDate time.Time, change func(w *window)) {
+func (s *memoryStore) loadWindow(changeDate time.Time) *window {
 	fromDate := getWindowStartDate(changeDate)
-	w := newWindow(uuid.Nil, uuid.Nil, changeDate, postgres.AttendanceRecords{
-		Events: slices.DeleteFunc(slices.Clone(s.Events), func(row postgres.AccessEvent) bool { return row.WorkDate.Before(fromDate) }),
+	return newWindow(uuid.Nil, uuid.Nil, changeDate, postgres.AttendanceRecords{
+		Events: s.listEventsSince(fromDate),
 		Edits:  slices.DeleteFunc(slices.Clone(s.Edits), func(row postgres.ListAttendanceEditsSinceRow) bool { return row.Date.Before(fromDate) }),
 		Days:   slices.DeleteFunc(slices.Clone(s.Days), func(row postgres.AttendanceDay) bool { return row.Date.Before(fromDate) }),
 	})
-	change(w)
+}
+
+func (s *memoryStore) listEventsSince(fromDate time.Time) []postgres.AccessEvent {
+	return slices.DeleteFunc(slices.Clone(s.Events), func(row postgres.AccessEvent) bool { return row.WorkDate.Before(fromDate) })
+}
+
+// loadLatestWindow returns the window of a punch made now.
+func (s *memoryStore) loadLatestWindow() *window {
+	if w := s.loadWindow(calendar.GetDate(s.now, time.UTC)); len(w.stored.Edits) > 0 {
+		return w
+	}
+	var latestDate time.Time
+	for _, event := range s.Events {
+		if !isAutoOut(event) && event.WorkDate.After(latestDate) {
+			latestDate = event.WorkDate
+		}
+	}
+	return newLatestWindow(uuid.Nil, uuid.Nil, s.listEventsSince(latestDate), s.now)
+}
+
+func (s *memoryStore) saveWindow(w *window) {
 	changes := w.computeChanges(s.now)
 
 	for _, event := range changes.updatedEvents {
@@ -62,11 +82,11 @@ func (s *memoryStore) applyChange(changeDate time.Time, change func(w *window)) 
 func (s *memoryStore) runJob() {
 	for _, day := range s.Days {
 		if day.HasUnrecordedAutoOut || (day.AutoOutAt != nil && day.AutoOutAt.Before(s.now)) {
-			s.applyChange(day.Date, func(w *window) {
-				for _, interval := range w.listUnrecordedAutoOuts(w.derive(s.now)) {
-					w.events = append(w.events, buildAutoOut(*w.findEvent(interval.InID), interval.End, time.UTC))
-				}
-			})
+			w := s.loadWindow(day.Date)
+			for _, interval := range w.listUnrecordedAutoOuts(w.derive(s.now)) {
+				w.events = append(w.events, buildAutoOut(*w.findEvent(interval.InID), interval.End, time.UTC))
+			}
+			s.saveWindow(w)
 			return
 		}
 	}
@@ -80,15 +100,21 @@ type record struct {
 }
 
 func (s *memoryStore) deliverRecord(item record) {
-	if item.readyAt.After(s.now) {
+	isOnline := item.readyAt.After(s.now)
+	if isOnline {
 		s.now = item.readyAt
 	}
-	if item.punch != nil {
-		s.applyChange(item.punch.LocalDate, func(w *window) { w.events = append(w.events, *item.punch) })
+	if item.edit != nil {
+		s.Edits = append(s.Edits, *item.edit)
+		s.saveWindow(s.loadWindow(item.edit.Date))
 		return
 	}
-	s.Edits = append(s.Edits, *item.edit)
-	s.applyChange(item.edit.Date, func(*window) {})
+	w := s.loadWindow(item.punch.LocalDate)
+	if isOnline {
+		w = s.loadLatestWindow()
+	}
+	w.events = append(w.events, *item.punch)
+	s.saveWindow(w)
 }
 
 func drawPunches(t *rapid.T) []record {
@@ -120,8 +146,13 @@ func drawEdit(t *rapid.T) record {
 // drawDeliveredStore delivers random records in a random order, and runs the job at random times.
 func drawDeliveredStore(t *rapid.T) *memoryStore {
 	records := slices.Concat(drawPunches(t), rapid.SliceOfN(rapid.Custom(drawEdit), 0, 6).Draw(t, "edits"))
+	records = rapid.Permutation(records).Draw(t, "deliveryOrder")
+	// The first records arrive as they happen, and the others late.
+	onlineCount := rapid.IntRange(0, len(records)).Draw(t, "onlineCount")
+	slices.SortFunc(records[:onlineCount], func(a, b record) int { return a.readyAt.Compare(b.readyAt) })
+
 	store := &memoryStore{}
-	for _, item := range rapid.Permutation(records).Draw(t, "deliveryOrder") {
+	for _, item := range records {
 		store.deliverRecord(item)
 		if rapid.Bool().Draw(t, "runsJob") {
 			store.now = store.now.Add(time.Duration(rapid.IntRange(0, 30).Draw(t, "jobDelayHours")) * time.Hour)

@@ -17,6 +17,8 @@ type AttendanceRecords struct {
 
 // LockAttendanceRecords locks the user's row and reads their records from fromDate on, in one round
 // trip. The reads are separate statements, so they see what the lock's previous holder committed.
+// Each has fromDate in a subquery, which hides its value from the planner; PostgreSQL would
+// otherwise plan the statement again for every punch.
 func (tx *Tx) LockAttendanceRecords(
 	ctx context.Context, organizationID, userID uuid.UUID, fromDate time.Time,
 ) (AttendanceRecords, error) {
@@ -25,6 +27,19 @@ func (tx *Tx) LockAttendanceRecords(
 	queueRows(tx, &records.Events, listAccessEventsSince, organizationID, userID, fromDate)
 	queueRows(tx, &records.Edits, listAttendanceEditsSince, organizationID, userID, fromDate)
 	queueRows(tx, &records.Days, listAttendanceDaysSince, organizationID, userID, fromDate)
+	err := tx.pipeline.flush(ctx)
+	return records, err
+}
+
+// LockLatestAttendanceRecords is LockAttendanceRecords with only the events of the latest work date,
+// and without days.
+func (tx *Tx) LockLatestAttendanceRecords(
+	ctx context.Context, organizationID, userID uuid.UUID, fromDate time.Time,
+) (AttendanceRecords, error) {
+	var records AttendanceRecords
+	tx.pipeline.pending.Queue(lockAttendanceUser, organizationID, userID)
+	queueRows(tx, &records.Events, listLatestAccessEvents, organizationID, userID)
+	queueRows(tx, &records.Edits, listAttendanceEditsSince, organizationID, userID, fromDate)
 	err := tx.pipeline.flush(ctx)
 	return records, err
 }

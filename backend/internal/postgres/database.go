@@ -33,7 +33,9 @@ func Open(ctx context.Context, databaseURL string, clock func() time.Time) (*DB,
 	if !strings.Contains(databaseURL, "pool_max_conns") {
 		config.MaxConns = defaultMaxConnections
 	}
-	config.AfterConnect = scanTimestampsAsUTC
+	// Compiling a query takes longer than running any of ours.
+	config.ConnConfig.RuntimeParams["jit"] = "off"
+	config.AfterConnect = registerCodecs
 
 	pool, err := pgxpool.NewWithConfig(ctx, config)
 	if err != nil {
@@ -56,7 +58,8 @@ func (db *DB) Now() time.Time {
 	return db.clock().UTC().Truncate(time.Microsecond)
 }
 
-func scanTimestampsAsUTC(_ context.Context, conn *pgx.Conn) error {
+func registerCodecs(_ context.Context, conn *pgx.Conn) error {
+	conn.TypeMap().RegisterType(&pgtype.Type{Name: "uuid", OID: pgtype.UUIDOID, Codec: uuidCodec{}})
 	conn.TypeMap().RegisterType(&pgtype.Type{
 		Name:  "timestamptz",
 		OID:   pgtype.TimestamptzOID,

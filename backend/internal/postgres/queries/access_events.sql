@@ -20,10 +20,23 @@ WHERE organization_id = @organization_id AND archived_at IS NULL
 ORDER BY name;
 
 -- name: ListAccessEventsSince :many
--- The bound on at selects the index range. No time zone is a whole day ahead of UTC.
+-- The bound on at selects the index range. No time zone is more than 14 hours ahead of UTC.
 SELECT * FROM access_events
 WHERE organization_id = @organization_id AND user_id = @user_id
-    AND work_date >= @from_date::date AND at >= timezone('UTC', (sqlc.arg(from_date)::date - 1)::timestamp);
+    AND work_date >= @from_date::date AND at >= (SELECT timezone('UTC', sqlc.arg(from_date)::date - interval '14 hours'));
+
+-- name: ListLatestAccessEvents :many
+-- The events of the work date of the user's last punch.
+SELECT events.*
+FROM (
+    SELECT punches.work_date FROM access_events AS punches
+    WHERE punches.organization_id = @organization_id AND punches.user_id = @user_id
+        AND punches.source <> 'auto' AND punches.review_status IS DISTINCT FROM 'rejected'
+    ORDER BY punches.at DESC
+    LIMIT 1
+) AS latest
+JOIN access_events AS events ON events.user_id = @user_id AND events.work_date >= latest.work_date
+    AND events.at >= timezone('UTC', latest.work_date - interval '14 hours');
 
 -- name: GetAccessEvent :one
 SELECT sqlc.embed(access_events), gates.name AS gate_name, sites.name AS site_name
@@ -39,8 +52,8 @@ JOIN gates ON gates.id = access_events.gate_id
 JOIN sites ON sites.id = access_events.site_id
 WHERE access_events.organization_id = @organization_id AND access_events.user_id = @user_id
     AND access_events.work_date = @date::date
-    AND access_events.at >= timezone('UTC', (sqlc.arg(date)::date - 1)::timestamp)
-    AND access_events.at < timezone('UTC', (sqlc.arg(date)::date + 4)::timestamp)
+    AND access_events.at >= timezone('UTC', sqlc.arg(date)::date - interval '14 hours')
+    AND access_events.at < timezone('UTC', sqlc.arg(date)::date + interval '4 days')
     AND access_events.outcome IN ('counted', 'missingIn')
 ORDER BY access_events.at, access_events.id;
 

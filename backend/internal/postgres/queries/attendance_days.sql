@@ -3,7 +3,7 @@ SELECT FROM users WHERE organization_id = @organization_id AND id = @id FOR NO K
 
 -- name: ListAttendanceDaysSince :many
 SELECT * FROM attendance_days
-WHERE organization_id = @organization_id AND user_id = @user_id AND date >= @from_date;
+WHERE organization_id = @organization_id AND user_id = @user_id AND date >= (SELECT @from_date::date);
 
 -- name: UpsertAttendanceDay :exec
 INSERT INTO attendance_days (
@@ -19,6 +19,10 @@ ON CONFLICT (user_id, date) DO UPDATE SET
 
 -- name: DeleteAttendanceDay :exec
 DELETE FROM attendance_days WHERE organization_id = @organization_id AND user_id = @user_id AND date = @date;
+
+-- name: UpsertLatestPunchSite :exec
+INSERT INTO latest_punch_sites (organization_id, user_id, site_id) VALUES ($1, $2, $3)
+ON CONFLICT (user_id) DO UPDATE SET site_id = excluded.site_id;
 
 -- name: ListUsersDueAutoOut :many
 -- Also lists those whose open interval has a limit that the policy no longer has.

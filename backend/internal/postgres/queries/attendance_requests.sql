@@ -2,7 +2,7 @@
 -- The corrections and marks that apply, in order of approval.
 SELECT kind, author_id, date, in_at, out_at, requested_minutes, created_at
 FROM attendance_requests
-WHERE organization_id = @organization_id AND user_id = @user_id AND date >= @from_date
+WHERE organization_id = @organization_id AND user_id = @user_id AND date >= (SELECT @from_date::date)
     AND status = 'approved' AND kind <> 'punchReview'
 ORDER BY resolution_order;
 
