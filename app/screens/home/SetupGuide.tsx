@@ -12,16 +12,17 @@ import {
   TintedCircle,
 } from '../../components';
 import { usePreference } from '../../context/AccountContext';
-import { useAppNavigation } from '../../hooks/navigation';
 import { formatCount } from '../../utils/format';
 import type { SetupStep } from './useSetupSteps';
 
 const STEP_CIRCLE_SIZE = 32;
+/** An organization can work without cards and leave. */
+const OPTIONAL_STEP_COUNT = 2;
 
 /** Guides an admin from an empty organization to a working one. */
 export function SetupGuide({ steps }: { steps: SetupStep[] }): ReactElement {
   const [, setIsHidden] = usePreference('isSetupGuideHidden');
-  const remainingCount = steps.filter((step) => !step.isDone).length;
+  const remainingCount = steps.filter((step) => !step.result).length;
   const stepNoun = remainingCount === steps.length ? 'step' : 'more step';
   return (
     <>
@@ -41,7 +42,7 @@ export function SetupGuide({ steps }: { steps: SetupStep[] }): ReactElement {
           <SetupStepRow key={step.title} step={step} stepNumber={index + 1} />
         ))}
       </ListCard>
-      {remainingCount === 1 && (
+      {remainingCount <= OPTIONAL_STEP_COUNT && (
         <Button compact variant="text" label="Hide this guide" onPress={() => setIsHidden(true)} />
       )}
     </>
@@ -49,21 +50,20 @@ export function SetupGuide({ steps }: { steps: SetupStep[] }): ReactElement {
 }
 
 function SetupStepRow({ step, stepNumber }: { step: SetupStep; stepNumber: number }): ReactElement {
-  const navigation = useAppNavigation();
-  const { title, subtitle, isDone, routeName } = step;
+  const { title, hint, result, onPress } = step;
   return (
     <ListRow
       title={title}
-      subtitle={subtitle}
-      aria-label={isDone ? `${title}, done, ${subtitle}` : undefined}
+      subtitle={result ?? hint}
+      aria-label={result && `${title}, done, ${result}`}
       leading={
-        isDone ? (
+        result ? (
           <IconCircle icon="checkmark" tone="success" size={STEP_CIRCLE_SIZE} />
         ) : (
-          <TintedCircle tone={routeName ? 'info' : 'neutral'} size={STEP_CIRCLE_SIZE}>
+          <TintedCircle tone={onPress ? 'info' : 'neutral'} size={STEP_CIRCLE_SIZE}>
             <Text
               variant="bodyStrong"
-              color={routeName ? 'info' : 'textSecondary'}
+              color={onPress ? 'info' : 'textSecondary'}
               allowFontScaling={false}
             >
               {stepNumber}
@@ -71,7 +71,7 @@ function SetupStepRow({ step, stepNumber }: { step: SetupStep; stepNumber: numbe
           </TintedCircle>
         )
       }
-      onPress={routeName && (() => navigation.navigate(routeName))}
+      onPress={onPress}
     />
   );
 }

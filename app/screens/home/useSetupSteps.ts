@@ -1,65 +1,62 @@
 import type { OrganizationSummary } from '../../api/generated';
 import { usePreference } from '../../context/AccountContext';
+import { useAppNavigation, type AppNavigation } from '../../hooks/navigation';
 import { formatCount } from '../../utils/format';
 
 export interface SetupStep {
   title: string;
-  subtitle: string;
-  isDone: boolean;
+  hint: string;
+  /** What the step has produced. Undefined until the step is done. */
+  result: string | undefined;
   /** Omitted while an earlier step blocks this one. */
-  routeName?: 'SiteForm' | 'Sites' | 'GateForm' | 'PersonForm' | 'People' | 'IssueCard' | 'Cards';
+  onPress?: () => void;
 }
 
 /** Returns the steps of the set-up guide, or null when the guide is not to be shown. */
 export function useSetupSteps(summary: OrganizationSummary | undefined): SetupStep[] | null {
+  const navigation = useAppNavigation();
   const [isHidden] = usePreference('isSetupGuideHidden');
   if (isHidden || !summary) return null;
-  const steps = listSetupSteps(summary);
-  return steps.every((step) => step.isDone) ? null : steps;
+  const steps = listSetupSteps(summary, navigation);
+  return steps.every((step) => step.result) ? null : steps;
 }
 
-function listSetupSteps({
-  siteCount,
-  gateCount,
-  userCount,
-  cardCount,
-}: OrganizationSummary): SetupStep[] {
+function listSetupSteps(
+  { siteCount, gateCount, userCount, cardCount, leaveTypeCount }: OrganizationSummary,
+  navigation: AppNavigation,
+): SetupStep[] {
   const invitedCount = userCount - 1;
-  const steps = [
+  return [
     {
       title: 'Add a site',
-      isDone: siteCount > 0,
-      pending: { subtitle: 'The place where people work', routeName: 'SiteForm' },
-      done: { subtitle: formatCount(siteCount, 'site'), routeName: 'Sites' },
+      hint: 'The place where people work',
+      result: siteCount > 0 ? formatCount(siteCount, 'site') : undefined,
+      onPress: () => navigation.navigate(siteCount > 0 ? 'Sites' : 'SiteForm'),
     },
     {
       title: 'Add a gate',
-      isDone: gateCount > 0,
-      pending: {
-        subtitle: 'Print its QR poster or pair a tag',
-        routeName: siteCount > 0 ? 'GateForm' : undefined,
-      },
-      done: { subtitle: formatCount(gateCount, 'gate'), routeName: 'Sites' },
+      hint: 'Print its QR poster or pair a tag',
+      result: gateCount > 0 ? formatCount(gateCount, 'gate') : undefined,
+      onPress: siteCount > 0 ? () => navigation.navigate('GateForm') : undefined,
     },
     {
       title: 'Invite your team',
-      isDone: invitedCount > 0,
-      pending: { subtitle: 'One by one, or paste a list', routeName: 'PersonForm' },
-      done: {
-        subtitle: `${formatCount(invitedCount, 'person', 'people')} invited`,
-        routeName: 'People',
-      },
+      hint: 'One by one, or paste a list',
+      result:
+        invitedCount > 0 ? `${formatCount(invitedCount, 'person', 'people')} invited` : undefined,
+      onPress: () => navigation.navigate('PersonForm'),
     },
     {
       title: 'Issue cards',
-      isDone: cardCount > 0,
-      pending: { subtitle: 'For everyone at once', routeName: 'IssueCard' },
-      done: { subtitle: formatCount(cardCount, 'active card'), routeName: 'Cards' },
+      hint: 'For everyone at once',
+      result: cardCount > 0 ? formatCount(cardCount, 'active card') : undefined,
+      onPress: () => navigation.navigate('IssueCard', { recipients: 'everyone' }),
     },
-  ] as const;
-  return steps.map(({ title, isDone, pending, done }) => ({
-    title,
-    isDone,
-    ...(isDone ? done : pending),
-  }));
+    {
+      title: 'Set up leave',
+      hint: 'Add the usual leave types in one tap',
+      result: leaveTypeCount > 0 ? formatCount(leaveTypeCount, 'leave type') : undefined,
+      onPress: () => navigation.navigate('LeaveSettings'),
+    },
+  ];
 }
