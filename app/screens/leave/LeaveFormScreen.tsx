@@ -109,7 +109,7 @@ function LeaveForm({ typeOptions }: { typeOptions: Option[] }): ReactElement {
           control={control}
           name="reason"
           label="Reason"
-          hint="Optional. Your reporting head and admins can see it."
+          hint="Optional. Your approver and admins see it."
         />
       </Card>
     </FormScreen>

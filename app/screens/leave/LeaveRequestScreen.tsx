@@ -60,20 +60,20 @@ function RequestDetails({ request }: { request: LeaveRequest }): ReactElement {
   return (
     <>
       <Card>
-        <Column align="center" gap="sm">
+        <Row gap="lg">
           <IconCircle size={56} {...getLeaveTypeAppearance(request.typeName)} />
-          <Text variant="subtitle" align="center">
-            {formatLeaveTitle(request)}
+          <Column fill gap="xs" align="flex-start">
+            <Text variant="subtitle">{formatLeaveTitle(request)}</Text>
+            <StatusPill {...approvalStatusAppearances[request.status]} />
+          </Column>
+        </Row>
+        <ApprovalProgressNote approval={request.approval} />
+        {cancelledByName && (
+          <Text variant="caption" color="textSecondary">
+            Cancelled by {cancelledByName}
+            {cancellationReason && `: “${cancellationReason}”`}
           </Text>
-          <StatusPill {...approvalStatusAppearances[request.status]} />
-          <ApprovalProgressNote approval={request.approval} />
-          {cancelledByName && (
-            <Text variant="caption" color="textSecondary">
-              Cancelled by {cancelledByName}
-              {cancellationReason && `: “${cancellationReason}”`}
-            </Text>
-          )}
-        </Column>
+        )}
       </Card>
       <ListCard>
         <KeyValueRow label="Person" value={request.userName} />

@@ -84,10 +84,7 @@ export function LeaveScreen({ route, navigation }: ScreenProps<'Leave'>): ReactE
         }
         empty={
           hasLeaveTypes ? (
-            <EmptyState
-              icon="sunny-outline"
-              message="Leave requests and their answers appear here."
-            />
+            <EmptyState icon="sunny-outline" message="Leave requests will appear here." />
           ) : (
             <NoLeaveTypesState />
           )

@@ -11,12 +11,12 @@ export function BalanceRow({ balance }: { balance: LeaveBalance }): ReactElement
   const { typeName, availableDays } = balance;
   const totalDays = balance.annualDays + balance.adjustmentDays;
   return (
-    <Column gap="xs">
-      <Row align="baseline">
-        <Text variant="bodyStrong" style={styles.name}>
+    <Column gap="sm">
+      <Row wrap gap="xs" align="baseline" justify="space-between">
+        <Text variant="bodyStrong" style={styles.text}>
           {typeName}
         </Text>
-        <Text variant="caption" color="textSecondary" align="right" style={styles.days}>
+        <Text variant="caption" color="textSecondary" style={styles.text}>
           <Text variant="bodyStrong" color={availableDays < 0 ? 'danger' : 'text'}>
             {availableDays}
           </Text>
@@ -32,4 +32,4 @@ export function BalanceRow({ balance }: { balance: LeaveBalance }): ReactElement
   );
 }
 
-const styles = StyleSheet.create({ name: { flex: 1 }, days: { maxWidth: '60%' } });
+const styles = StyleSheet.create({ text: { maxWidth: '100%' } });

@@ -22,7 +22,7 @@ export function HolidayRow({ holiday }: { holiday: Holiday }): ReactElement {
     <ListRow
       leading={<DateTile showsMonth date={holiday.date} />}
       title={holiday.name}
-      subtitle={formatDate(holiday.date, 'long')}
+      subtitle={formatDate(holiday.date)}
       trailing={
         isAdmin && (
           <ConfirmButton
