@@ -1,7 +1,7 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
@@ -9,7 +9,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { configureApiClient } from './api/client';
 import { ErrorBoundary, ToastHost } from './components';
 import { AppStoresContext, useAppearance, type AppStores } from './context/AppStoresContext';
-import { ServicesProvider } from './context/ServicesContext';
+import { ServicesProvider, useServices } from './context/ServicesContext';
 import { useLoadedValue } from './hooks/useLoadedValue';
 import { useQueryTriggers } from './hooks/useQueryTriggers';
 import type { Services } from './services';
@@ -43,9 +43,12 @@ export function AppProviders({
 }
 
 function ThemedRoot({ children }: { children: ReactNode }): ReactElement {
+  const { system } = useServices();
   const [appearance] = useAppearance();
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = appearance === 'system' ? systemScheme : appearance;
+
+  useEffect(() => system.setAppearance(appearance), [system, appearance]);
 
   return (
     <GestureHandlerRootView style={{ flex: 1, backgroundColor: colorsByScheme[scheme].surface }}>

@@ -1,7 +1,8 @@
-import type { ShareContent, SystemService } from '../app/services';
+import type { AppearanceSetting, ShareContent, SystemService } from '../app/services';
 
 export class FakeSystem implements SystemService {
   is24HourClock = false;
+  appearance: AppearanceSetting = 'system';
   settingsOpenCount = 0;
   readonly openedUrls: string[] = [];
   readonly sharedContents: ShareContent[] = [];
@@ -16,6 +17,10 @@ export class FakeSystem implements SystemService {
 
   async openShareSheet(content: ShareContent): Promise<void> {
     this.sharedContents.push(content);
+  }
+
+  setAppearance(appearance: AppearanceSetting): void {
+    this.appearance = appearance;
   }
 
   uses24HourClock(): boolean {

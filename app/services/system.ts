@@ -10,6 +10,8 @@ export interface ShareContent {
   message: string;
 }
 
+export type AppearanceSetting = 'system' | 'light' | 'dark';
+
 export interface SystemService {
   /** Opens this app's page in the system settings. */
   openSettings(): Promise<void>;
@@ -17,4 +19,6 @@ export interface SystemService {
   openUrl(url: string): Promise<void>;
   openShareSheet(content: ShareContent): Promise<void>;
   uses24HourClock(): boolean;
+  /** Applies the app's appearance to what the system draws in it: keyboards, dialogs and menus. */
+  setAppearance(appearance: AppearanceSetting): void;
 }

@@ -10,7 +10,8 @@ jest.mock('expo-notifications', () => ({
   SchedulableTriggerInputTypes: { DATE: 'date' },
   setNotificationHandler: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
-  requestPermissionsAsync: async () => ({ granted: true }),
+  getPermissionsAsync: jest.fn(async () => ({ granted: false, canAskAgain: true })),
+  requestPermissionsAsync: jest.fn(async () => ({ granted: true })),
   scheduleNotificationAsync: jest.fn(),
   addNotificationResponseReceivedListener: jest.fn(),
   getLastNotificationResponse: () => mockLastResponse,
@@ -32,6 +33,13 @@ it('creates the channel that the permission prompt needs on Android only', async
 
   const expected = Platform.OS === 'android' ? 1 : 0;
   expect(library.setNotificationChannelAsync).toHaveBeenCalledTimes(expected);
+});
+
+it('does not request a permission that is already granted', async () => {
+  library.getPermissionsAsync.mockResolvedValueOnce({ granted: true });
+
+  expect(await localNotifications.requestPermission()).toBe('granted');
+  expect(library.requestPermissionsAsync).not.toHaveBeenCalled();
 });
 
 it('schedules a reminder under its ID, so that it can be replaced', async () => {

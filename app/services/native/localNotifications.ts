@@ -34,6 +34,9 @@ export const localNotifications: LocalNotificationService = {
   },
 
   async requestPermission() {
+    // On Android even a request that shows no prompt briefly sends the app to the background.
+    const status = await localNotifications.getPermission();
+    if (status !== 'undetermined') return status;
     await createChannel();
     return (await Notifications.requestPermissionsAsync()).granted ? 'granted' : 'denied';
   },

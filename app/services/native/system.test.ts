@@ -1,5 +1,5 @@
 import { getCalendars } from 'expo-localization';
-import { Share } from 'react-native';
+import { Appearance, Share } from 'react-native';
 
 import { system } from './system';
 
@@ -12,6 +12,17 @@ it.each([
   jest.mocked(getCalendars).mockReturnValue([{ uses24hourClock }]);
 
   expect(system.uses24HourClock()).toBe(expected);
+});
+
+it.each([
+  ['dark', 'dark'],
+  ['system', 'unspecified'],
+])('applies the appearance %s as the color scheme %s', (appearance, expected) => {
+  const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
+
+  system.setAppearance(appearance);
+
+  expect(setColorScheme).toHaveBeenLastCalledWith(expected);
 });
 
 it('shares a link inside the message, since Android ignores the url field', async () => {

@@ -1,5 +1,5 @@
 import { getCalendars } from 'expo-localization';
-import { Linking, Share } from 'react-native';
+import { Appearance, Linking, Share } from 'react-native';
 
 import type { SystemService } from '../system';
 
@@ -12,4 +12,8 @@ export const system: SystemService = {
   },
 
   uses24HourClock: () => getCalendars()[0].uses24hourClock ?? false,
+
+  setAppearance(appearance) {
+    Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance);
+  },
 };

@@ -36,6 +36,7 @@ function IosPicker({ options, value, onChange, ...sheetProps }: PickerProps): Re
 function AndroidPicker(props: PickerProps): ReactElement {
   const { label, options, value, onChange, disabled, children } = props;
   const { colors } = useTheme();
+  const hasSelection = options.some((option) => option.value === value);
   return (
     <View>
       <View aria-hidden>{children}</View>
@@ -49,7 +50,7 @@ function AndroidPicker(props: PickerProps): ReactElement {
         style={[StyleSheet.absoluteFill, { color: colors.transparent }]}
       >
         {/* Without this item the spinner preselects the first option and never reports it. */}
-        {value === '' && <SystemPicker.Item value="" label="Choose one" enabled={false} />}
+        {!hasSelection && <SystemPicker.Item value="" label="Choose one" enabled={false} />}
         {options.map(renderItem)}
       </SystemPicker>
     </View>
