@@ -1,5 +1,6 @@
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { Banner, EmptyState, QueryFallback, Screen, StaleDataBanner } from '../../components';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
@@ -14,9 +15,11 @@ import { useServerNow } from './hooks/useServerNow';
 import { useTotpSecret } from './hooks/useTotpSecret';
 
 const EXPIRY_WARNING_MS = 14 * millisecondsInDay;
+const MIN_HEIGHT_FOR_FACE_ABOVE_CODE = 720;
 
 export function MyCardScreen(): ReactElement {
   const { user } = useCurrentUser();
+  const windowHeight = useWindowDimensions().height;
   const nowMs = useServerNow(millisecondsInMinute);
   const canEmulateCard = useCanEmulateCard();
   const cardQuery = useMyCard();
@@ -63,28 +66,26 @@ export function MyCardScreen(): ReactElement {
   const cardKey = secretQuery.data
     ? { cardNumber: card.cardNumber, totpSecret: secretQuery.data }
     : null;
+  const code = cardKey ? (
+    <RotatingCode cardKey={cardKey} />
+  ) : (
+    <QueryFallback query={{ ...secretQuery, refetch: refetchCard }} skeleton={<CodeSkeleton />} />
+  );
+  // The whole code must be in view without scrolling, so nothing optional comes before it.
+  const fitsFaceAboveCode = windowHeight >= MIN_HEIGHT_FOR_FACE_ABOVE_CODE;
   return (
     <Screen
       title="My card"
       onRefresh={refetchCard}
       footer={cardKey && canEmulateCard && <PresentByNfc cardKey={cardKey} />}
     >
-      {face}
+      {fitsFaceAboveCode && face}
+      {code}
+      {!fitsFaceAboveCode && face}
       {remainingMs < EXPIRY_WARNING_MS && (
         <Banner tone="warning" message="This card expires soon. Ask your admin for a new one." />
       )}
-      {cardKey ? (
-        <>
-          <RotatingCode cardKey={cardKey} />
-          {/* Under the code, which works offline and must stay in view. */}
-          <StaleDataBanner query={cardQuery} />
-        </>
-      ) : (
-        <QueryFallback
-          query={{ ...secretQuery, refetch: refetchCard }}
-          skeleton={<CodeSkeleton />}
-        />
-      )}
+      {cardKey && <StaleDataBanner query={cardQuery} />}
     </Screen>
   );
 }

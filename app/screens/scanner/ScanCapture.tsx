@@ -3,14 +3,14 @@ import { useState, type ReactElement } from 'react';
 import type { CardScanMethod } from '../../api/generated';
 import { Banner, Button, Row, Screen, SegmentedControl } from '../../components';
 import { GateSheet } from '../../components/GateSheet';
+import { NfcReadSheet } from '../../components/NfcReadSheet';
 import { usePreference } from '../../context/AccountContext';
 import { useServices } from '../../context/ServicesContext';
-import { useGuardGate } from '../../hooks/useGuardGate';
+import type { GuardGate } from '../../hooks/useGuardGate';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { useIsNfcOn, useNfcRead } from '../../hooks/useNfcRead';
 import { CameraPanel } from './components/CameraPanel';
-import { GateChooser } from './components/GateChooser';
 import { GateRow } from './components/GateRow';
-import { NfcButton } from './components/NfcButton';
 import { TypedCodeSheet } from './components/TypedCodeSheet';
 import type { Scan } from './scan';
 
@@ -28,22 +28,19 @@ const hintsByMode = {
   verifyOnly: 'Checks the code, records no entry or exit',
 };
 
+interface ScanCaptureProps {
+  gate: GuardGate;
+  onScan: (scan: Scan) => void;
+}
+
 /** Reads one credential by camera, by NFC or from the keyboard. */
-export function ScanCapture({ onScan }: { onScan: (scan: Scan) => void }): ReactElement {
+export function ScanCapture({ gate, onScan }: ScanCaptureProps): ReactElement {
   const { random } = useServices();
   const isOnline = useIsOnline();
-  const { gate } = useGuardGate();
+  const isNfcOn = useIsNfcOn();
   const [mode, setMode] = usePreference('scanMode');
   const [openSheet, setOpenSheet] = useState<'gate' | 'typedCode' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
-
-  if (!gate) {
-    return (
-      <Screen title="Scanner">
-        <GateChooser />
-      </Screen>
-    );
-  }
 
   const submitPayload = (payload: string, method: CardScanMethod): void =>
     onScan({
@@ -54,6 +51,14 @@ export function ScanCapture({ onScan }: { onScan: (scan: Scan) => void }): React
       direction: mode === 'in' || mode === 'out' ? mode : undefined,
       verifyOnly: mode === 'verifyOnly',
     });
+
+  const nfcRead = useNfcRead({
+    kind: 'readText',
+    prompt: 'Hold your phone to the back of theirs.',
+    onRead: (payload) => submitPayload(payload, 'nfc'),
+  });
+  // Many phones cannot read NFC while the camera runs.
+  const isUsingNfc = nfcRead.isReading || nfcRead.errorMessage !== null;
 
   return (
     <Screen
@@ -66,11 +71,10 @@ export function ScanCapture({ onScan }: { onScan: (scan: Scan) => void }): React
           <Button
             fill
             variant="secondary"
-            icon="keypad-outline"
             label="Type code"
             onPress={() => setOpenSheet('typedCode')}
           />
-          <NfcButton onRead={(payload) => submitPayload(payload, 'nfc')} />
+          {isNfcOn && <Button fill label="Read NFC" onPress={nfcRead.startRead} />}
         </Row>
       }
     >
@@ -85,9 +89,10 @@ export function ScanCapture({ onScan }: { onScan: (scan: Scan) => void }): React
       <GateRow gate={gate} onPress={() => setOpenSheet('gate')} />
       <CameraPanel
         hint={hintsByMode[mode]}
-        isPaused={openSheet !== null}
+        isPaused={openSheet !== null || isUsingNfc}
         onScan={(payload) => submitPayload(payload, 'qr')}
       />
+      <NfcReadSheet read={nfcRead} title="Read a card" />
       <GateSheet visible={openSheet === 'gate'} onClose={closeSheet} />
       <TypedCodeSheet
         visible={openSheet === 'typedCode'}

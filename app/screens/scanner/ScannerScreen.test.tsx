@@ -138,6 +138,15 @@ describe('NFC', () => {
     expect(screen.getByRole('button', { name: 'Try again' })).toBeOnTheScreen();
   });
 
+  it('pauses the camera', async () => {
+    const { services } = await renderScanner();
+    await waitFor(() => expect(services.camera.isRunning).toBe(true));
+
+    await pressButton('Read NFC');
+
+    expect(services.camera.isRunning).toBe(false);
+  });
+
   it('stops the radio on Cancel', async () => {
     const { services } = await renderScanner();
     await pressButton('Read NFC');

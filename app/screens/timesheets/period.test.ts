@@ -1,4 +1,4 @@
-import { getPresetPeriod, periodSchema } from './period';
+import { formatPeriod, getPresetPeriod, periodSchema } from './period';
 
 it.each([
   ['thisMonth', '2028-02-10', '2028-02-01', '2028-02-29'],
@@ -17,4 +17,11 @@ it.each([
   ['2027-12-31', false],
 ])('the validity of 2028-01-01 to %s is %s', (to, expected) => {
   expect(periodSchema.safeParse({ from: '2028-01-01', to }).success).toBe(expected);
+});
+
+it.each([
+  ['2027-01-01', '1 – 31 Jan 2027'],
+  ['2026-12-26', '26 Dec 2026 – 31 Jan 2027'],
+])('formats %s to 2027-01-31 as "%s"', (from, expected) => {
+  expect(formatPeriod({ from, to: '2027-01-31' })).toBe(expected);
 });

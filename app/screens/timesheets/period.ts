@@ -8,6 +8,7 @@ import {
 } from 'date-fns';
 import { z } from 'zod';
 
+import { formatDateRange } from '../../utils/format';
 import { addDaysToDate, parsePlainDate, toPlainDate } from '../../utils/plainDate';
 
 const MAX_PERIOD_DAYS = 366;
@@ -27,6 +28,12 @@ export const periodSchema = z
 export type Period = z.infer<typeof periodSchema>;
 
 export type PeriodPreset = 'thisMonth' | 'lastMonth' | 'lastWeek';
+
+/** Like `formatDateRange`, but always with the year. */
+export function formatPeriod({ from, to }: Period): string {
+  const year = to.slice(0, 4);
+  return from.startsWith(year) ? `${formatDateRange(from, to)} ${year}` : formatDateRange(from, to);
+}
 
 export function getPresetPeriod(preset: PeriodPreset, today: string): Period {
   const date = parsePlainDate(today);

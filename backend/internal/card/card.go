@@ -1,6 +1,6 @@
 // Package card issues, revokes and expires access cards, and verifies them at a gate.
 //
-// A transaction that changes a card locks the holder's row first, as a punch does.
+// Issuing, revoking and scanning lock the holder's row first, as a punch does.
 package card
 
 import (

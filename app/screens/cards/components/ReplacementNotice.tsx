@@ -13,7 +13,8 @@ export function ReplacementNotice({ userId }: { userId: string }): ReactElement 
   return (
     <Banner
       tone="warning"
-      message={`This replaces card ${maskCardNumber(card.cardNumber)}, which stops working right away. If their phone is lost, revoke that card first.`}
+      title={`This replaces card ${maskCardNumber(card.cardNumber)}`}
+      message="It stops working right away. For a lost phone, revoke it first."
       action={{
         label: 'View',
         onPress: () => navigation.navigate('Card', { cardId: card.id }, { pop: true }),

@@ -4,8 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { createTimesheetExportLink, type TimesheetLayout } from '../../../api/generated';
 import { ConfirmSheet, DividedList, OptionRow, type Option } from '../../../components';
 import { useServices } from '../../../context/ServicesContext';
-import { formatDateRange } from '../../../utils/format';
-import type { Period } from '../period';
+import { formatPeriod, type Period } from '../period';
 
 const layoutOptions: Option<TimesheetLayout>[] = [
   {
@@ -37,7 +36,7 @@ export function DownloadSheet({ visible, period, onClose }: DownloadSheetProps):
     <ConfirmSheet
       visible={visible}
       title="Download timesheets"
-      description={`${formatDateRange(period.from, period.to)}. Your browser saves a CSV file that opens in Excel.`}
+      description={`${formatPeriod(period)}. Your browser saves a CSV file that opens in Excel.`}
       confirmLabel="Download"
       loading={download.isPending}
       error={download.error}

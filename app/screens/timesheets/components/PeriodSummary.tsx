@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import type { TimesheetSummary } from '../../../api/generated';
 import { Banner, Card, Column, Divider, Row, Text, TextLink } from '../../../components';
 import { useAppNavigation } from '../../../hooks/navigation';
-import { formatCount, formatDateRange } from '../../../utils/format';
-import type { Period } from '../period';
+import { formatCount } from '../../../utils/format';
+import { formatPeriod, type Period } from '../period';
 
 function Figure({ value, label }: { value: number | undefined; label: string }): ReactElement {
   return (
@@ -39,18 +39,18 @@ export function PeriodSummary({
         <Row>
           <Column fill>
             <Text role="heading" variant="heading">
-              {formatDateRange(period.from, period.to)}
+              {formatPeriod(period)}
             </Text>
           </Column>
           <TextLink small label="Change" aria-label="Change dates" onPress={onChangePeriod} />
         </Row>
         <Divider />
-        <Row wrap justify="space-between">
+        <Row wrap gap="xxl">
           <Figure label="Hours worked" value={summary && summary.workedMinutes / 60} />
           <Figure label="People" value={summary?.userCount} />
-          <Figure label="Days to decide" value={summary?.pendingDays} />
         </Row>
       </Card>
+      {summary?.pendingDays === 0 && <Banner tone="success" message="No days await a decision." />}
       {pendingDays > 0 && (
         <Banner
           tone="warning"

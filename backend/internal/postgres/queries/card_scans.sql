@@ -1,5 +1,5 @@
 -- name: LockCardByNumber :one
--- Locks the holder before the card, as every change to a card does. A scan that waits here for a
+-- Locks the holder before the card, as an issue or a revocation does. A scan that waits here for a
 -- revocation reads both rows as that revocation left them.
 SELECT sqlc.embed(cards), holders.full_name, holders.roles, holders.active,
     heads.full_name AS reporting_head_name
