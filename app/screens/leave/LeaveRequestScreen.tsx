@@ -11,6 +11,7 @@ import {
   KeyValueRow,
   ListCard,
   QueryView,
+  Row,
   Screen,
   StatusPill,
   Text,
