@@ -1,3 +1,4 @@
+import seed from '../dev/seed.json';
 import { findBundleViolations } from './bundleRules';
 
 const releaseBundle = {
@@ -6,7 +7,6 @@ const releaseBundle = {
     'app/services/native/index.ts',
     ...['Bold', 'Medium', 'Regular', 'SemiBold'].map((name) => `assets/fonts/Inter-${name}.ttf`),
     'node_modules/@expo/vector-icons/Fonts/Ionicons.ttf',
-    'node_modules/@expo/vector-icons/glyphmaps/Ionicons.json',
   ],
 };
 
@@ -15,7 +15,7 @@ it('accepts a release bundle', () => {
 });
 
 it.each([
-  'dev/seed.json',
+  'dev/DevApi.ts',
   'test/FakeNfc.ts',
   'node_modules/react-native-web/dist/index.js',
   'node_modules/@expo/vector-icons/Fonts/FontAwesome.ttf',
@@ -23,6 +23,15 @@ it.each([
   const modulePaths = [...releaseBundle.modulePaths, path];
 
   expect(findBundleViolations({ ...releaseBundle, modulePaths })).toHaveLength(1);
+});
+
+it('rejects a bundle that contains a test login', () => {
+  const { email } = seed.organizations[0].users[0];
+  const content = Buffer.concat([releaseBundle.content, Buffer.from(email)]);
+
+  const actual = findBundleViolations({ ...releaseBundle, content });
+
+  expect(actual).toEqual([`contains test login ${email}`]);
 });
 
 it('rejects a bundle of plain JavaScript', () => {
