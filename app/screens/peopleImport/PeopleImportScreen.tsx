@@ -10,7 +10,7 @@ import { PreviewStep } from './components/PreviewStep';
 import { ResultStep } from './components/ResultStep';
 
 const EXAMPLE_LIST =
-  'Name, Email, Roles\nMira Okafor, mira@example.com, admin\nAsha Rao, asha@example.com';
+  'Name, Email, Roles\nJane Doe, jane@example.org, admin\nJohn Roe, john@example.org';
 
 // The text is not trimmed, so that the server's line numbers match the spreadsheet's rows.
 const schema = z.object({ text: z.string().regex(/\S/, 'Paste your list first') });
