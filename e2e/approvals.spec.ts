@@ -91,6 +91,6 @@ test('several requests are approved together and move to the history', async ({
   await pressButton(page, 'Approve selected');
 
   await expect(page.getByText('2 requests approved')).toBeVisible();
-  await pressButton(page, 'Decided requests');
+  await pressButton(page, 'History');
   await expect(page.getByText('Approved', { exact: true })).toHaveCount(2);
 });

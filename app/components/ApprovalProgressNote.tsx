@@ -14,10 +14,14 @@ export const approvalStatusAppearances: Record<ApprovalStatus, StatusAppearance>
 
 interface ApprovalProgressNoteProps {
   approval: ApprovalProgress | undefined;
+  align?: 'left' | 'center';
 }
 
 /** Says whom a request waits on, or who decided it and why. */
-export function ApprovalProgressNote({ approval }: ApprovalProgressNoteProps): ReactElement | null {
+export function ApprovalProgressNote({
+  approval,
+  align,
+}: ApprovalProgressNoteProps): ReactElement | null {
   if (!approval || approval.status === 'cancelled') return null;
   // Only the sole admin can have no approver, so the advice is addressed to an admin.
   if (approval.status === 'pending' && approval.waitingOn.length === 0) {
@@ -30,7 +34,7 @@ export function ApprovalProgressNote({ approval }: ApprovalProgressNoteProps): R
     );
   }
   return (
-    <Text variant="caption" color="textSecondary">
+    <Text variant="caption" color="textSecondary" align={align}>
       {formatProgress(approval)}
     </Text>
   );

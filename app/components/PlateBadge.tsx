@@ -37,5 +37,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderWidth: 2,
     borderRadius: 10,
   },
-  text: { fontFamily: fontFamilies.bold, letterSpacing: 0.5 },
+  text: { fontFamily: fontFamilies.bold },
 }));

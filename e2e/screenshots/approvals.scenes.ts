@@ -28,7 +28,7 @@ test('Approvals with requests of every kind', async ({ openPhone, captureScene }
   await captureScene(page, 'offline');
   await phone.updateSettings({ isOnline: true });
 
-  await pressButton(page, 'Decided requests');
+  await pressButton(page, 'History');
   await expect(page.getByText(/^Rejected by/).first()).toBeVisible();
   await captureScene(page, 'history');
 });

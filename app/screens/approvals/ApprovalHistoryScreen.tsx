@@ -4,7 +4,6 @@ import type { ApprovalItem } from '../../api/generated';
 import { listApprovalsInfiniteOptions } from '../../api/generated/@tanstack/react-query.gen';
 import {
   Card,
-  CardSkeleton,
   EmptyState,
   PagedList,
   Row,
@@ -22,6 +21,7 @@ import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { approvalKinds, requestDescriptions } from './approvalKinds';
 import { ApprovalDetails } from './components/ApprovalDetails';
 import { ApprovalHeading } from './components/ApprovalHeading';
+import { ApprovalSkeleton } from './components/ApprovalSkeleton';
 
 export function ApprovalHistoryScreen({
   route,
@@ -33,7 +33,7 @@ export function ApprovalHistoryScreen({
 
   return (
     <Screen
-      title="Decided requests"
+      title="Your decisions"
       scrollable={false}
       headerBottom={
         <SegmentedControl
@@ -52,7 +52,7 @@ export function ApprovalHistoryScreen({
         getSectionTitle={({ approval, createdAt }) =>
           formatRelativeDate(getDate(approval.decidedAt ?? createdAt))
         }
-        skeleton={<CardSkeleton />}
+        skeleton={<ApprovalSkeleton />}
         renderItem={(item) => <DecidedCard item={item} />}
         empty={
           <EmptyState

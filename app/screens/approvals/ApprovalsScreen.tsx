@@ -4,10 +4,9 @@ import type { ApprovalItem } from '../../api/generated';
 import { listApprovalsInfiniteOptions } from '../../api/generated/@tanstack/react-query.gen';
 import {
   Banner,
-  CardSkeleton,
   EmptyState,
-  IconButton,
   PagedList,
+  Row,
   Screen,
   SegmentedControl,
   TextLink,
@@ -19,6 +18,7 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { approvalKinds, requestDescriptions } from './approvalKinds';
 import { getSubjectName } from './components/ApprovalHeading';
+import { ApprovalSkeleton } from './components/ApprovalSkeleton';
 import { PendingCard } from './components/PendingCard';
 import { SelectableCard } from './components/SelectableCard';
 import { SelectionBar } from './components/SelectionBar';
@@ -55,17 +55,17 @@ export function ApprovalsScreen({ route, navigation }: ScreenProps<'Approvals'>)
       title="Approvals"
       scrollable={false}
       headerRight={
-        <>
-          {selection.isActive && <TextLink label="Cancel" onPress={selection.endSelection} />}
-          {!selection.isActive && items.length > 1 && (
-            <TextLink label="Select" onPress={selection.startSelection} />
-          )}
-          <IconButton
-            icon="archive-outline"
-            label="Decided requests"
-            onPress={() => navigation.navigate('ApprovalHistory', { kind })}
-          />
-        </>
+        selection.isActive ? (
+          <TextLink label="Cancel" onPress={selection.endSelection} />
+        ) : (
+          <Row gap="xl">
+            {items.length > 1 && <TextLink label="Select" onPress={selection.startSelection} />}
+            <TextLink
+              label="History"
+              onPress={() => navigation.navigate('ApprovalHistory', { kind })}
+            />
+          </Row>
+        )
       }
       headerBottom={
         <SegmentedControl
@@ -99,7 +99,7 @@ export function ApprovalsScreen({ route, navigation }: ScreenProps<'Approvals'>)
         query={query}
         getKey={({ id }) => id}
         onRefresh={countsQuery.refetch}
-        skeleton={<CardSkeleton />}
+        skeleton={<ApprovalSkeleton />}
         header={
           <>
             {!isOnline && <Banner message="Approvals need a connection." />}

@@ -16,11 +16,11 @@ import {
   SearchField,
   StatusPill,
 } from '../../components';
+import { SiteFilterHeader } from '../../components/SiteFilterHeader';
 import type { ScreenProps } from '../../hooks/navigation';
 import { useFormatter } from '../../hooks/useFormatter';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { formatDuration, joinDetails } from '../../utils/format';
-import { SiteFilterHeader } from './components/SiteFilterHeader';
 import { formatDayTimes } from './daySummary';
 import { getMemberAppearance, listTeamFilters } from './teamStatus';
 

@@ -7,7 +7,7 @@ import type {
   NotificationKind,
   NotificationSubjectType,
 } from '../../api/generated';
-import { Column, IconCircle, ListRow, Text, type IconName } from '../../components';
+import { IconCircle, ListRow, Text, type IconName } from '../../components';
 import { useFormatter } from '../../hooks/useFormatter';
 import { createThemedStyles, spacing, type Tone } from '../../theme';
 
@@ -55,21 +55,19 @@ export function NotificationRow({ notification, onPress }: NotificationRowProps)
           tone={tonesByKind[kind]}
         />
       }
-      trailing={
-        <Column gap="sm" align="flex-end" style={styles.trailing}>
-          <Text variant="caption" color="textSecondary">
-            {time}
-          </Text>
-          {!readAt && <View style={styles.unreadDot} />}
-        </Column>
-      }
+      trailing={!readAt && <View style={styles.unreadDot} />}
+      showsChevron={false}
       onPress={onPress}
-    />
+    >
+      <Text variant="label" color={readAt ? 'textSecondary' : 'info'} style={styles.time}>
+        {time}
+      </Text>
+    </ListRow>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  trailing: { alignSelf: 'flex-start', paddingTop: spacing.xxs },
+  time: { marginTop: spacing.xs },
   unreadDot: {
     width: UNREAD_DOT_SIZE,
     height: UNREAD_DOT_SIZE,

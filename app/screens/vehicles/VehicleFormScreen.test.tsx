@@ -117,6 +117,19 @@ it('logs an exit without asking for approval', async () => {
   await waitFor(() => expect(api.getRequests(logVehicle)[0]?.body.direction).toBe('out'));
 });
 
+it('fills an exit with the driver of its entry', async () => {
+  const { api } = await renderForm();
+  api.setResponse(lookUpPlate, {
+    registeredVehicle,
+    latestLog: buildVehicleLog({ driver: 'Ivy Chen' }),
+  });
+  await typeKnownPlate();
+
+  await pressOption('tab', 'Leaving');
+
+  expect(screen.getByLabelText('Driver')).toHaveDisplayValue('Ivy Chen');
+});
+
 it('requires a plate', async () => {
   const { api } = await renderForm();
 

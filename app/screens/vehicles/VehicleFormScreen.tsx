@@ -54,7 +54,7 @@ function VehicleForm(): ReactElement {
   const form = useForm<LogValues>({
     resolver: zodResolver(logSchema),
     defaultValues: {
-      ...getPrefilledValues({}),
+      ...getPrefilledValues({}, 'in'),
       direction: 'in',
       plate: '',
       gateId: currentGate?.id ?? '',

@@ -25,7 +25,7 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { spacing } from '../../theme';
 import { vehicleTypeAppearances } from '../../utils/vehicleTypes';
 import { ExitButton } from './components/ExitButton';
-import { getLogAppearance } from './vehicleLogs';
+import { getLogAppearance } from './logAppearance';
 
 export function VehicleLogScreen({ route, navigation }: ScreenProps<'VehicleLog'>): ReactElement {
   const { canGuard } = useCurrentUser();
@@ -68,7 +68,7 @@ function LogDetails({ log }: { log: VehicleLog }): ReactElement {
           {heading}
         </Text>
         <PlateBadge large plate={log.plate} />
-        <ApprovalProgressNote approval={log.approval} />
+        <ApprovalProgressNote approval={log.approval} align="center" />
       </Card>
       <ListCard>
         <KeyValueRow label="Type" value={vehicleTypeAppearances[log.type].label} />

@@ -7,7 +7,6 @@ import {
   listVehicleLogsInfiniteOptions,
 } from '../../api/generated/@tanstack/react-query.gen';
 import {
-  Banner,
   Button,
   EmptyState,
   NoMatchesState,
@@ -18,6 +17,7 @@ import {
   TextLink,
 } from '../../components';
 import { NotLiveBanner } from '../../components/NotLiveBanner';
+import { SiteFilterHeader } from '../../components/SiteFilterHeader';
 import type { ScreenProps } from '../../hooks/navigation';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useFormatter } from '../../hooks/useFormatter';
@@ -85,16 +85,12 @@ export function VehiclesScreen({ route, navigation }: ScreenProps<'Vehicles'>): 
         header={
           <>
             <NotLiveBanner />
-            {siteId ? (
-              <Banner
-                icon="location-outline"
-                message="Showing one site."
-                action={{
-                  label: 'Show all',
-                  onPress: () => navigation.setParams({ siteId: undefined }),
-                }}
+            {(isAdmin || siteId !== undefined) && (
+              <SiteFilterHeader
+                siteId={siteId}
+                onChange={(nextSiteId) => navigation.setParams({ siteId: nextSiteId })}
               />
-            ) : null}
+            )}
           </>
         }
         renderItem={(log) => (

@@ -22,7 +22,8 @@ export function AttendanceDetails({ request }: { request: AttendanceRequest }): 
       >
         <DetailPanel>
           <DetailValue
-            label={formatLabel('Recorded', recorded?.workedMinutes)}
+            label="Recorded"
+            note={formatTotal(recorded?.workedMinutes)}
             value={formatRecordedTimes(recorded, formatter)}
             isSuperseded={request.kind === 'correction'}
           />
@@ -31,8 +32,9 @@ export function AttendanceDetails({ request }: { request: AttendanceRequest }): 
           </View>
           {inTime && outTime ? (
             <DetailValue
-              label={formatLabel('Requested', requestedMinutes)}
-              value={`${formatter.formatWallTime(inTime)} – ${formatter.formatWallTime(outTime)}`}
+              label="Requested"
+              note={formatTotal(requestedMinutes)}
+              value={joinTimes(formatter.formatWallTime(inTime), formatter.formatWallTime(outTime))}
             />
           ) : null}
         </DetailPanel>
@@ -43,15 +45,20 @@ export function AttendanceDetails({ request }: { request: AttendanceRequest }): 
   );
 }
 
-function formatLabel(label: string, minutes = 0): string {
-  return joinDetails(label, minutes > 0 && formatDuration(minutes));
+function formatTotal(minutes = 0): string | undefined {
+  return minutes > 0 ? formatDuration(minutes) : undefined;
+}
+
+/** No-break spaces make a narrow column wrap after the dash, never inside "5:40 PM". */
+function joinTimes(start: string, end: string): string {
+  return [start, end].map((time) => time.replace(' ', '\u00A0')).join(' – ');
 }
 
 function formatRecordedTimes(recorded: RecordedDay | undefined, { formatTime }: Formatter): string {
   if (!recorded?.firstIn) return 'No punches';
   const start = formatTime(recorded.firstIn);
-  if (recorded.status === 'autoOut') return `${start} – auto`;
-  return `${start} – ${recorded.lastOut ? formatTime(recorded.lastOut) : 'still in'}`;
+  if (recorded.status === 'autoOut') return joinTimes(start, 'auto');
+  return joinTimes(start, recorded.lastOut ? formatTime(recorded.lastOut) : 'still in');
 }
 
 function formatReview({ reviewReasons, status }: AttendanceRequest): string {

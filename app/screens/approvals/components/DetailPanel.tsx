@@ -15,11 +15,12 @@ export function DetailPanel({ children }: { children: ReactNode }): ReactElement
 interface DetailValueProps {
   label: string;
   value: string;
+  note?: string;
   /** For a value that the request would replace. */
   isSuperseded?: boolean;
 }
 
-export function DetailValue({ label, value, isSuperseded }: DetailValueProps): ReactElement {
+export function DetailValue({ label, value, note, isSuperseded }: DetailValueProps): ReactElement {
   return (
     <Column accessible fill gap="xxs">
       <Text variant="caption" color="textSecondary">
@@ -31,6 +32,11 @@ export function DetailValue({ label, value, isSuperseded }: DetailValueProps): R
       >
         {value}
       </Text>
+      {note ? (
+        <Text variant="caption" color="textSecondary">
+          {note}
+        </Text>
+      ) : null}
     </Column>
   );
 }

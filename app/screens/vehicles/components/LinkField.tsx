@@ -2,6 +2,7 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 
+import type { VisitorStatus } from '../../../api/generated';
 import {
   listDirectoryInfiniteOptions,
   listVisitorsOptions,
@@ -19,6 +20,7 @@ import {
 import { usePagedQuery } from '../../../hooks/usePagedQuery';
 import type { LogValues, VehicleLink } from '../vehicleSchemas';
 
+const CLOSED_VISIT_STATUSES: VisitorStatus[] = ['rejected', 'cancelled', 'expired'];
 const NONE_OPTION = { value: '', label: 'No one in particular' };
 
 interface LinkFieldProps {
@@ -71,7 +73,9 @@ function LinkList({ siteId, selectedId, onChoose }: LinkListProps): ReactElement
     placeholderData: keepPreviousData,
   });
 
-  const visitors = visitorQuery.data?.items ?? [];
+  const visitors = (visitorQuery.data?.items ?? []).filter(
+    ({ status }) => !CLOSED_VISIT_STATUSES.includes(status),
+  );
   const employees = employeeQuery.data?.pages.flatMap((page) => page.items) ?? [];
   const options = [
     ...(search ? [] : [NONE_OPTION]),

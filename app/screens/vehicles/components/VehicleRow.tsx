@@ -9,7 +9,7 @@ import { useFormatter } from '../../../hooks/useFormatter';
 import { spacing, type Tone } from '../../../theme';
 import { joinDetails } from '../../../utils/format';
 import { vehicleTypeAppearances } from '../../../utils/vehicleTypes';
-import { getLogAppearance } from '../vehicleLogs';
+import { getLogAppearance } from '../logAppearance';
 
 interface VehicleRowProps {
   plate: string;

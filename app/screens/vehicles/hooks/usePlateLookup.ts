@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 
-import type { PlateLookup } from '../../../api/generated';
+import type { Direction, PlateLookup } from '../../../api/generated';
 import { lookUpPlateOptions } from '../../../api/generated/@tanstack/react-query.gen';
 import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
 import type { LogValues } from '../vehicleSchemas';
@@ -19,6 +19,7 @@ type PrefilledValues = Pick<LogValues, (typeof PREFILLED_FIELDS)[number]>;
 export function usePlateLookup(form: UseFormReturn<LogValues>): PlateLookup | undefined {
   const { control, getFieldState, resetField } = form;
   const typedPlate = useWatch({ control, name: 'plate' }).trim();
+  const direction = useWatch({ control, name: 'direction' });
   const plate = useDebouncedValue(typedPlate, LOOKUP_DELAY_MS);
   const { data } = useQuery({
     ...lookUpPlateOptions({ query: { plate } }),
@@ -28,20 +29,26 @@ export function usePlateLookup(form: UseFormReturn<LogValues>): PlateLookup | un
   const lookup = plate === typedPlate ? data : undefined;
 
   useEffect(() => {
-    const values = getPrefilledValues(lookup ?? {});
+    const values = getPrefilledValues(lookup ?? {}, direction);
     for (const name of PREFILLED_FIELDS) {
       // As a default value, it does not count as the guard's input, so the next plate replaces it.
       if (!getFieldState(name).isDirty) resetField(name, { defaultValue: values[name] });
     }
-  }, [lookup, getFieldState, resetField]);
+  }, [lookup, direction, getFieldState, resetField]);
 
   return lookup;
 }
 
-export function getPrefilledValues({ registeredVehicle, latestLog }: PlateLookup): PrefilledValues {
-  // A vehicle that is inside leaves with the driver who brought it.
-  const source = latestLog?.inside ? latestLog : (registeredVehicle ?? latestLog);
-  const owner = latestLog?.inside ? undefined : registeredVehicle?.linkedUser;
+export function getPrefilledValues(
+  { registeredVehicle, latestLog }: PlateLookup,
+  direction: Direction,
+): PrefilledValues {
+  // A vehicle leaves with the driver who brought it, and the server copies the entry's link.
+  if (direction === 'out' && latestLog?.direction === 'in') {
+    return { type: latestLog.type, driver: latestLog.driver, link: null };
+  }
+  const source = registeredVehicle ?? latestLog;
+  const owner = registeredVehicle?.linkedUser;
   return {
     type: source?.type ?? 'car',
     driver: source?.driver ?? '',

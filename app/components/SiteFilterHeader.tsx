@@ -1,8 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 
-import { listSitesOptions } from '../../../api/generated/@tanstack/react-query.gen';
-import { SectionHeader, SiteSheet } from '../../../components';
+import { listSitesOptions } from '../api/generated/@tanstack/react-query.gen';
+import { SectionHeader } from './SectionHeader';
+import { SiteSheet } from './SiteSheet';
 
 interface SiteFilterHeaderProps {
   siteId: string | undefined;
