@@ -83,7 +83,7 @@ WHERE organization_id = @organization_id AND id = @id;
 
 -- name: ErasePunchLocations :execrows
 UPDATE access_events SET location_encrypted = NULL
-WHERE id IN (
+WHERE id = ANY (ARRAY(
     SELECT expired.id
     FROM organizations, LATERAL (
         SELECT events.id FROM access_events AS events
@@ -92,4 +92,4 @@ WHERE id IN (
         ORDER BY events.at
         LIMIT @row_limit::int
     ) AS expired
-);
+));
