@@ -38,8 +38,8 @@ CREATE TABLE users (
     created_by uuid,
     created_at timestamptz NOT NULL,
     UNIQUE (organization_id, id),
-    FOREIGN KEY (organization_id, reporting_head_id) REFERENCES users (organization_id, id),
-    FOREIGN KEY (organization_id, created_by) REFERENCES users (organization_id, id)
+    FOREIGN KEY (organization_id, reporting_head_id) REFERENCES users (organization_id, id) DEFERRABLE,
+    FOREIGN KEY (organization_id, created_by) REFERENCES users (organization_id, id) DEFERRABLE
 );
 CREATE INDEX users_name_idx ON users (organization_id, full_name, id);
 CREATE INDEX users_reporting_head_idx ON users (reporting_head_id, full_name, id);

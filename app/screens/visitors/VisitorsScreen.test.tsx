@@ -35,7 +35,7 @@ it('groups today by who is inside, expected and finished', async () => {
 it('labels an overstay with the time the visitor was due out', async () => {
   await renderScreen(VisitorsScreen, { api: createApi({ ...insideVisitor, overstay: true }) });
 
-  expect(await screen.findByText(/Overstay · Due out .*4:30 PM/)).toBeOnTheScreen();
+  expect(await screen.findByText(/Overstay since .*4:30 PM/)).toBeOnTheScreen();
 });
 
 it('loads the chosen view', async () => {

@@ -39,8 +39,8 @@ export function formatVisitTime(visitor: Visitor, formatter: Formatter): string 
     getDate(instant) === impliedDate ? formatTime(instant) : formatDateTime(instant);
 
   if (outAt) return `Left ${formatInstant(outAt)}`;
-  if (visitor.overstay) return `Due out ${formatInstant(windowEnd)}`;
-  if (inAt) return `Since ${formatInstant(inAt)}`;
+  if (visitor.overstay) return `Overstay since ${formatInstant(windowEnd)}`;
+  if (inAt) return `Checked in ${formatInstant(inAt)}`;
   return getDate(windowEnd) === impliedDate
     ? formatter.formatTimeRange(windowStart, windowEnd)
     : formatter.formatDateTimeRange(windowStart, windowEnd);

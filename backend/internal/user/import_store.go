@@ -19,8 +19,16 @@ import (
 
 // storeImport writes each table with one statement, so its round trips do not grow with the rows.
 func (s *Service) storeImport(ctx context.Context, tx *postgres.Tx, caller identity.Caller, rows []*ImportRow) error {
+	// With the statistics of a small users table, each foreign key check scans every user, which
+	// makes a first import quadratic. The checks therefore wait until the new rows are analyzed.
+	if err := tx.DeferUserReferenceChecks(ctx); err != nil {
+		return fmt.Errorf("defer foreign key checks: %w", err)
+	}
 	if err := insertImportedUsers(ctx, tx, caller, rows); err != nil {
 		return err
+	}
+	if err := tx.AnalyzeUserKeys(ctx); err != nil {
+		return fmt.Errorf("analyze users: %w", err)
 	}
 	if err := insertImportedSites(ctx, tx, caller, rows); err != nil {
 		return fmt.Errorf("insert guard sites: %w", err)

@@ -34,6 +34,19 @@ func countImportedUsers(server *servertest.Server) int {
 	return servertest.QueryValue[int](server, "SELECT count(*) FROM users WHERE created_by IS NOT NULL")
 }
 
+// createAnalyzedOrganization leaves the statistics and cached plans that a new server has.
+func createAnalyzedOrganization(t testing.TB, server *servertest.Server) *servertest.Organization {
+	t.Helper()
+	org := server.CreateOrganization()
+	org.AddLeaveType("Annual", 12)
+	_, err := server.App.DB.Pool.Exec(t.Context(), "ANALYZE")
+	require.NoError(t, err)
+	for range 20 {
+		org.AddUser(identity.RoleGuard, servertest.ReportsTo(org.Admin))
+	}
+	return org
+}
+
 // buildLargestList has one reporting line through every row, with each head after their report.
 func buildLargestList(domain string) string {
 	var list strings.Builder
@@ -169,13 +182,14 @@ func TestImportCannotUseAnotherOrganizationsPeopleOrSites(t *testing.T) {
 func TestImportAcceptsTenThousandRows(t *testing.T) {
 	t.Parallel()
 	server := servertest.Start(t)
-	org := server.CreateOrganization()
+	org := createAnalyzedOrganization(t, server)
+	earlierCount := countImportedUsers(server)
 
 	// The service is called directly, so that a slow test machine cannot hit the request timeout.
 	_, err := server.App.Users.ImportUsers(t.Context(), org.Admin.LoadCaller(), []byte(buildLargestList("x.org")), false)
 
 	require.NoError(t, err)
-	assert.Equal(t, peoplecsv.MaxRowCount, countImportedUsers(server))
+	assert.Equal(t, peoplecsv.MaxRowCount, countImportedUsers(server)-earlierCount)
 }
 
 func TestImportOverRowLimitSavesNothing(t *testing.T) {
@@ -189,9 +203,12 @@ func TestImportOverRowLimitSavesNothing(t *testing.T) {
 }
 
 func BenchmarkImportTenThousandRows(b *testing.B) {
-	org := servertest.Start(b).CreateOrganization()
-	org.AddLeaveType("Annual", 12)
+	server := servertest.Start(b)
+	org := createAnalyzedOrganization(b, server)
+	caller := org.Admin.LoadCaller()
+
 	for b.Loop() {
-		sendList(org.Admin, buildLargestList(uuid.NewString()+".org")).RequireSuccess()
+		_, err := server.App.Users.ImportUsers(b.Context(), caller, []byte(buildLargestList(uuid.NewString()[:8]+".org")), false)
+		require.NoError(b, err)
 	}
 }

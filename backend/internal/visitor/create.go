@@ -94,9 +94,10 @@ func authorizeInput(ctx context.Context, tx *postgres.Tx, caller identity.Caller
 	if err != nil {
 		return fmt.Errorf("get site id=%s: %w", input.SiteID, err)
 	}
-	host, err := tx.GetUser(ctx, postgres.GetUserParams{OrganizationID: caller.Organization.ID, ID: input.HostID})
+	// The lock keeps a concurrent deactivation from missing this visit.
+	host, err := tx.LockUser(ctx, postgres.LockUserParams{OrganizationID: caller.Organization.ID, ID: input.HostID})
 	if err != nil && !postgres.IsNoRows(err) {
-		return fmt.Errorf("get host id=%s: %w", input.HostID, err)
+		return fmt.Errorf("lock host id=%s: %w", input.HostID, err)
 	}
 	if !host.Active {
 		return problem.NewNotFound("host", input.HostID).WithField("hostId")

@@ -31,11 +31,7 @@ type listKey struct {
 
 // ListVisits returns the visits that the caller may read.
 func (s *Service) ListVisits(ctx context.Context, caller identity.Caller, filter Filter) (pagination.Page[Visit], error) {
-	listIDs := s.listCurrentIDs
-	if filter.View == viewPast {
-		listIDs = s.listPastIDs
-	}
-	ids, err := listIDs(ctx, caller, filter, s.db.Now())
+	ids, err := s.listVisitIDs(ctx, caller, filter)
 	if err != nil {
 		return pagination.Page[Visit]{}, fmt.Errorf("list visitors for view=%q: %w", filter.View, err)
 	}
@@ -50,44 +46,66 @@ func (s *Service) ListVisits(ctx context.Context, caller identity.Caller, filter
 	})
 }
 
-func (s *Service) listCurrentIDs(ctx context.Context, caller identity.Caller, filter Filter, now time.Time) ([]uuid.UUID, error) {
+func (s *Service) listVisitIDs(ctx context.Context, caller identity.Caller, filter Filter) ([]uuid.UUID, error) {
+	queries, now := s.db.WithCustomPlans(), s.db.Now()
+	scope, err := loadListScope(ctx, queries, caller, filter.Search)
+	if err != nil {
+		return nil, err
+	}
+	if filter.View == viewPast {
+		cursor, err := pagination.DecodeCursor(filter.Page, pagination.MaxTimeKey)
+		if err != nil {
+			return nil, err
+		}
+		return queries.ListPastVisitorIDs(ctx, postgres.ListPastVisitorIDsParams{
+			OrganizationID: caller.Organization.ID, UserID: caller.UserID, IsAdmin: caller.IsAdmin(),
+			ReadableHosts: scope.readableHostIDs, SiteIDs: scope.guardedSiteIDs,
+			SiteID: filter.SiteID, Pattern: scope.pattern, MatchingHosts: scope.matchingHostIDs,
+			StartOfToday: getStartOfDay(caller, now, 0),
+			CursorAt:     cursor.At, CursorID: cursor.ID, RowLimit: filter.Page.GetQueryLimit(),
+		})
+	}
 	cursor, err := pagination.DecodeCursor(filter.Page, listKey{})
 	if err != nil {
 		return nil, err
 	}
-	supervisorID, guardedSiteIDs := getRoleScope(caller)
-	return s.db.WithCustomPlans().ListCurrentVisitorIDs(ctx, postgres.ListCurrentVisitorIDsParams{
+	return queries.ListCurrentVisitorIDs(ctx, postgres.ListCurrentVisitorIDsParams{
 		OrganizationID: caller.Organization.ID, UserID: caller.UserID, IsAdmin: caller.IsAdmin(),
-		SupervisorID: supervisorID, SiteIDs: guardedSiteIDs,
-		ViewName: filter.View, SiteID: filter.SiteID, Pattern: postgres.BuildSearchPattern(filter.Search),
-		StartOfToday: getStartOfDay(caller, now, 0), EndOfToday: getStartOfDay(caller, now, 1),
+		ReadableHosts: scope.readableHostIDs, SiteIDs: scope.guardedSiteIDs,
+		SiteID: filter.SiteID, Pattern: scope.pattern, MatchingHosts: scope.matchingHostIDs,
+		ViewName: filter.View, StartOfToday: getStartOfDay(caller, now, 0), EndOfToday: getStartOfDay(caller, now, 1),
 		CursorRank: cursor.Rank, CursorAt: cursor.At, CursorID: cursor.ID, RowLimit: filter.Page.GetQueryLimit(),
 	})
 }
 
-func (s *Service) listPastIDs(ctx context.Context, caller identity.Caller, filter Filter, now time.Time) ([]uuid.UUID, error) {
-	cursor, err := pagination.DecodeCursor(filter.Page, pagination.MaxTimeKey)
-	if err != nil {
-		return nil, err
-	}
-	supervisorID, guardedSiteIDs := getRoleScope(caller)
-	return s.db.WithCustomPlans().ListPastVisitorIDs(ctx, postgres.ListPastVisitorIDsParams{
-		OrganizationID: caller.Organization.ID, UserID: caller.UserID, IsAdmin: caller.IsAdmin(),
-		SupervisorID: supervisorID, SiteIDs: guardedSiteIDs,
-		SiteID: filter.SiteID, Pattern: postgres.BuildSearchPattern(filter.Search),
-		StartOfToday: getStartOfDay(caller, now, 0),
-		CursorAt:     cursor.At, CursorID: cursor.ID, RowLimit: filter.Page.GetQueryLimit(),
-	})
+// listScope holds IDs in place of subqueries, whose selectivity PostgreSQL cannot estimate. With
+// those it scanned an organization's whole history for a user who had few visits.
+type listScope struct {
+	readableHostIDs []uuid.UUID
+	guardedSiteIDs  []uuid.UUID
+	pattern         string
+	matchingHostIDs []uuid.UUID
 }
 
-func getRoleScope(caller identity.Caller) (supervisorID *uuid.UUID, guardedSiteIDs []uuid.UUID) {
-	if caller.HasRole(identity.RoleSupervisor) {
-		supervisorID = &caller.UserID
-	}
+func loadListScope(ctx context.Context, queries *postgres.Queries, caller identity.Caller, search string) (_ listScope, err error) {
+	scope := listScope{readableHostIDs: []uuid.UUID{caller.UserID}, pattern: postgres.BuildSearchPattern(search)}
 	if caller.HasRole(identity.RoleGuard) {
-		guardedSiteIDs = caller.SiteIDs
+		scope.guardedSiteIDs = caller.SiteIDs
 	}
-	return supervisorID, guardedSiteIDs
+	if caller.HasRole(identity.RoleSupervisor) {
+		scope.readableHostIDs, err = queries.ListSelfAndDirectReportIDs(ctx, postgres.ListSelfAndDirectReportIDsParams{
+			OrganizationID: caller.Organization.ID, UserID: caller.UserID,
+		})
+		if err != nil {
+			return listScope{}, err
+		}
+	}
+	if search != "" {
+		scope.matchingHostIDs, err = queries.ListMatchingHostIDs(ctx, postgres.ListMatchingHostIDsParams{
+			OrganizationID: caller.Organization.ID, Pattern: scope.pattern,
+		})
+	}
+	return scope, err
 }
 
 func getStartOfDay(caller identity.Caller, now time.Time, dayOffset int) time.Time {

@@ -5,6 +5,7 @@ import (
 	"context"
 	_ "embed"
 	"fmt"
+	"strings"
 	"time"
 
 	"lintel/internal/calendar"
@@ -86,8 +87,17 @@ func listWindowDetails(visit postgres.Visitor, location *time.Location) []passDe
 	if isSingleDay(visit, location) {
 		return []passDetail{
 			{"Date", start.Format("Monday, 2 January 2006")},
-			{"Time", start.Format(timeLayout) + " – " + end.Format(timeLayout+" MST")},
+			{"Time", start.Format(timeLayout) + " – " + formatWithZone(end, timeLayout)},
 		}
 	}
-	return []passDetail{{"From", start.Format(dateTimeLayout + " MST")}, {"Until", end.Format(dateTimeLayout + " MST")}}
+	return []passDetail{{"From", formatWithZone(start, dateTimeLayout)}, {"Until", formatWithZone(end, dateTimeLayout)}}
+}
+
+func formatWithZone(instant time.Time, layout string) string {
+	zoneName, _ := instant.Zone()
+	// A zone without an abbreviation is named by its offset, such as "+04".
+	if strings.ContainsAny(zoneName, "+-") {
+		zoneName = instant.Format("UTC-07:00")
+	}
+	return instant.Format(layout) + " " + zoneName
 }

@@ -22,6 +22,16 @@ func TestPassPageShowsPassWithoutSignIn(t *testing.T) {
 	}
 }
 
+func TestPassPageShowsBothDatesOfOvernightVisit(t *testing.T) {
+	f := newFixture(t)
+	f.org.UpdatePolicy(generated.OrganizationUpdate{Timezone: new("Pacific/Kiritimati")})
+
+	actual := string(f.server.Anonymous.Get(*f.createApprovedVisit().PassURL).Body)
+
+	assert.Contains(t, actual, "Mon 8 Mar, 11:00 PM UTC&#43;14:00")
+	assert.Contains(t, actual, "Tue 9 Mar, 1:00 AM UTC&#43;14:00")
+}
+
 func TestPassPageLeaksNeitherPhoneNorItsLink(t *testing.T) {
 	f := newFixture(t)
 

@@ -31,21 +31,25 @@ export function CameraCapture({ onCapture }: { onCapture: (photo: Photo) => void
 
   if (status === 'denied') {
     return (
-      <PermissionDeniedState
-        icon="camera-outline"
-        title="Camera access is off"
-        message="Allow the camera in Settings to add a photo, or continue without one."
-      />
+      <Column fill justify="center" style={styles.content}>
+        <PermissionDeniedState
+          icon="camera-outline"
+          title="Camera access is off"
+          message="Allow the camera in Settings to add a photo, or continue without one."
+        />
+      </Column>
     );
   }
   if (isUnavailable) {
     return (
-      <EmptyState
-        icon="camera-outline"
-        tone="warning"
-        title="The camera isn’t available"
-        message="You can register the visitor without a photo."
-      />
+      <Column fill justify="center" style={styles.content}>
+        <EmptyState
+          icon="camera-outline"
+          tone="warning"
+          title="The camera isn’t available"
+          message="You can register the visitor without a photo."
+        />
+      </Column>
     );
   }
   return (

@@ -25,7 +25,7 @@ export function VisitBanner({ visitor }: { visitor: Visitor }): ReactElement | n
         tone="warning"
         icon="time-outline"
         title={`Waiting for ${visitor.hostName}`}
-        message="Their answer will appear here as soon as they give it."
+        message="Their answer will appear here."
       />
     );
   }

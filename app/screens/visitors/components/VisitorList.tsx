@@ -78,7 +78,7 @@ export function VisitorList({
           )}
         </>
       }
-      footer={canGuard && <GuardActions />}
+      footer={canGuard && search === '' && <GuardActions />}
     >
       <PagedList
         query={query}

@@ -1,49 +1,66 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import type { Visitor } from '../../../api/generated';
-import { Avatar, Column, ListRow, Row, StatusPill, Text } from '../../../components';
+import { Avatar, Column, Row, StatusPill, Text, Touchable } from '../../../components';
 import { useAppNavigation } from '../../../hooks/navigation';
 import { useCurrentUser } from '../../../hooks/useCurrentUser';
 import { useFormatter } from '../../../hooks/useFormatter';
-import { tones } from '../../../theme';
+import { spacing, tones } from '../../../theme';
 import { joinDetails } from '../../../utils/format';
 import { formatVisitTime, getStatusAppearance } from '../visitorText';
 import { CheckOutButton } from './CheckOutButton';
 
+/** Unlike in a `ListRow`, the pill shares only the name's line, so the details do not wrap. */
 export function VisitorRow({ visitor }: { visitor: Visitor }): ReactElement {
   const navigation = useAppNavigation();
   const formatter = useFormatter();
   const isHost = useCurrentUser().user.id === visitor.hostId;
+  const isInside = visitor.status === 'checkedIn';
   const status = getStatusAppearance(visitor);
-  const time = formatVisitTime(visitor, formatter);
+  const details = isHost
+    ? joinDetails(visitor.company, visitor.purpose)
+    : joinDetails(`For ${visitor.hostName}`, visitor.company);
 
-  // The check-out button takes the pill's space, so the status then precedes the time.
   return (
     <Row gap="sm">
-      <Column fill>
-        <ListRow
-          title={visitor.name}
-          subtitle={joinDetails(
-            visitor.company,
-            isHost ? visitor.purpose : `Host ${visitor.hostName}`,
-          )}
-          leading={<Avatar name={visitor.name} />}
-          trailing={!visitor.canCheckOut && <StatusPill {...status} />}
-          showsChevron={false}
-          onPress={() => navigation.navigate('Visitor', { visitorId: visitor.id })}
-        >
-          {visitor.canCheckOut ? (
-            <Text variant="captionStrong" color={tones[status.tone].foreground}>
-              {joinDetails(status.label, time)}
+      <Touchable
+        style={styles.button}
+        onPress={() => navigation.navigate('Visitor', { visitorId: visitor.id })}
+      >
+        <Avatar name={visitor.name} />
+        <Column fill gap="none">
+          <Row gap="sm" justify="space-between">
+            <Text variant="bodyStrong" numberOfLines={2} style={styles.name}>
+              {visitor.name}
             </Text>
-          ) : (
-            <Text variant="caption" color="textSecondary">
-              {time}
+            {!isInside && <StatusPill {...status} />}
+          </Row>
+          {details !== '' && (
+            <Text variant="caption" color="textSecondary" numberOfLines={1}>
+              {details}
             </Text>
           )}
-        </ListRow>
-      </Column>
+          <Text
+            variant={isInside ? 'captionStrong' : 'caption'}
+            color={isInside ? tones[status.tone].foreground : 'textSecondary'}
+          >
+            {formatVisitTime(visitor, formatter)}
+          </Text>
+        </Column>
+      </Touchable>
       {visitor.canCheckOut && <CheckOutButton visitor={visitor} />}
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  button: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.md,
+  },
+  name: { flexShrink: 1 },
+});

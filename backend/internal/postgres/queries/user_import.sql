@@ -2,8 +2,13 @@
 -- Not scoped by organization, because an email is unique per server.
 SELECT * FROM users WHERE email = ANY (@emails::text[]);
 
+-- name: DeferUserReferenceChecks :exec
+SET CONSTRAINTS ALL DEFERRED;
+
+-- name: AnalyzeUserKeys :exec
+ANALYZE users (organization_id, id);
+
 -- name: InsertImportedUsers :exec
--- Foreign keys are checked at the end of a statement, so a head may follow their reports.
 INSERT INTO users (id, organization_id, full_name, email, roles, reporting_head_id, invited_at, created_by, created_at)
 SELECT
     imported.id, @organization_id, imported.full_name, imported.email, string_to_array(imported.role_list, ','),

@@ -22,7 +22,6 @@ ORDER BY array_position(@ids::uuid[], visitors.id);
 -- name: ListCurrentVisitorIDs :many
 SELECT visitors.id
 FROM visitors
-JOIN users AS hosts ON hosts.id = visitors.host_id
 WHERE visitors.organization_id = @organization_id
     AND (visitors.status = 'checkedIn' OR visitors.window_end > @start_of_today)
     AND CASE @view_name::text
@@ -31,37 +30,33 @@ WHERE visitors.organization_id = @organization_id
         ELSE visitors.window_start < @end_of_today::timestamptz
     END
     AND (
-        @is_admin::boolean OR visitors.host_id = @user_id OR visitors.created_by = @user_id
-        OR visitors.site_id = ANY (@site_ids::uuid[]) OR hosts.reporting_head_id = sqlc.narg(supervisor_id)
+        @is_admin::boolean OR visitors.host_id = ANY (@readable_hosts::uuid[]) OR visitors.created_by = @user_id
+        OR visitors.site_id = ANY (@site_ids::uuid[])
     )
     AND (sqlc.narg(site_id)::uuid IS NULL OR visitors.site_id = sqlc.narg(site_id))
-    AND (visitors.search_text LIKE fold_text(@pattern) OR hosts.search_name LIKE fold_text(@pattern))
+    AND (visitors.search_text LIKE fold_text(@pattern) OR visitors.host_id = ANY (@matching_hosts::uuid[]))
     AND (visitors.list_rank, visitors.window_start, visitors.id)
         > (@cursor_rank::smallint, @cursor_at::timestamptz, @cursor_id::uuid)
 ORDER BY visitors.list_rank, visitors.window_start, visitors.id
 LIMIT @row_limit::int;
 
 -- name: ListPastVisitorIDs :many
--- History is unbounded, so hosts are matched through arrays, which keeps every OR branch indexable.
 SELECT visitors.id
 FROM visitors
 WHERE visitors.organization_id = @organization_id
     AND visitors.status <> 'checkedIn' AND visitors.window_end <= @start_of_today
     AND (
-        @is_admin::boolean OR visitors.host_id = @user_id OR visitors.created_by = @user_id
+        @is_admin::boolean OR visitors.host_id = ANY (@readable_hosts::uuid[]) OR visitors.created_by = @user_id
         OR visitors.site_id = ANY (@site_ids::uuid[])
-        OR visitors.host_id = ANY (ARRAY(SELECT users.id FROM users WHERE users.reporting_head_id = sqlc.narg(supervisor_id)))
     )
     AND (sqlc.narg(site_id)::uuid IS NULL OR visitors.site_id = sqlc.narg(site_id))
-    AND (
-        visitors.search_text LIKE fold_text(@pattern)
-        OR visitors.host_id = ANY (ARRAY(
-            SELECT users.id FROM users WHERE users.organization_id = @organization_id AND users.search_name LIKE fold_text(@pattern)
-        ))
-    )
+    AND (visitors.search_text LIKE fold_text(@pattern) OR visitors.host_id = ANY (@matching_hosts::uuid[]))
     AND (visitors.window_start, visitors.id) < (@cursor_at::timestamptz, @cursor_id::uuid)
 ORDER BY visitors.window_start DESC, visitors.id DESC
 LIMIT @row_limit::int;
+
+-- name: ListMatchingHostIDs :many
+SELECT id FROM users WHERE organization_id = @organization_id AND search_name LIKE fold_text(@pattern);
 
 -- name: LockVisitor :exec
 SELECT FROM visitors WHERE organization_id = @organization_id AND id = @id FOR NO KEY UPDATE;
