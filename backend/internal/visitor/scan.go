@@ -26,7 +26,7 @@ type ScanResult struct {
 	Outcome string
 	// Denial is set when Outcome is OutcomeDenied.
 	Denial *problem.Error
-	// Visit is nil when it is at a site that the caller does not guard.
+	// Visit is nil when it is unknown or at a site that the caller does not guard.
 	Visit *Visit
 }
 
@@ -50,8 +50,7 @@ func (s *Service) ScanPass(ctx context.Context, caller identity.Caller, scan Sca
 			OrganizationID: caller.Organization.ID, PassCodeHmac: s.hashPassCode(scan.PassCode),
 		})
 		if postgres.IsNoRows(err) {
-			return ScanResult{}, problem.New(problem.Invalid, "unknownPass", "Pass not recognized",
-				"passCode matches no visitor of organizationId=%s", caller.Organization.ID).WithField("passCode")
+			return denyUnknownPass(ctx, tx, caller, row.Gate)
 		}
 		if err != nil {
 			return ScanResult{}, fmt.Errorf("lock visitor by pass code: %w", err)
@@ -64,6 +63,15 @@ func (s *Service) ScanPass(ctx context.Context, caller identity.Caller, scan Sca
 			id: scan.ID, mode: scan.Mode, siteID: row.Site.ID, gateID: &row.Gate.ID,
 			locationName: row.Gate.Name + ", " + row.Site.Name,
 		})
+	})
+}
+
+func denyUnknownPass(ctx context.Context, tx *postgres.Tx, caller identity.Caller, gate postgres.Gate) (ScanResult, error) {
+	denial := problem.New(problem.Invalid, "unknownPass", "Pass not recognized",
+		"passCode matches no visitor of organizationId=%s", caller.Organization.ID).WithField("passCode")
+	return ScanResult{Outcome: OutcomeDenied, Denial: denial}, audit.Record(ctx, tx, audit.Entry{
+		OrganizationID: caller.Organization.ID, ActorID: caller.UserID, Category: audit.CategoryDeniedScans,
+		Action: "passDenied", Summary: "Denied an unknown pass at " + gate.Name,
 	})
 }
 

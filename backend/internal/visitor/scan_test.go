@@ -136,6 +136,15 @@ func TestEveryChangeAndDenialIsAudited(t *testing.T) {
 	assert.Equal(t, []string{"visitorApproved", "visitorCheckedIn", "visitorCheckedOut", "visitorCancelled", "passDenied"}, actual)
 }
 
+func TestUnknownPassIsAudited(t *testing.T) {
+	f := newFixture(t)
+
+	f.guard.ScanPass(generated.Visitor{PassCode: new("K7MD-4QXP")}, f.org.Gate).RequireProblem(http.StatusUnprocessableEntity, "unknownPass")
+
+	actual := servertest.QueryValue[string](f.server, "SELECT summary FROM audit_entries WHERE action = 'passDenied'")
+	assert.Equal(t, "Denied an unknown pass at Main gate", actual)
+}
+
 func TestPendingVisitorCannotBeCheckedIn(t *testing.T) {
 	f := newFixture(t)
 
