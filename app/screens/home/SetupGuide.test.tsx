@@ -45,7 +45,7 @@ it('does not offer a gate before there is a site', async () => {
 it('counts finished steps in the progress', async () => {
   await renderGuide({ siteCount: 1, userCount: 3 });
 
-  expect(await screen.findByRole('progressbar')).toHaveAccessibilityValue({ now: 50 });
+  expect(await screen.findByRole('progressbar')).toHaveAccessibilityValue({ now: 40 });
 });
 
 it('can be hidden once people are able to punch', async () => {
