@@ -52,9 +52,9 @@ func (s *seeder) issueCards(ctx context.Context) error {
 func (s *seeder) scanCards(ctx context.Context) error {
 	for _, scan := range []struct {
 		holderName string
-		ageMinutes time.Duration
+		ageMinutes int
 	}{{"Daniel Kim", 4390}, {"Asha Rao", 2935}, {"Daniel Kim", 1512}, {"Daniel Kim", 205}, {"Daniel Kim", 205}} {
-		s.setTime(s.now.Add(-scan.ageMinutes * time.Minute))
+		s.setTime(s.now.Add(-time.Duration(scan.ageMinutes) * time.Minute))
 		ownCard, err := s.app.Cards.GetOwn(ctx, s.usersByName[scan.holderName])
 		if err != nil {
 			return err
