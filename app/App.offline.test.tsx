@@ -124,6 +124,15 @@ it('syncs on the return to the foreground, and not in the background', async () 
   await waitFor(() => expect(server.events).toHaveLength(1));
 });
 
+it('opens the saved punches from a tap on their reminder', async () => {
+  const { localNotifications } = (await queuePunchOffline()).services;
+  const reminder = localNotifications.reminders.get('waitingPunches.user-asha');
+
+  act(() => localNotifications.emitTap(reminder!.data));
+
+  expect(await screen.findByText('Saved punches')).toBeOnTheScreen();
+});
+
 it.each([
   ['Tap tag', 'nfc', 'isReading'],
   ['Scan QR', 'camera', 'isRunning'],

@@ -4,21 +4,23 @@ import { Column, Text } from '../../../components';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { BarChart } from './BarChart';
 
-const DAY_SHIFT_START_HOUR = 6;
-const DAY_SHIFT_END_HOUR = 18;
+const DEFAULT_START_HOUR = 6;
+const WINDOW_HOUR_COUNT = 12;
 const AXIS_LABEL_COUNT = 4;
 
-/** Shows 06:00 to 18:00, or the whole day when someone arrived outside those hours. */
+/** Shows 12 hours from 06:00 or an earlier first arrival, or the whole day if that misses one. */
 export function ArrivalsChart({ arrivalsByHour }: { arrivalsByHour: number[] }): ReactElement {
   const { formatWallTime } = useFormatter();
   const hours = arrivalsByHour.map((count, hour) => ({
     count,
-    isDayShift: hour >= DAY_SHIFT_START_HOUR && hour < DAY_SHIFT_END_HOUR,
+    hour,
     label: formatWallTime(`${String(hour).padStart(2, '0')}:00`).replace(':00 ', ' '),
   }));
   const busyHours = hours.filter(({ count }) => count > 0);
-  const hasNightArrivals = busyHours.some(({ isDayShift }) => !isDayShift);
-  const shownHours = hours.filter(({ isDayShift }) => isDayShift || hasNightArrivals);
+  const startHour = Math.min(DEFAULT_START_HOUR, ...busyHours.map(({ hour }) => hour));
+  const endHour = startHour + WINDOW_HOUR_COUNT;
+  const hasLateArrivals = busyHours.some(({ hour }) => hour >= endHour);
+  const shownHours = hasLateArrivals ? hours : hours.slice(startHour, endHour);
   const peakCount = Math.max(...arrivalsByHour);
   const peakHour = busyHours.find(({ count }) => count === peakCount);
   const labelInterval = shownHours.length / AXIS_LABEL_COUNT;

@@ -10,6 +10,7 @@ const MIN_BAR_HEIGHT = 4;
 const VALUE_LABEL_HEIGHT = 20;
 /** The share of its column that a bar covers. */
 const BAR_WIDTH_RATIO = 0.76;
+const MUTED_BAR_OPACITY = { light: 0.28, dark: 0.5 };
 
 export interface Bar {
   value: number;
@@ -34,7 +35,7 @@ export function BarChart({
   axisLabels,
   minScaleValue = 1,
 }: BarChartProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors, scheme } = useTheme();
   const scaleValue = Math.max(minScaleValue, ...bars.map(({ value }) => value));
   const chartHeight =
     MAX_BAR_HEIGHT + (bars.some((bar) => bar.valueLabel) ? VALUE_LABEL_HEIGHT : 0);
@@ -42,11 +43,6 @@ export function BarChart({
 
   function getBarHeight({ value }: Bar): number {
     return Math.max(MIN_BAR_HEIGHT, (value / scaleValue) * MAX_BAR_HEIGHT);
-  }
-
-  function getBarColor({ value, isHighlighted }: Bar): string {
-    if (value === 0) return colors.border;
-    return isHighlighted ? colors.primary : colors.infoTint;
   }
 
   return (
@@ -61,7 +57,8 @@ export function BarChart({
               width={`${BAR_WIDTH_RATIO * columnPercent}%`}
               height={getBarHeight(bar)}
               rx={Math.min(5, getBarHeight(bar) / 2)}
-              fill={getBarColor(bar)}
+              fill={bar.value > 0 ? colors.primary : colors.border}
+              fillOpacity={bar.value > 0 && !bar.isHighlighted ? MUTED_BAR_OPACITY[scheme] : 1}
             />
           ))}
         </Svg>

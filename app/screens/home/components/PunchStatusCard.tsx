@@ -14,6 +14,7 @@ import {
 import { useAppNavigation } from '../../../hooks/navigation';
 import { useCurrentUser } from '../../../hooks/useCurrentUser';
 import { useFormatter } from '../../../hooks/useFormatter';
+import { useIsNarrowWindow } from '../../../hooks/useIsNarrowWindow';
 import { useNow } from '../../../hooks/useNow';
 import { usePunchStatus, type OwnPunchStatus } from '../../../hooks/usePunchStatus';
 import { getPunchAgeMs, type LastPunch } from '../../../offline/punchState';
@@ -80,11 +81,14 @@ export function CompactPunchStatusCard(): ReactElement {
   const formatter = useFormatter();
   const status = usePunchStatus();
   const { isPunchedIn, lastPunch, query } = status;
+  const isNarrowWindow = useIsNarrowWindow();
   if (query.isPending) return <CardSkeleton height={8} />;
 
   return (
     <Card style={styles.compactCard}>
-      <IconCircle icon="time-outline" tone={isPunchedIn ? 'success' : 'neutral'} />
+      {!isNarrowWindow && (
+        <IconCircle icon="time-outline" tone={isPunchedIn ? 'success' : 'neutral'} />
+      )}
       <Column fill gap="none">
         <Text variant="bodyStrong">
           {isPunchedIn && lastPunch ? (

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Card, Column, IconCircle, Row, Text, type IconName } from '../../../components';
+import { useIsNarrowWindow } from '../../../hooks/useIsNarrowWindow';
 import { spacing, type Tone } from '../../../theme';
 
 /** Above this system font scale, two tiles no longer fit side by side. */
@@ -26,9 +27,11 @@ export function CountTile({
   count = 0,
   onPress,
 }: TileProps & { count: number | undefined }): ReactElement {
+  const iconSize = useIsNarrowWindow() ? 32 : 40;
+
   return (
     <Card aria-label={`${label}: ${count}`} onPress={onPress} style={styles.countTile}>
-      <IconCircle icon={icon} tone={tone} />
+      <IconCircle icon={icon} tone={tone} size={iconSize} />
       <Column fill gap="none">
         <Text variant="title" numberOfLines={1} adjustsFontSizeToFit>
           {count.toLocaleString('en-US')}
