@@ -6,7 +6,7 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-export type ButtonVariant =
+type ButtonVariant =
   'primary' | 'secondary' | 'outline' | 'danger' | 'dangerSecondary' | 'inverse' | 'text';
 
 const variants: Record<

@@ -5,7 +5,7 @@ import type { SecureStorage } from '../services';
 
 export const SESSION_TOKEN_KEY = 'sessionToken';
 
-export interface Session {
+interface Session {
   token: string;
   userId: string;
   expiresAtMs: number;

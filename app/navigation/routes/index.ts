@@ -23,7 +23,7 @@ export type TabParamList = {
   More: undefined;
 };
 
-export type StackParamList = {
+type StackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
 } & AccountParamList &
   AdminParamList &

@@ -4,7 +4,7 @@ import type { AppNavigation } from '../../hooks/navigation';
 import type { Tone } from '../../theme';
 import type { Permissions } from '../../utils/roles';
 
-export interface MoreRow {
+interface MoreRow {
   title: string;
   icon: IconName;
   tone?: Tone;

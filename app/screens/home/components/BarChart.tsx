@@ -12,7 +12,7 @@ const VALUE_LABEL_HEIGHT = 20;
 const BAR_WIDTH_RATIO = 0.76;
 const MUTED_BAR_OPACITY = { light: 0.28, dark: 0.5 };
 
-export interface Bar {
+interface Bar {
   value: number;
   /** Shown above the bar. */
   valueLabel?: string;
