@@ -33,6 +33,11 @@ type Outcome struct {
 // entry. Unless the outcome is a retry, the caller then applies the decision to the request.
 func (s *Service) Decide(ctx context.Context, tx *postgres.Tx, caller identity.Caller, decision Decision) (Outcome, error) {
 	organizationID := caller.Organization.ID
+	// A deactivation locks a user and then their approvals. The opposite order here would deadlock.
+	err := tx.LockApprovalRequester(ctx, postgres.LockApprovalRequesterParams{OrganizationID: organizationID, ID: decision.ID})
+	if err != nil {
+		return Outcome{}, fmt.Errorf("lock requester of approval id=%s: %w", decision.ID, err)
+	}
 	row, err := tx.LockApproval(ctx, postgres.LockApprovalParams{OrganizationID: organizationID, ID: decision.ID})
 	if postgres.IsNoRows(err) || (err == nil && Kind(row.Approval.Kind) != decision.Kind) {
 		return Outcome{}, problem.NewNotFound("request", decision.ID)

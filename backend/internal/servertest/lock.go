@@ -3,6 +3,7 @@ package servertest
 import (
 	"context"
 	"sync"
+	"time"
 
 	"github.com/jackc/pgx/v5"
 	"github.com/stretchr/testify/require"
@@ -20,4 +21,18 @@ func (s *Server) LockTable(tableName string) (unlock func()) {
 	_, err = tx.Exec(ctx, "LOCK TABLE "+pgx.Identifier{tableName}.Sanitize())
 	require.NoError(s.t, err)
 	return unlock
+}
+
+// SendUntilBlocked calls send in the background, and returns once its query waits for a lock.
+func (s *Server) SendUntilBlocked(send func() *Response) <-chan *Response {
+	s.t.Helper()
+	initialCount := s.countBlockedQueries()
+	response := make(chan *Response, 1)
+	go func() { response <- send() }()
+	require.Eventually(s.t, func() bool { return s.countBlockedQueries() > initialCount }, 10*time.Second, 5*time.Millisecond)
+	return response
+}
+
+func (s *Server) countBlockedQueries() int {
+	return QueryValue[int](s, "SELECT count(*) FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'")
 }

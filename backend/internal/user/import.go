@@ -27,7 +27,7 @@ func (report ImportReport) ListRows(status ImportStatus) []*ImportRow {
 // ImportUsers invites the new people of a list in one transaction. It never changes a stored user,
 // so sending a list again is safe. With isDryRun it only reports.
 func (s *Service) ImportUsers(ctx context.Context, caller identity.Caller, content []byte, isDryRun bool) (ImportReport, error) {
-	return postgres.WithOrganizationLock(ctx, s.db, caller.Organization.ID, func(tx *postgres.Tx) (ImportReport, error) {
+	return withAdminLock(ctx, s.db, caller, func(tx *postgres.Tx) (ImportReport, error) {
 		report, err := buildImportReport(ctx, tx, caller.Organization.ID, content)
 		newRows := report.ListRows(ImportNew)
 		if err != nil || isDryRun || len(newRows) == 0 {

@@ -26,7 +26,7 @@ type CreateInput struct {
 
 // Create adds a user and emails their invite. Its creator's retry returns the stored user.
 func (s *Service) Create(ctx context.Context, caller identity.Caller, input CreateInput) (Profile, error) {
-	return postgres.WithOrganizationLock(ctx, s.db, caller.Organization.ID, func(tx *postgres.Tx) (Profile, error) {
+	return withAdminLock(ctx, s.db, caller, func(tx *postgres.Tx) (Profile, error) {
 		stored, err := loadProfile(ctx, tx.Queries, caller, input.ID)
 		if problem.HasKind(err, problem.NotFound) {
 			return s.inviteUser(ctx, tx, caller, input)
@@ -40,7 +40,7 @@ func (s *Service) Create(ctx context.Context, caller identity.Caller, input Crea
 
 // ResendInvite emails an active user's invite again.
 func (s *Service) ResendInvite(ctx context.Context, caller identity.Caller, id uuid.UUID) (Profile, error) {
-	return postgres.WithOrganizationLock(ctx, s.db, caller.Organization.ID, func(tx *postgres.Tx) (Profile, error) {
+	return withAdminLock(ctx, s.db, caller, func(tx *postgres.Tx) (Profile, error) {
 		profile, err := loadProfile(ctx, tx.Queries, caller, id)
 		if err != nil {
 			return Profile{}, err

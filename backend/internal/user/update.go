@@ -25,7 +25,7 @@ type UpdateInput struct {
 
 // Update edits, deactivates or reactivates a user.
 func (s *Service) Update(ctx context.Context, caller identity.Caller, id uuid.UUID, input UpdateInput) (Profile, error) {
-	return postgres.WithOrganizationLock(ctx, s.db, caller.Organization.ID, func(tx *postgres.Tx) (Profile, error) {
+	return withAdminLock(ctx, s.db, caller, func(tx *postgres.Tx) (Profile, error) {
 		return s.updateUser(ctx, tx, caller, id, input)
 	})
 }

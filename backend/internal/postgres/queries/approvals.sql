@@ -6,6 +6,12 @@ INSERT INTO approvals (
 )
 ON CONFLICT (id) DO NOTHING;
 
+-- name: LockApprovalRequester :exec
+SELECT FROM users
+JOIN approvals ON approvals.requester_id = users.id
+WHERE approvals.organization_id = @organization_id AND approvals.id = @id
+FOR NO KEY UPDATE OF users;
+
 -- name: LockApproval :one
 SELECT sqlc.embed(approvals), routing_users.full_name AS routing_user_name
 FROM approvals
