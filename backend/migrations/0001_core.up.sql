@@ -131,6 +131,8 @@ CREATE INDEX sessions_expiry_idx ON sessions (expires_at);
 CREATE TABLE sign_in_codes (
     id bigint GENERATED ALWAYS AS IDENTITY PRIMARY KEY,
     email text NOT NULL,
+    -- The IPv4 address or the IPv6 /64 that requested the code.
+    client_network cidr NOT NULL,
     code_hash bytea NOT NULL,
     attempt_count integer NOT NULL DEFAULT 0,
     created_at timestamptz NOT NULL,

@@ -6,6 +6,7 @@ import (
 	"errors"
 	"fmt"
 	"math/big"
+	"net/netip"
 	"time"
 
 	"lintel/internal/mail"
@@ -14,24 +15,11 @@ import (
 	"lintel/internal/textinput"
 )
 
-const (
-	codeLifetime           = 10 * time.Minute
-	longestRateLimitWindow = 24 * time.Hour
-)
-
-// codeRateLimits bound the mail that one address receives and the guesses made against it.
-var codeRateLimits = []struct {
-	maxCodes    int
-	window      time.Duration
-	userMessage string
-}{
-	{5, 15 * time.Minute, "Too many codes requested. Use the latest one, or try again in 15 minutes."},
-	{20, longestRateLimitWindow, "Too many codes requested today. Use the latest one, or try again tomorrow."},
-}
+const codeLifetime = 10 * time.Minute
 
 // RequestCode emails a sign-in code. It never reads the users table, so neither its result nor its
 // duration reveals whether the address is known.
-func (s *Service) RequestCode(ctx context.Context, typedEmail string) error {
+func (s *Service) RequestCode(ctx context.Context, typedEmail string, clientNetwork netip.Prefix) error {
 	email, err := textinput.NormalizeEmail(typedEmail)
 	if err != nil {
 		return err
@@ -40,7 +28,7 @@ func (s *Service) RequestCode(ctx context.Context, typedEmail string) error {
 	if err != nil {
 		return err
 	}
-	codeID, err := s.storeCode(ctx, email, code)
+	codeID, err := s.storeCode(ctx, email, code, clientNetwork)
 	if err != nil {
 		return err
 	}
@@ -50,12 +38,12 @@ func (s *Service) RequestCode(ctx context.Context, typedEmail string) error {
 		unavailable := problem.New(problem.Unavailable, "mailUnavailable",
 			"We couldn't send the code. Check the address, or try again in a minute.",
 			"the SMTP server did not accept the message").WithRetryAfter(time.Minute)
-		return errors.Join(unavailable, sendErr, s.db.DeleteSignInCode(context.WithoutCancel(ctx), codeID))
+		return errors.Join(unavailable, sendErr, s.db.DeleteUndeliveredSignInCode(context.WithoutCancel(ctx), codeID))
 	}
 	return nil
 }
 
-func (s *Service) storeCode(ctx context.Context, email, code string) (codeID int64, err error) {
+func (s *Service) storeCode(ctx context.Context, email, code string, clientNetwork netip.Prefix) (codeID int64, err error) {
 	codeHash, err := s.hasher.hashCode(ctx, code)
 	if err != nil {
 		return 0, err
@@ -64,31 +52,17 @@ func (s *Service) storeCode(ctx context.Context, email, code string) (codeID int
 		if err := tx.LockSignInAddress(ctx, email); err != nil {
 			return 0, fmt.Errorf("lock sign-in address: %w", err)
 		}
-		requestTimes, err := tx.ListSignInCodeTimes(ctx, email)
+		unusedCodes, err := tx.ListUnusedSignInCodes(ctx, email)
 		if err != nil {
-			return 0, fmt.Errorf("list sign-in code times: %w", err)
+			return 0, fmt.Errorf("list unused sign-in codes: %w", err)
 		}
-		if err := checkCodeRateLimits(requestTimes, tx.Now); err != nil {
+		if err := checkCodeRateLimits(unusedCodes, clientNetwork, tx.Now); err != nil {
 			return 0, err
 		}
 		return tx.InsertSignInCode(ctx, postgres.InsertSignInCodeParams{
-			Email: email, CodeHash: codeHash, CreatedAt: tx.Now, ExpiresAt: tx.Now.Add(codeLifetime),
+			Email: email, ClientNetwork: clientNetwork, CodeHash: codeHash, CreatedAt: tx.Now, ExpiresAt: tx.Now.Add(codeLifetime),
 		})
 	})
-}
-
-// checkCodeRateLimits takes the times of an address's earlier requests, newest first.
-func checkCodeRateLimits(requestTimes []time.Time, now time.Time) error {
-	for _, limit := range codeRateLimits {
-		if len(requestTimes) < limit.maxCodes {
-			continue
-		}
-		if delay := requestTimes[limit.maxCodes-1].Add(limit.window).Sub(now); delay > 0 {
-			return problem.New(problem.RateLimited, "tooManyCodes", limit.userMessage,
-				"email has reached the limit of %d codes in %s", limit.maxCodes, limit.window).WithRetryAfter(delay)
-		}
-	}
-	return nil
 }
 
 func generateCode() (string, error) {

@@ -10,7 +10,7 @@ import (
 func (s *Server) RequestSignInCode(
 	ctx context.Context, request generated.RequestSignInCodeRequestObject,
 ) (generated.RequestSignInCodeResponseObject, error) {
-	if err := s.Auth.RequestCode(ctx, request.Body.Email); err != nil {
+	if err := s.Auth.RequestCode(ctx, request.Body.Email, getClientNetwork(ctx)); err != nil {
 		return nil, err
 	}
 	return generated.RequestSignInCode204Response{}, nil

@@ -29,9 +29,14 @@ type clientRateLimiter struct {
 	requestCounts map[netip.Prefix]int
 }
 
-func (l *clientRateLimiter) countRequest(r *http.Request) error {
+// identifyClient returns the IPv4 address or the IPv6 subscriber network that sent r.
+func (l *clientRateLimiter) identifyClient(r *http.Request) netip.Prefix {
 	address := getClientAddress(r, l.trustedProxies)
-	client := netip.PrefixFrom(address, min(address.BitLen(), ipv6SubscriberBits)).Masked()
+	return netip.PrefixFrom(address, min(address.BitLen(), ipv6SubscriberBits)).Masked()
+}
+
+func (l *clientRateLimiter) countRequest(r *http.Request) error {
+	client := l.identifyClient(r)
 	now := l.clock()
 
 	l.mutex.Lock()

@@ -103,11 +103,11 @@ func (rt *router) serveOperation(operation Operation, handler http.HandlerFunc, 
 	return nil
 }
 
-// authorizeRequest returns the request's context with its caller. An operation that is not public
-// and has no x-roles admits nobody.
+// authorizeRequest returns the request's context with its caller or, for a public operation, its
+// client's network. An operation that is not public and has no x-roles admits nobody.
 func (rt *router) authorizeRequest(operation Operation, r *http.Request) (context.Context, error) {
 	if operation.IsPublic() {
-		return r.Context(), nil
+		return context.WithValue(r.Context(), clientNetworkKey{}, rt.admission.clients.identifyClient(r)), nil
 	}
 	ctx, cancel := context.WithTimeout(r.Context(), requestTimeout)
 	defer cancel()

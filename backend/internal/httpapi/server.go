@@ -65,3 +65,10 @@ type callerKey struct{}
 func getCaller(ctx context.Context) identity.Caller {
 	return ctx.Value(callerKey{}).(identity.Caller)
 }
+
+type clientNetworkKey struct{}
+
+// getClientNetwork returns the network that called a public operation.
+func getClientNetwork(ctx context.Context) netip.Prefix {
+	return ctx.Value(clientNetworkKey{}).(netip.Prefix)
+}

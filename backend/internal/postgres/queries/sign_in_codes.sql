@@ -1,12 +1,12 @@
 -- name: LockSignInAddress :exec
 SELECT pg_advisory_xact_lock(hashtextextended('sign-in:' || sqlc.arg(email)::text, 0));
 
--- name: ListSignInCodeTimes :many
-SELECT created_at FROM sign_in_codes WHERE email = @email ORDER BY id DESC;
+-- name: ListUnusedSignInCodes :many
+SELECT created_at, client_network FROM sign_in_codes WHERE email = @email AND used_at IS NULL ORDER BY id DESC;
 
 -- name: InsertSignInCode :one
-INSERT INTO sign_in_codes (email, code_hash, created_at, expires_at)
-VALUES (@email, @code_hash, @created_at, @expires_at)
+INSERT INTO sign_in_codes (email, client_network, code_hash, created_at, expires_at)
+VALUES (@email, @client_network, @code_hash, @created_at, @expires_at)
 RETURNING id;
 
 -- name: CountSignInAttempt :one
@@ -20,8 +20,10 @@ RETURNING codes.id, codes.code_hash;
 -- name: MarkSignInCodeUsed :execrows
 UPDATE sign_in_codes SET used_at = sqlc.arg(now)::timestamptz WHERE id = @id AND used_at IS NULL;
 
--- name: DeleteSignInCode :exec
-DELETE FROM sign_in_codes WHERE id = @id;
+-- name: DeleteUndeliveredSignInCode :exec
+-- A code that was guessed at stays and counts toward the limits. Otherwise aborting each request
+-- before its mail is sent would allow unlimited guesses.
+DELETE FROM sign_in_codes WHERE id = @id AND attempt_count = 0;
 
 -- name: DeleteSignInCodesBefore :exec
 DELETE FROM sign_in_codes WHERE created_at < @cutoff;
