@@ -464,6 +464,10 @@ paths:
                 id: { type: string, format: uuid }
                 userId: { type: string, format: uuid }
                 expiryDate: { $ref: '#/components/schemas/CardExpiryDate' }
+                expiresAt:
+                  description: An exact expiry, at most 10 years ahead. It overrides `expiryDate`.
+                  type: string
+                  format: date-time
       responses:
         '201':
           description: The card
@@ -1426,7 +1430,8 @@ paths:
       summary: Edit, deactivate or reactivate a person
       description: >-
         Deactivation ends the person's sessions, revokes their card, and cancels their pending
-        requests and future visits. A new email also ends their sessions, and gets an invite.
+        requests and future visits. A new email gets an invite, and has the effect of signOutUser
+        unless it is the caller's own.
       x-roles: [admin]
       parameters:
         - $ref: '#/components/parameters/Id'
@@ -1448,6 +1453,23 @@ paths:
       operationId: resendInvite
       tags: [users]
       summary: Email the invite again
+      x-roles: [admin]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The person.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/User' }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /users/{id}/sign-out:
+    post:
+      operationId: signOutUser
+      tags: [users]
+      summary: Sign a person out everywhere
+      description: Ends all of the person's sessions, and gives their active card a new secret.
       x-roles: [admin]
       parameters:
         - $ref: '#/components/parameters/Id'

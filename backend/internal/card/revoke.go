@@ -73,6 +73,18 @@ func (s *Service) RevokeOnDeactivation(ctx context.Context, tx *postgres.Tx, cal
 	return s.revokeAndNotify(ctx, tx, caller, holder, ReasonLeftOrganization)
 }
 
+// RotateSecret gives a user's active card, if any, a new secret, so that the phones that hold the
+// old one show wrong codes. It requires the user's row lock.
+func (s *Service) RotateSecret(ctx context.Context, tx *postgres.Tx, organizationID, userID uuid.UUID) error {
+	err := tx.SetActiveCardSecret(ctx, postgres.SetActiveCardSecretParams{
+		OrganizationID: organizationID, UserID: userID, TotpSecretEncrypted: s.keyring.EncryptString(generateSecret()),
+	})
+	if err != nil {
+		return fmt.Errorf("rotate the card secret of userId=%s: %w", userID, err)
+	}
+	return nil
+}
+
 func (s *Service) revokeAndNotify(
 	ctx context.Context, tx *postgres.Tx, caller identity.Caller, holder postgres.User, reason RevocationReason,
 ) error {

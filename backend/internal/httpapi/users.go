@@ -86,6 +86,17 @@ func (s *Server) ResendInvite(
 	return generated.ResendInvite200JSONResponse(toAPIUser(invited)), nil
 }
 
+// SignOutUser handles POST /users/{id}/sign-out.
+func (s *Server) SignOutUser(
+	ctx context.Context, request generated.SignOutUserRequestObject,
+) (generated.SignOutUserResponseObject, error) {
+	profile, err := s.Users.SignOutEverywhere(ctx, getCaller(ctx), request.ID)
+	if err != nil {
+		return nil, err
+	}
+	return generated.SignOutUser200JSONResponse(toAPIUser(profile)), nil
+}
+
 // ListDirectory handles GET /directory.
 func (s *Server) ListDirectory(
 	ctx context.Context, request generated.ListDirectoryRequestObject,

@@ -2,7 +2,6 @@ package user
 
 import (
 	"context"
-	"fmt"
 
 	"github.com/google/uuid"
 
@@ -14,7 +13,7 @@ import (
 // RevokeCard revokes a card and applies the effect of reason on its holder's account. When the
 // holder cannot be deactivated, as the last admin cannot, the card stays active too.
 func (s *Service) RevokeCard(ctx context.Context, caller identity.Caller, cardID uuid.UUID, reason card.RevocationReason) error {
-	_, err := postgres.WithOrganizationLock(ctx, s.db, caller.Organization.ID, func(tx *postgres.Tx) (card.Revocation, error) {
+	_, err := withAdminLock(ctx, s.db, caller, func(tx *postgres.Tx) (card.Revocation, error) {
 		revocation, err := s.cards.Revoke(ctx, tx, caller, cardID, reason)
 		if err != nil || revocation.IsRetry {
 			return revocation, err
@@ -30,12 +29,7 @@ func (s *Service) applyRevocationReason(
 	switch reason {
 	case card.ReasonLostPhone:
 		// A session on the lost phone would receive the secret of the holder's next card.
-		s.hub.Disconnect(tx, holderID)
-		params := postgres.DeleteUserSessionsParams{OrganizationID: caller.Organization.ID, UserID: holderID}
-		if err := tx.DeleteUserSessions(ctx, params); err != nil {
-			return fmt.Errorf("delete the sessions of userId=%s: %w", holderID, err)
-		}
-		return nil
+		return s.revokeCredentials(ctx, tx, caller.Organization.ID, holderID)
 	case card.ReasonLeftOrganization:
 		_, err := s.updateUser(ctx, tx, caller, holderID, UpdateInput{Active: new(false)})
 		return err

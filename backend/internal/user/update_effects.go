@@ -22,13 +22,11 @@ func (s *Service) revokeStaleAccess(ctx context.Context, tx *postgres.Tx, caller
 	isReassignment := before.Email != after.Email && after.ID != caller.UserID
 
 	if isDeactivation || isReassignment {
-		params := postgres.DeleteUserSessionsParams{OrganizationID: after.OrganizationID, UserID: after.ID}
-		if err := tx.DeleteUserSessions(ctx, params); err != nil {
-			return fmt.Errorf("delete user sessions: %w", err)
+		if err := s.revokeCredentials(ctx, tx, after.OrganizationID, after.ID); err != nil {
+			return err
 		}
 	}
-	hasSameScope := slices.Equal(before.Roles, after.Roles) && slices.Equal(before.SiteIDs, after.SiteIDs)
-	if isDeactivation || isReassignment || !hasSameScope {
+	if !slices.Equal(before.Roles, after.Roles) || !slices.Equal(before.SiteIDs, after.SiteIDs) {
 		s.hub.Disconnect(tx, after.ID)
 	}
 

@@ -69,6 +69,10 @@ SET status = 'revoked', revoked_at = @now::timestamptz, revoked_by = @revoked_by
 WHERE organization_id = @organization_id AND user_id = @user_id AND status = 'active'
 RETURNING id;
 
+-- name: SetActiveCardSecret :exec
+UPDATE cards SET totp_secret_encrypted = @totp_secret_encrypted
+WHERE organization_id = @organization_id AND user_id = @user_id AND status = 'active';
+
 -- name: ExpireCards :many
 UPDATE cards SET status = 'expired'
 WHERE status = 'active' AND expires_at < @now
