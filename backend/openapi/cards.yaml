@@ -50,6 +50,10 @@ paths:
                 id: { type: string, format: uuid }
                 userId: { type: string, format: uuid }
                 expiryDate: { $ref: '#/components/schemas/CardExpiryDate' }
+                expiresAt:
+                  description: An exact expiry, at most 10 years ahead. It overrides `expiryDate`.
+                  type: string
+                  format: date-time
       responses:
         '201':
           description: The card

@@ -20,6 +20,19 @@ const (
 	ExpiryWarningPeriod = 14 * 24 * time.Hour
 )
 
+func (r IssueRequest) resolveExpiry(now time.Time, location *time.Location) (time.Time, error) {
+	if r.ExpiresAt == nil {
+		return computeExpiry(r.ExpiryDate, now, location)
+	}
+	if !r.ExpiresAt.After(now) || r.ExpiresAt.After(now.AddDate(maxValidityYears, 0, 0)) {
+		return time.Time{}, problem.New(problem.Invalid, "invalidExpiresAt",
+			fmt.Sprintf("Choose a time in the next %d years.", maxValidityYears),
+			"expiresAt=%s is not within %d years from now=%s",
+			r.ExpiresAt.Format(time.RFC3339), maxValidityYears, now.Format(time.RFC3339)).WithField("expiresAt")
+	}
+	return *r.ExpiresAt, nil
+}
+
 // computeExpiry returns the last second of expiryDate, which defaults to a year from today.
 func computeExpiry(expiryDate *time.Time, now time.Time, location *time.Location) (time.Time, error) {
 	today := calendar.GetDate(now, location)

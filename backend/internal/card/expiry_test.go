@@ -54,6 +54,26 @@ func TestExpiryDateOutOfRangeKeepsTheActiveCard(t *testing.T) {
 	assert.EqualValues(t, "active", f.getCard().Status)
 }
 
+func TestCardIsDeniedAfterAnExactExpiry(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	f.issueCard(servertest.JSON{"expiresAt": servertest.StartTime.Add(time.Hour)}).RequireSuccess()
+	f.card = f.getOwnCard()
+
+	f.server.Clock.Advance(time.Hour + time.Second)
+
+	f.requireDenial(f.buildScan(), "cardExpired")
+}
+
+func TestExactExpiryOutOfRangeIsRejected(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+
+	for _, expiresAt := range []time.Time{servertest.StartTime, servertest.StartTime.AddDate(10, 0, 1)} {
+		f.issueCard(servertest.JSON{"expiresAt": expiresAt}).RequireProblem(http.StatusUnprocessableEntity, "invalidExpiresAt")
+	}
+}
+
 func TestCardWorksInItsLastSecond(t *testing.T) {
 	t.Parallel()
 	f := newExpiringFixture(t)

@@ -20,6 +20,8 @@ type IssueRequest struct {
 	UserID uuid.UUID
 	// ExpiryDate is the last date on which the card works. Nil means a year from today.
 	ExpiryDate *time.Time
+	// ExpiresAt is an exact expiry, which overrides ExpiryDate.
+	ExpiresAt *time.Time
 }
 
 // Issue gives a user a new card, and revokes their active one in the same transaction.
@@ -54,10 +56,14 @@ func (s *Service) replaceCard(
 		return problem.New(problem.Invalid, "userDeactivated", "This person is deactivated. Reactivate them first.",
 			"userId=%s is not active", holder.ID).WithField("userId")
 	}
+	expiresAt, err := request.resolveExpiry(tx.Now, caller.Organization.Location)
+	if err != nil {
+		return err
+	}
 	if _, err := revokeActiveCard(ctx, tx, caller, holder, ReasonReplaced); err != nil {
 		return err
 	}
-	issuedCount, err := s.insertCards(ctx, tx, caller, []uuid.UUID{request.ID}, []uuid.UUID{holder.ID}, request.ExpiryDate)
+	issuedCount, err := s.insertCards(ctx, tx, caller, []uuid.UUID{request.ID}, []uuid.UUID{holder.ID}, expiresAt)
 	if err != nil {
 		return err
 	}
@@ -77,6 +83,10 @@ func (s *Service) replaceCard(
 // IssueMissing gives a card to every active user who has no active one, and returns their number.
 func (s *Service) IssueMissing(ctx context.Context, caller identity.Caller, expiryDate *time.Time) (int, error) {
 	return postgres.InTransactionResult(ctx, s.db, func(tx *postgres.Tx) (int, error) {
+		expiresAt, err := computeExpiry(expiryDate, tx.Now, caller.Organization.Location)
+		if err != nil {
+			return 0, err
+		}
 		userIDs, err := tx.LockUsersWithoutCard(ctx, caller.Organization.ID)
 		if err != nil {
 			return 0, fmt.Errorf("lock users without a card: %w", err)
@@ -85,7 +95,7 @@ func (s *Service) IssueMissing(ctx context.Context, caller identity.Caller, expi
 		for index := range cardIDs {
 			cardIDs[index] = uuid.New()
 		}
-		issuedCount, err := s.insertCards(ctx, tx, caller, cardIDs, userIDs, expiryDate)
+		issuedCount, err := s.insertCards(ctx, tx, caller, cardIDs, userIDs, expiresAt)
 		if err != nil || issuedCount == 0 {
 			return 0, err
 		}
@@ -101,12 +111,8 @@ func (s *Service) IssueMissing(ctx context.Context, caller identity.Caller, expi
 
 // insertCards gives cardIDs[index] to userIDs[index], notifies the holders and returns their number.
 func (s *Service) insertCards(
-	ctx context.Context, tx *postgres.Tx, caller identity.Caller, cardIDs, userIDs []uuid.UUID, expiryDate *time.Time,
+	ctx context.Context, tx *postgres.Tx, caller identity.Caller, cardIDs, userIDs []uuid.UUID, expiresAt time.Time,
 ) (int, error) {
-	expiresAt, err := computeExpiry(expiryDate, tx.Now, caller.Organization.Location)
-	if err != nil {
-		return 0, err
-	}
 	params := postgres.InsertCardsParams{
 		IDs:            cardIDs,
 		UserIDs:        userIDs,

@@ -46,7 +46,7 @@ func (s *Server) IssueCard(
 ) (generated.IssueCardResponseObject, error) {
 	body := request.Body
 	issued, err := s.Cards.Issue(ctx, getCaller(ctx), card.IssueRequest{
-		ID: body.ID, UserID: body.UserID, ExpiryDate: fromOptionalDate(body.ExpiryDate),
+		ID: body.ID, UserID: body.UserID, ExpiryDate: fromOptionalDate(body.ExpiryDate), ExpiresAt: body.ExpiresAt,
 	})
 	if err != nil {
 		return nil, err
