@@ -22,22 +22,32 @@ type Scan struct {
 	Gate      postgres.GetGateRow
 	Method    string
 	Direction workday.Direction
+	// IsOwnCard means that the guard is the holder.
+	IsOwnCard bool
 }
 
 // RecordScan records scan as its holder's punch in tx. The guard vouches for the holder's presence,
-// so there is no geofence check or review. The writes are deferred: see postgres.Tx.Deferred.
+// so there is no geofence check. The writes are deferred: see postgres.Tx.Deferred.
 func (s *Service) RecordScan(ctx context.Context, tx *postgres.Tx, organization identity.Organization, scan Scan) (PunchResult, error) {
 	w, err := lockLatestWindow(ctx, tx, organization, scan.UserID)
 	if err != nil {
 		return PunchResult{}, err
 	}
-	return s.recordPunch(ctx, tx, organization, w, Event{
+	punch := Event{
 		AccessEvent: postgres.AccessEvent{
 			ID: scan.ID, GateID: scan.Gate.Gate.ID, SiteID: scan.Gate.Site.ID, Method: scan.Method,
 			RequestedDirection: toNullable(string(scan.Direction)), CardScan: true, ReviewReasons: []string{},
 		},
 		GateName: scan.Gate.Gate.Name, SiteName: scan.Gate.Site.Name,
-	})
+	}
+	// A guard can type their own code anywhere, so that scan equals a punch without a fix.
+	if scan.IsOwnCard {
+		punch.LocationStatus = new(string(locationUnverified))
+		if organization.GeofenceRequired {
+			punch.ReviewReasons = []string{reasonLocationUnverified}
+		}
+	}
+	return s.recordPunch(ctx, tx, organization, w, punch)
 }
 
 // recordPunch appends a validated punch to w and saves it. A zero punch.At takes the server's time.

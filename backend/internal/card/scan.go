@@ -82,6 +82,7 @@ func (s *Service) decideScan(ctx context.Context, tx *postgres.Tx, caller identi
 	if !request.VerifyOnly {
 		punch, err := s.attendance.RecordScan(ctx, tx, caller.Organization, attendance.Scan{
 			ID: request.ID, UserID: verdict.Holder.Card.UserID, Gate: verdict.Gate, Method: request.Method, Direction: request.Direction,
+			IsOwnCard: verdict.Holder.Card.UserID == caller.UserID,
 		})
 		if err != nil {
 			return Verdict{}, err

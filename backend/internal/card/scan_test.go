@@ -6,6 +6,7 @@ import (
 	"time"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"lintel/internal/httpapi/generated"
 	"lintel/internal/identity"
@@ -137,4 +138,16 @@ func TestArchivedGateAcceptsNoScan(t *testing.T) {
 	f.org.Admin.Post("/gates/"+f.org.Gate.ID.String()+"/archive", nil).RequireSuccess()
 
 	f.sendScan(f.buildScan()).RequireProblem(http.StatusNotFound, "gateNotFound")
+}
+
+func TestOnlyAGuardsScanOfTheirOwnCardGoesToReview(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+
+	f.requireGrant(f.buildScan())
+	f.requireGrant(f.org.BuildCardScan(f.org.IssueCard(f.guard)))
+
+	requests := f.org.Admin.ListApprovals()
+	require.Len(t, requests, 1)
+	assert.Equal(t, f.guard.ID, requests[0].Attendance.UserID)
 }
