@@ -4,6 +4,7 @@ package textinput
 import (
 	"bytes"
 	"net/mail"
+	"regexp"
 	"strings"
 	"unicode"
 
@@ -11,6 +12,9 @@ import (
 
 	"lintel/internal/problem"
 )
+
+// Mail and contacts apps wrap copied text in zero-width spaces and direction marks.
+var invisibleCharacterPattern = regexp.MustCompile(`\p{Cf}`)
 
 // NormalizeLine returns value as one trimmed line in Unicode NFC, with single spaces between words.
 func NormalizeLine(value string) string {
@@ -29,7 +33,7 @@ func RequireLine(value, field, userMessage string) (string, error) {
 
 // NormalizeEmail returns the trimmed, lower-case form in which addresses are stored and compared.
 func NormalizeEmail(value string) (string, error) {
-	email := strings.ToLower(strings.TrimSpace(value))
+	email := strings.ToLower(strings.TrimSpace(invisibleCharacterPattern.ReplaceAllString(value, "")))
 	_, domain, _ := strings.Cut(email, "@")
 	address, err := mail.ParseAddress(email)
 	if err != nil || address.Address != email || !strings.Contains(domain, ".") || strings.HasPrefix(domain, "[") {

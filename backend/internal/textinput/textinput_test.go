@@ -22,6 +22,13 @@ func TestEmailIsTrimmedAndLowerCased(t *testing.T) {
 	assert.Equal(t, "liam.o'connor+work@example.com", actual)
 }
 
+func TestPastedEmailLosesInvisibleCharacters(t *testing.T) {
+	actual, err := textinput.NormalizeEmail("\u202aasha@example.com\u202c\u200b")
+
+	require.NoError(t, err)
+	assert.Equal(t, "asha@example.com", actual)
+}
+
 func TestEmailMustBeOneBareAddress(t *testing.T) {
 	values := []string{
 		"", "asha", "asha@example", "asha@example.", "a sha@example.com", "asha@[192.0.2.1]",
