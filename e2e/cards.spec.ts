@@ -14,7 +14,7 @@ async function readShownPayload(page: Page) {
   });
 }
 
-test('acceptance check 10: the code of a revoked card is denied at the gate', async ({
+test('check 10: the code of a revoked card is denied at the gate', async ({
   workplace,
   openPhone,
 }) => {

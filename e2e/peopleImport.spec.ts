@@ -1,3 +1,4 @@
+import { pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { openPeopleImport, previewRows } from './support/peopleImport';
 import { createUniqueEmail, signInMember } from './support/Workplace';
@@ -22,7 +23,7 @@ test('an admin previews a pasted list and invites its valid rows once', async ({
   await expect(page.getByText('Line 5')).toBeVisible();
   await expect(page.getByText('“ivy.example.com” is not a valid email address.')).toBeVisible();
 
-  await page.getByRole('button', { name: 'Invite 2 people' }).click();
+  await pressButton(page, 'Invite 2 people');
   await expect(page.getByText('2 people added')).toBeVisible();
   await expect.poll(() => devApi.listMail(guardEmail)).toHaveLength(1);
   expect(await signInMember(devApi, guardEmail)).toMatchObject({
@@ -31,7 +32,7 @@ test('an admin previews a pasted list and invites its valid rows once', async ({
     siteIds: [workplace.site.id],
   });
 
-  await page.getByRole('button', { name: 'Done' }).click();
+  await pressButton(page, 'Done');
   await openPeopleImport(page);
   await previewRows(page, rows.slice(0, -1));
   await expect(page.getByText('Everyone here is already added.')).toBeVisible();

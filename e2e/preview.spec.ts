@@ -1,3 +1,4 @@
+import { pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { getServerUrls } from './support/serverUrls';
 
@@ -7,14 +8,14 @@ test.beforeEach(async ({ page }) => {
 });
 
 test('the control panel signs in as a test login', async ({ page }) => {
-  await page.getByRole('button', { name: /^Asha Rao/ }).click();
+  await pressButton(page, /^Asha Rao/);
 
   await expect(page.frameLocator('iframe').getByRole('tab', { name: 'More' })).toBeVisible();
 });
 
 test('the session survives a reload of the preview', async ({ page }) => {
   const moreTab = page.frameLocator('iframe').getByRole('tab', { name: 'More' });
-  await page.getByRole('button', { name: /^Asha Rao/ }).click();
+  await pressButton(page, /^Asha Rao/);
   await moreTab.waitFor();
 
   await page.reload();

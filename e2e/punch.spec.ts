@@ -1,4 +1,5 @@
 import { getAttendanceTimeline, getDashboard } from '../app/api/generated';
+import { pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { startPunchIn, startPunchOut } from './support/punch';
 import { getServerUrls } from './support/serverUrls';
@@ -19,10 +20,10 @@ for (const [label, method] of [
     const { page } = await openPhone({ email: workplace.employee.email });
 
     await startPunchIn(page, label);
-    if (method === 'ble') await page.getByRole('button', { name: 'Confirm punch in' }).click();
+    if (method === 'ble') await pressButton(page, 'Confirm punch in');
     await page.getByText('You’re punched in').waitFor();
     await startPunchOut(page);
-    if (method === 'ble') await page.getByRole('button', { name: 'Confirm punch out' }).click();
+    if (method === 'ble') await pressButton(page, 'Confirm punch out');
 
     await expect(page.getByText('You’re punched out')).toBeVisible();
     expect(await listEvents(workplace.employee)).toMatchObject([

@@ -1,3 +1,4 @@
+import { fillField, pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import {
   bookEndedVisit,
@@ -14,23 +15,23 @@ test('check 6: a scanned pass checks the visitor in and notifies the host', asyn
 }) => {
   const { page: hostPage } = await openPhone({ email: workplace.employee.email });
   await openVisitorsTab(hostPage);
-  await hostPage.getByRole('button', { name: 'New visitor' }).click();
-  await hostPage.getByRole('textbox', { name: 'Name', exact: true }).fill('Yuki Mori');
+  await pressButton(hostPage, 'New visitor');
+  await fillField(hostPage, 'Name', 'Yuki Mori');
   await takeVisitorPhoto(hostPage);
-  await hostPage.getByRole('button', { name: 'Create pass' }).click();
+  await pressButton(hostPage, 'Create pass');
   const passCode = await hostPage.getByText(/^[A-Z\d]{4}-[A-Z\d]{4}$/).innerText();
   const guardPhone = await openPhone({ email: workplace.guard.email, cameraTarget: 'none' });
   await openVisitorsTab(guardPhone.page);
-  await guardPhone.page.getByRole('button', { name: 'Scan pass' }).click();
+  await pressButton(guardPhone.page, 'Scan pass');
 
   await guardPhone.presentCode(passCode);
 
   await expect(guardPhone.page.getByRole('heading', { name: 'Checked in' })).toBeVisible();
   await expect(guardPhone.page.getByLabel('Photo of Yuki Mori')).toBeVisible();
   await expect(hostPage.getByText('Checked in', { exact: true }).last()).toBeVisible();
-  await hostPage.getByRole('button', { name: 'Back' }).click();
+  await pressButton(hostPage, 'Back');
   await hostPage.getByRole('tab', { name: 'Home' }).click();
-  await hostPage.getByRole('button', { name: /Notifications/ }).click();
+  await pressButton(hostPage, /Notifications/);
   await expect(hostPage.getByRole('button', { name: /Yuki Mori has arrived/ })).toBeVisible();
 });
 
@@ -45,7 +46,7 @@ test('check 7: a pass after its window is not valid and keeps its status', async
   const expected = await fetchVisit(workplace, visit.id);
   const phone = await openPhone({ email: workplace.guard.email, cameraTarget: 'none' });
   await openVisitorsTab(phone.page);
-  await phone.page.getByRole('button', { name: 'Scan pass' }).click();
+  await pressButton(phone.page, 'Scan pass');
 
   await phone.presentCode(visit.passCode);
 
@@ -60,17 +61,17 @@ test('a guard sees the host’s answer to a walk-in live, and checks them in and
   const { page } = await openPhone({ email: workplace.guard.email });
   await openVisitorsTab(page);
   await fillWalkIn(page, 'Noor Rahman', workplace.employee.fullName);
-  await page.getByRole('button', { name: 'Ask the host' }).click();
+  await pressButton(page, 'Ask the host');
   await expect(page.getByText('Waiting for Elif Demir')).toBeVisible();
 
   const { page: hostPage } = await openPhone({ email: workplace.employee.email });
   await openVisitorsTab(hostPage);
-  await hostPage.getByRole('button', { name: /Noor Rahman/ }).click();
-  await hostPage.getByRole('button', { name: 'Approve', exact: true }).click();
+  await pressButton(hostPage, /Noor Rahman/);
+  await pressButton(hostPage, 'Approve');
 
-  await page.getByRole('button', { name: 'Check in' }).click();
-  await page.getByRole('button', { name: 'Back' }).click();
-  await page.getByRole('button', { name: 'Check out Noor Rahman' }).click();
+  await pressButton(page, 'Check in');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Check out Noor Rahman');
   await page.getByRole('dialog').getByRole('button', { name: 'Check out' }).click();
   await expect(page.getByRole('button', { name: /Noor Rahman.*Checked out/ })).toBeVisible();
 });
@@ -85,12 +86,12 @@ test('a file that is no image is refused, and the form keeps its input', async (
     window.previewDevice.fakes.camera.photo.appendTo = (formData, fieldName) =>
       formData.append(fieldName, new Blob(['%PDF-1.7']));
   });
-  await page.getByRole('button', { name: 'New visitor' }).click();
+  await pressButton(page, 'New visitor');
   const nameField = page.getByRole('textbox', { name: 'Name', exact: true });
   await nameField.fill('Yuki Mori');
   await takeVisitorPhoto(page);
 
-  await page.getByRole('button', { name: 'Create pass' }).click();
+  await pressButton(page, 'Create pass');
 
   await expect(page.getByText("That file isn't a photo.")).toBeVisible();
   await expect(nameField).toHaveValue('Yuki Mori');
@@ -106,7 +107,7 @@ test('the shared link opens without sign-in and shows a name as text', async ({
   const { page } = await openPhone({ email: workplace.employee.email });
   await openVisitorsTab(page);
   await page.getByRole('button', { name }).click();
-  await page.getByRole('button', { name: 'Share pass' }).click();
+  await pressButton(page, 'Share pass');
   const [content] = await page.evaluate(() => window.previewDevice.fakes.system.sharedContents);
 
   await visitorPage.goto(content!.message.split('\n').at(-1)!);

@@ -1,3 +1,4 @@
+import { pressButton } from '../support/controls';
 import { test } from '../support/fixtures';
 import { requestMailedCode } from '../support/signIn';
 import { createUniqueEmail } from '../support/Workplace';
@@ -29,9 +30,9 @@ test('More', async ({ openPhone, captureScene }) => {
   for (const name of ['Profile', 'Reminders', 'Appearance']) {
     await page.getByRole('button', { name }).click();
     await captureScene(page, name.toLowerCase());
-    await page.getByRole('button', { name: 'Back' }).click();
+    await pressButton(page, 'Back');
   }
 
-  await page.getByRole('button', { name: 'Sign out' }).click();
+  await pressButton(page, 'Sign out');
   await captureScene(page, 'sign-out');
 });

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { listTeamAttendance, listUsers } from '../../app/api/generated';
+import { pressButton } from '../support/controls';
 import { test } from '../support/fixtures';
 import { signInMember } from '../support/Workplace';
 
@@ -43,7 +44,7 @@ test('supervisor', async ({ openPhone, captureScene }) => {
 
 test('guard', async ({ openPhone, captureScene }) => {
   const { page } = await openPhone({ email: 'omar@example.com' });
-  await page.getByRole('button', { name: 'Change gate' }).click();
+  await pressButton(page, /Change gate/);
   await page.getByRole('radio', { name: 'Main gate' }).click();
   await captureScene(page, 'guard');
 });
@@ -57,11 +58,11 @@ test('admin', async ({ openPhone, captureScene }) => {
   await scrollToTop(page, 'Present, last 7 days');
   await captureScene(page, 'admin-trend');
 
-  await page.getByRole('button', { name: 'See all', exact: true }).click();
+  await pressButton(page, 'See all');
   await page.getByRole('heading', { name: 'Today' }).waitFor();
   await captureScene(page, 'activity');
 
-  await page.getByRole('button', { name: 'Back' }).click();
+  await pressButton(page, 'Back');
   await phone.holdRequests('/dashboard');
   await page.getByRole('button', { name: 'All sites' }).click();
   await page.getByRole('radio', { name: 'Hilltop Warehouse' }).click();

@@ -1,3 +1,4 @@
+import { pressButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 import { openPeopleImport, previewRows } from '../support/peopleImport';
 import { createUniqueEmail } from '../support/Workplace';
@@ -26,7 +27,7 @@ test('inviting from a list', async ({ workplace, openPhone, captureScene }) => {
   await page.getByRole('radio', { name: /^New/ }).click();
   await captureScene(page, 'preview-new');
 
-  await page.getByRole('button', { name: 'Invite 3 people' }).click();
+  await pressButton(page, 'Invite 3 people');
   await expect(page.getByText('3 people added')).toBeVisible();
   await captureScene(page, 'result');
 });

@@ -1,8 +1,5 @@
-import { randomUUID } from 'node:crypto';
-
-import { subHours } from 'date-fns';
-
-import { syncPunches } from '../../app/api/generated';
+import { syncPastPunch } from '../support/attendance';
+import { pressButton } from '../support/controls';
 import { test } from '../support/fixtures';
 import { startPunchIn, startPunchOut } from '../support/punch';
 
@@ -14,7 +11,7 @@ test('an online punch', async ({ openPhone, workplace, captureScene }) => {
   await captureScene(page, 'outside');
 
   await phone.updateSettings({ distanceM: 60 });
-  await page.getByRole('button', { name: 'Try again' }).click();
+  await pressButton(page, 'Try again');
   await page.getByText('Inside Harbor Depot').waitFor();
   await captureScene(page, 'ready');
 
@@ -59,27 +56,19 @@ test('without location', async ({ openPhone, workplace, captureScene }) => {
   await page.getByText('Location isn’t allowed').waitFor();
   await captureScene(page, 'location-denied');
 
-  await page.getByRole('button', { name: 'Punch out instead' }).click();
+  await pressButton(page, /Punch out instead/);
   await page.getByText('No punch in to match').waitFor();
   await captureScene(page, 'unverified-missing-in');
 });
 
 test('after an auto punch-out', async ({ openPhone, workplace, captureScene }) => {
-  const { employee, gate } = workplace;
-  const at = subHours(Date.now(), 13).toISOString();
-  await syncPunches({
-    client: employee.client,
-    body: {
-      sentAt: new Date().toISOString(),
-      punches: [{ id: randomUUID(), at, direction: 'in', method: 'qr', qrPayload: gate.qrPayload }],
-    },
-  });
-  const { page } = await openPhone({ email: employee.email, nfcTarget: 'none' });
+  await syncPastPunch(workplace, 'in', 13);
+  const { page } = await openPhone({ email: workplace.employee.email, nfcTarget: 'none' });
   await page.getByRole('tab', { name: 'Punch' }).click();
   await page.getByText('Leaving now, or starting a shift?').waitFor();
   await captureScene(page, 'direction-required');
 
-  await page.getByRole('button', { name: 'Leaving now' }).click();
+  await pressButton(page, 'Leaving now');
   await page.getByText('Ready to scan').waitFor();
   await captureScene(page, 'nfc-waiting');
 });
@@ -95,10 +84,10 @@ test('the offline queue', async ({ openPhone, workplace, captureScene }) => {
 
   await phone.updateSettings({ cameraTarget: 'unknown' });
   await startPunchOut(page);
-  await page.getByRole('button', { name: 'Done' }).click();
+  await pressButton(page, 'Done');
   await captureScene(page, 'home-offline');
 
-  await page.getByRole('button', { name: 'View', exact: true }).click();
+  await pressButton(page, 'View');
   await captureScene(page, 'queue-waiting');
 
   await phone.updateSettings({ isOnline: true });

@@ -1,5 +1,6 @@
 import { addHours, startOfHour } from 'date-fns';
 
+import { fillField, pressButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 import { bookVisit, fillWalkIn, openVisitorsTab } from '../support/visitors';
 
@@ -15,16 +16,16 @@ test('a host’s visitors', async ({ openPhone, captureScene }) => {
     await page.getByRole('button', { name }).click();
     await expect(page.getByText('Phone', { exact: true })).toBeVisible();
     await captureScene(page, scene);
-    await page.getByRole('button', { name: 'Back' }).click();
+    await pressButton(page, 'Back');
   }
 
   await page.getByRole('tab', { name: 'Past' }).click();
   await expect(page.getByRole('heading', { name: 'Yesterday' })).toBeVisible();
   await captureScene(page, 'past');
-  await page.getByRole('button', { name: /^Pierre Laurent/ }).click();
+  await pressButton(page, /^Pierre Laurent/);
   await expect(page.getByText('Rejected by Asha Rao')).toBeVisible();
   await captureScene(page, 'rejected');
-  await page.getByRole('button', { name: 'Back' }).click();
+  await pressButton(page, 'Back');
 
   await phone.updateSettings({ isOnline: false });
   await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
@@ -45,23 +46,23 @@ test('booking a visitor', async ({ workplace, openPhone, captureScene }) => {
   await expect(page.getByRole('button', { name: 'Book a visitor' })).toBeVisible();
   await captureScene(page, 'empty');
 
-  await page.getByRole('button', { name: 'Book a visitor' }).click();
+  await pressButton(page, 'Book a visitor');
   await expect(page.getByRole('button', { name: 'Create pass' })).toBeVisible();
   await captureScene(page, 'form');
-  await page.getByRole('button', { name: 'Add photo' }).click();
+  await pressButton(page, /Add photo/);
   await expect(page.getByRole('button', { name: 'Open Settings' })).toBeVisible();
   await captureScene(page, 'camera-denied');
-  await page.getByRole('button', { name: 'Close' }).click();
+  await pressButton(page, 'Close');
   await expect(page.getByRole('button', { name: 'Open Settings' })).toBeHidden();
   await phone.updateSettings({ cameraPermission: 'granted' });
-  await page.getByRole('button', { name: 'Add photo' }).click();
+  await pressButton(page, /Add photo/);
   await expect(page.getByRole('button', { name: 'Capture' })).toBeEnabled();
   await captureScene(page, 'camera');
-  await page.getByRole('button', { name: 'Capture' }).click();
+  await pressButton(page, 'Capture');
 
-  await page.getByRole('textbox', { name: 'Name', exact: true }).fill('Yuki Mori');
+  await fillField(page, 'Name', 'Yuki Mori');
   await page.getByLabel('End time').fill('09:00');
-  await page.getByRole('button', { name: 'Create pass' }).click();
+  await pressButton(page, 'Create pass');
   await page.getByText('The visit must end after it starts').scrollIntoViewIfNeeded();
   await captureScene(page, 'form-error');
 });
@@ -81,25 +82,25 @@ test('a guard’s visitors', async ({ workplace, openPhone, captureScene }) => {
 
   await fillWalkIn(page, 'Noor Rahman', workplace.employee.fullName);
   await captureScene(page, 'walk-in-form');
-  await page.getByRole('button', { name: 'Ask the host' }).click();
+  await pressButton(page, 'Ask the host');
   await expect(page.getByText('Waiting for Elif Demir')).toBeVisible();
   await captureScene(page, 'walk-in-waiting');
-  await page.getByRole('button', { name: 'Back' }).click();
+  await pressButton(page, 'Back');
 
-  await page.getByRole('button', { name: 'Scan pass' }).click();
+  await pressButton(page, 'Scan pass');
   await phone.presentCode(visit.passCode);
   await expect(page.getByRole('heading', { name: 'Checked in' })).toBeVisible();
   await captureScene(page, 'scan-checked-in');
-  await page.getByRole('button', { name: 'Scan next' }).click();
+  await pressButton(page, 'Scan next');
   await phone.presentCode(laterVisit.passCode);
   await expect(page.getByRole('heading', { name: 'Access denied' })).toBeVisible();
   await captureScene(page, 'scan-not-valid');
-  await page.getByRole('button', { name: 'Scan next' }).click();
-  await page.getByRole('button', { name: 'Back' }).click();
+  await pressButton(page, 'Scan next');
+  await pressButton(page, 'Back');
 
   await expect(page.getByRole('heading', { name: 'Inside now' })).toBeVisible();
   await captureScene(page, 'guard-list');
-  await page.getByRole('button', { name: 'Check out Yuki Mori' }).click();
+  await pressButton(page, 'Check out Yuki Mori');
   await captureScene(page, 'check-out');
 });
 

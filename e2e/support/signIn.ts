@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import type { DevApi } from '../../dev/DevApi';
+import { pressButton } from './controls';
 
 /** Requests a sign-in code in the app, and returns the code from the mail. */
 export async function requestMailedCode(
@@ -9,7 +10,7 @@ export async function requestMailedCode(
   email: string,
 ): Promise<string> {
   await page.getByLabel('Work email').fill(email);
-  await page.getByRole('button', { name: 'Send code' }).click();
+  await pressButton(page, 'Send code');
   await page.getByText('Check your email').waitFor();
 
   const mails = await devApi.listMail(email);

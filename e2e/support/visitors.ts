@@ -8,6 +8,7 @@ import {
   type Visitor,
   type VisitorInput,
 } from '../../app/api/generated';
+import { fillField, pressButton } from './controls';
 import type { Workplace } from './Workplace';
 
 /** Books and approves a visit that the employee hosts, by default from this hour for three. */
@@ -54,14 +55,14 @@ export async function openVisitorsTab(page: Page): Promise<void> {
 }
 
 export async function takeVisitorPhoto(page: Page): Promise<void> {
-  await page.getByRole('button', { name: 'Add photo' }).click();
-  await page.getByRole('button', { name: 'Capture' }).click();
+  await pressButton(page, /Add photo/);
+  await pressButton(page, 'Capture');
 }
 
 export async function fillWalkIn(page: Page, name: string, hostName: string): Promise<void> {
-  await page.getByRole('button', { name: 'Walk-in' }).click();
-  await page.getByRole('textbox', { name: 'Name', exact: true }).fill(name);
+  await pressButton(page, 'Walk-in');
+  await fillField(page, 'Name', name);
   await takeVisitorPhoto(page);
-  await page.getByRole('button', { name: 'Host', exact: true }).click();
+  await pressButton(page, 'Host');
   await page.getByRole('dialog').getByText(hostName).click();
 }
