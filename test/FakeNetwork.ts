@@ -2,7 +2,7 @@ import type { NetworkService, Unsubscribe } from '../app/services';
 import { Emitter } from './Emitter';
 
 export class FakeNetwork implements NetworkService {
-  private online = true;
+  protected online = true;
   private readonly changes = new Emitter<boolean>();
 
   setOnline(isOnline: boolean): void {

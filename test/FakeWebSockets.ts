@@ -1,6 +1,6 @@
 import type { WebSocketConnection, WebSocketFactory, WebSocketHandlers } from '../app/services';
 
-const ABNORMAL_CLOSURE_CODE = 1006;
+export const ABNORMAL_CLOSURE_CODE = 1006;
 
 /** A connection whose server side the test drives with the `emit` methods. */
 export class FakeWebSocket implements WebSocketConnection {

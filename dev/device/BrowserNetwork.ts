@@ -1,39 +1,20 @@
 import { AxiosError, getAdapter, type AxiosAdapter } from 'axios';
 
-import type {
-  NetworkService,
-  Unsubscribe,
-  WebSocketConnection,
-  WebSocketFactory,
-  WebSocketHandlers,
-} from '../../app/services';
+import type { WebSocketConnection, WebSocketFactory, WebSocketHandlers } from '../../app/services';
 import { standardWebSockets } from '../../app/services/standardWebSockets';
-import { Emitter } from '../../test/Emitter';
-
-const ABNORMAL_CLOSURE_CODE = 1006;
+import { FakeNetwork } from '../../test/FakeNetwork';
+import { ABNORMAL_CLOSURE_CODE } from '../../test/FakeWebSockets';
 
 /** The browser's network behind a switch: while offline, requests and WebSockets really fail. */
-export class BrowserNetwork implements NetworkService, WebSocketFactory {
-  private online = true;
-  private readonly changes = new Emitter<boolean>();
-
+export class BrowserNetwork extends FakeNetwork implements WebSocketFactory {
   readonly adapter: AxiosAdapter = async (config) => {
     if (!this.online) throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
     return getAdapter('xhr')(config);
   };
 
-  setOnline(isOnline: boolean): void {
-    if (isOnline === this.online) return;
-    this.online = isOnline;
-    this.changes.emit(isOnline);
-  }
-
-  async isOnline(): Promise<boolean> {
-    return this.online;
-  }
-
-  onChange(listener: (isOnline: boolean) => void): Unsubscribe {
-    return this.changes.subscribe(listener);
+  /** Emits only on a change, since each event closes the open WebSockets. */
+  override setOnline(isOnline: boolean): void {
+    if (isOnline !== this.online) super.setOnline(isOnline);
   }
 
   connect(url: string, handlers: WebSocketHandlers): WebSocketConnection {
