@@ -1,4 +1,4 @@
-import type { Browser, Page } from '@playwright/test';
+import type { Browser, Page, Route } from '@playwright/test';
 
 import { SESSION_TOKEN_KEY } from '../../app/store/sessionStore';
 import type { DevApi } from '../../dev/DevApi';
@@ -7,18 +7,23 @@ import { getStorageKeys } from '../../dev/device/storageKeys';
 import { getServerUrls } from './serverUrls';
 
 export const PHONE_VIEWPORT = { width: 390, height: 844 };
+const UUID_PATTERN = /[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}/g;
 
 export interface PhoneOptions extends Partial<DeviceSettings> {
   /** Starts signed in as this user, at the first gate of their organization. */
   email?: string;
+  /** Applies `holdRequests` to this path before the app starts. */
+  heldPathPrefix?: string;
 }
 
 /** The preview in a browser context of its own, which is one simulated phone. */
 export class Phone {
+  private readonly heldRoutes: Route[] = [];
+
   private constructor(readonly page: Page) {}
 
   static async create(browser: Browser, devApi: DevApi, options: PhoneOptions): Promise<Phone> {
-    const { email, ...settings } = options;
+    const { email, heldPathPrefix, ...settings } = options;
     const storageKeys = getStorageKeys();
     const [gate = null] = await devApi.listGates(email ?? '');
     const localStorage = [
@@ -37,7 +42,9 @@ export class Phone {
         origins: [{ origin: getServerUrls().previewUrl, localStorage }],
       },
     });
-    return new Phone(await context.newPage());
+    const phone = new Phone(await context.newPage());
+    if (heldPathPrefix !== undefined) await phone.holdRequests(heldPathPrefix);
+    return phone;
   }
 
   /** Starts the app, or kills and restarts it. Storage and settings are kept. */
@@ -63,7 +70,12 @@ export class Phone {
 
   /** Leaves requests whose path starts with `pathPrefix` unanswered. */
   async holdRequests(pathPrefix: string): Promise<void> {
-    await this.page.route(matchApiPath(pathPrefix), () => {});
+    await this.page.route(matchApiPath(pathPrefix), (route) => this.heldRoutes.push(route));
+  }
+
+  /** Answers the requests that `holdRequests` has held so far as a failing proxy would. */
+  async failHeldRequests(): Promise<void> {
+    await Promise.all(this.heldRoutes.splice(0).map((route) => route.fulfill({ status: 500 })));
   }
 
   /** Answers requests whose path starts with `pathPrefix` as a failing proxy would. */
@@ -71,12 +83,19 @@ export class Phone {
     await this.page.route(matchApiPath(pathPrefix), (route) => route.fulfill({ status: 500 }));
   }
 
-  /** Undoes `holdRequests` and `failRequests` for later requests. */
+  /** Answers requests whose path starts with `pathPrefix` with `json`. */
+  async stubRequests(pathPrefix: string, json: unknown): Promise<void> {
+    await this.page.route(matchApiPath(pathPrefix), (route) => route.fulfill({ json }));
+  }
+
+  /** Undoes `holdRequests`, `failRequests` and `stubRequests` for later requests. */
   async restoreRequests(): Promise<void> {
     await this.page.unrouteAll({ behavior: 'ignoreErrors' });
   }
 }
 
+/** `{id}` in `pathPrefix` matches any UUID. */
 function matchApiPath(pathPrefix: string): (url: URL) => boolean {
-  return (url) => url.href.startsWith(getServerUrls().apiUrl + pathPrefix);
+  return (url) =>
+    url.href.replace(UUID_PATTERN, '{id}').startsWith(getServerUrls().apiUrl + pathPrefix);
 }

@@ -3,7 +3,7 @@ import path from 'node:path';
 
 import { DevApi } from '../../dev/DevApi';
 import { Phone, type PhoneOptions } from './Phone';
-import { inspectScene } from './scenes';
+import { auditScene, saveScene } from './scenes';
 import { getServerUrls } from './serverUrls';
 import { createWorkplace, type Workplace } from './Workplace';
 
@@ -16,7 +16,7 @@ interface Fixtures {
   workplace: Workplace;
   /** Launches the app on a new phone. An uncaught exception in it fails the test. */
   openPhone: (options?: PhoneOptions) => Promise<Phone>;
-  /** Records the state that `page` shows now as the scene `name`. */
+  /** Saves what `page` shows as the scene `name` with `savesScreenshots`, and audits it without. */
   captureScene: (page: Page, name: string) => Promise<void>;
 }
 
@@ -45,7 +45,7 @@ export const test = baseTest.extend<Fixtures & SceneOptions>({
   captureScene: ({ savesScreenshots }, provide, { file }) => {
     const outputDirectory = path.join('screenshots', path.basename(file, '.scenes.ts'));
     return provide((page, name) =>
-      inspectScene(page, name, savesScreenshots ? outputDirectory : undefined),
+      savesScreenshots ? saveScene(page, path.join(outputDirectory, name)) : auditScene(page, name),
     );
   },
 });

@@ -23,26 +23,34 @@ async function listSeriousViolations(page: Page): Promise<string[]> {
     .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html} ${node.failureSummary}`));
 }
 
-async function saveScreenshots(page: Page, pathPrefix: string): Promise<void> {
-  for (const viewport of [SMALL_PHONE_VIEWPORT, PHONE_VIEWPORT]) {
-    await page.setViewportSize(viewport);
-    await waitForLayout(page);
-    await page.screenshot({ path: `${pathPrefix}.${viewport.width}.png` });
-  }
-}
-
-/** Audits `page` with axe-core in both themes, and saves screenshots if given a directory. */
-export async function inspectScene(
+/** Calls `inspectPage` in the dark and then the light theme, which stays applied. */
+async function visitColorSchemes(
   page: Page,
-  name: string,
-  outputDirectory: string | undefined,
+  inspectPage: (colorScheme: string) => Promise<void>,
 ): Promise<void> {
   await page.waitForTimeout(ANIMATION_DURATION_MS);
   for (const colorScheme of ['dark', 'light'] as const) {
     await page.emulateMedia({ colorScheme });
+    await inspectPage(colorScheme);
+  }
+}
+
+/** Fails the test if axe-core finds a serious violation on `page` in either theme. */
+export async function auditScene(page: Page, name: string): Promise<void> {
+  await visitColorSchemes(page, async (colorScheme) => {
     await waitForLayout(page);
-    if (outputDirectory) await saveScreenshots(page, `${outputDirectory}/${name}.${colorScheme}`);
     const violations = await listSeriousViolations(page);
     expect.soft(violations, `accessibility of scene ${name}, ${colorScheme}`).toEqual([]);
-  }
+  });
+}
+
+/** Writes `<pathPrefix>.<theme>.<width>.png` for both themes and both phone sizes. */
+export async function saveScene(page: Page, pathPrefix: string): Promise<void> {
+  await visitColorSchemes(page, async (colorScheme) => {
+    for (const viewport of [SMALL_PHONE_VIEWPORT, PHONE_VIEWPORT]) {
+      await page.setViewportSize(viewport);
+      await waitForLayout(page);
+      await page.screenshot({ path: `${pathPrefix}.${colorScheme}.${viewport.width}.png` });
+    }
+  });
 }
