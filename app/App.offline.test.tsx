@@ -1,7 +1,8 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { emitAppState } from '../test/emitAppState';
 import { FakePunchServer } from '../test/FakePunchServer';
+import { pressOption } from '../test/fillField';
 import { createServicesAtGate, GATE_TAG_ID } from '../test/fixtures/punch';
 import { pressButton } from '../test/pressButton';
 import { openTab, renderApp } from '../test/renderApp';
@@ -142,7 +143,7 @@ it.each([
   services.nfc.tagId = null;
   services.camera.code = null;
   services.beacons.beacon = null;
-  fireEvent.press(screen.getByRole('tab', { name: label }));
+  await pressOption('tab', label);
   await pressButton('Punch in');
   await waitFor(() => expect(services[service]).toHaveProperty(flag, true));
 

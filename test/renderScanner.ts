@@ -1,23 +1,16 @@
 import { act, waitFor } from '@testing-library/react-native';
 
-import { listSites, scanCard, type Site } from '../app/api/generated';
+import { listSites, scanCard } from '../app/api/generated';
 import { ScannerScreen } from '../app/screens/scanner/ScannerScreen';
 import { FakeApi } from './FakeApi';
 import { buildCardHolder } from './fixtures/cards';
+import { buildSite } from './fixtures/sites';
 import type { PhoneOptions } from './preparePhone';
 import { renderScreen, type RenderedScreen } from './renderScreen';
 
 export const CARD_PAYLOAD = 'lintel:card:610284537740:46119246';
 
-export const guardedSite: Site = {
-  id: 'site-riverside',
-  name: 'Riverside Plant',
-  lat: 0,
-  lng: 0,
-  radiusM: 150,
-  archived: false,
-  gates: [{ id: 'gate-main', name: 'Main gate' }],
-};
+export const guardedSite = buildSite();
 
 export const cardVerdict = {
   at: '2026-03-09T11:20:00Z',

@@ -1,7 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createFakeServices } from '../../../test/createFakeServices';
 import { createPunchQueue } from '../../../test/createPunchQueue';
+import { pressOption } from '../../../test/fillField';
 import { buildQueuedPunch } from '../../../test/fixtures/punch';
 import { pressButton } from '../../../test/pressButton';
 import { renderScreen } from '../../../test/renderScreen';
@@ -44,7 +45,7 @@ it('shows in the profile who receives the requests of the user', async () => {
 
 it('keeps the chosen appearance after a restart', async () => {
   const { services } = await renderScreen(AppearanceScreen);
-  fireEvent.press(screen.getByRole('radio', { name: 'Dark' }));
+  await pressOption('radio', 'Dark');
   screen.unmount();
 
   await renderScreen(AppearanceScreen, { services });

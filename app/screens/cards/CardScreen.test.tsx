@@ -1,6 +1,7 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { FakeApi } from '../../../test/FakeApi';
+import { pressOption } from '../../../test/fillField';
 import { buildCard, buildCardScan } from '../../../test/fixtures/cards';
 import { pressButton } from '../../../test/pressButton';
 import { renderScreen } from '../../../test/renderScreen';
@@ -53,7 +54,7 @@ it('says what each revocation reason does', async () => {
 it('revokes with the chosen reason', async () => {
   const { api } = await renderCard(createApi());
   await pressButton('Revoke');
-  await fireEventAsync.press(screen.getByRole('radio', { name: /Something else/ }));
+  await pressOption('radio', /Something else/);
 
   await pressButton('Revoke card');
 

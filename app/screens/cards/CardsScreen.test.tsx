@@ -1,6 +1,7 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { FakeApi } from '../../../test/FakeApi';
+import { fillField, pressOption } from '../../../test/fillField';
 import { buildCard } from '../../../test/fixtures/cards';
 import { pressButton } from '../../../test/pressButton';
 import { renderScreen } from '../../../test/renderScreen';
@@ -34,10 +35,6 @@ function renderCards(cards = [activeCard, revokedCard]) {
   return renderScreen(CardsScreen, { api, user: { roles: ['admin'] } });
 }
 
-async function selectTab(name: string) {
-  await fireEventAsync.press(await screen.findByRole('tab', { name }));
-}
-
 it('opens a card from the list of active ones', async () => {
   const { navigations } = await renderCards();
 
@@ -49,7 +46,7 @@ it('opens a card from the list of active ones', async () => {
 it('filters by status', async () => {
   await renderCards();
 
-  await selectTab('Revoked');
+  await pressOption('tab', 'Revoked');
 
   expect(await screen.findByText('•••• 7740 · Revoked 9 Mar 2026')).toBeOnTheScreen();
   expect(screen.queryByText('Daniel Kim')).toBeNull();
@@ -58,14 +55,14 @@ it('filters by status', async () => {
 it('says so when a search matches nobody', async () => {
   await renderCards();
 
-  await fireEventAsync.changeText(screen.getByPlaceholderText(/Search by name/), 'Zed');
+  await fillField('Search', 'Zed');
 
   expect(await screen.findByText('No matches')).toBeOnTheScreen();
 });
 
 it('starts a card for a person who has none', async () => {
   const { navigations } = await renderCards();
-  await selectTab('No card 12');
+  await pressOption('tab', 'No card 12');
 
   await pressButton('Issue a card to Ivy Chen');
 

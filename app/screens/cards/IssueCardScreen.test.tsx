@@ -1,6 +1,7 @@
-import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { FakeApi } from '../../../test/FakeApi';
+import { fillField, pressOption } from '../../../test/fillField';
 import { buildUser } from '../../../test/fixtures/account';
 import { buildCard } from '../../../test/fixtures/cards';
 import { pressButton } from '../../../test/pressButton';
@@ -37,8 +38,8 @@ function renderForm(params?: object, activeCards: Card[] = []) {
 it('issues a card to the chosen person with the chosen expiry', async () => {
   const { api, isClosed } = await renderForm();
   await pressButton(/Person/);
-  await fireEventAsync.press(await screen.findByRole('radio', { name: /Daniel Kim/ }));
-  await fireEventAsync.changeText(screen.getByLabelText('Valid until'), '2030-06-30');
+  await pressOption('radio', /Daniel Kim/);
+  await fillField('Valid until', '2030-06-30');
 
   await pressButton('Issue card');
 
@@ -60,7 +61,7 @@ it('asks for a person before sending', async () => {
 
 it('issues cards to everyone without one', async () => {
   const { api, isClosed } = await renderForm();
-  await fireEventAsync.press(screen.getByRole('radio', { name: /Everyone without a card/ }));
+  await pressOption('radio', /Everyone without a card/);
 
   await pressButton('Issue cards');
 

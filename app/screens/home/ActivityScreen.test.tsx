@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { FakeApi } from '../../../test/FakeApi';
+import { pressOption } from '../../../test/fillField';
 import { buildActivityItem, buildPunchActivity } from '../../../test/fixtures/dashboard';
 import { buildPunchOverview, PUNCH_SITE } from '../../../test/fixtures/punch';
 import { pressButton } from '../../../test/pressButton';
@@ -64,7 +65,7 @@ it('does not offer a guard the card behind a denial', async () => {
 it('filters by kind', async () => {
   await renderActivity();
 
-  fireEvent.press(screen.getByRole('radio', { name: 'Denied' }));
+  await pressOption('radio', 'Denied');
 
   expect(await screen.findByText('Leo Santos was denied')).toBeOnTheScreen();
   expect(screen.queryByText('Daniel Kim punched in')).not.toBeOnTheScreen();

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { FakeApi } from '../../../test/FakeApi';
+import { pressOption } from '../../../test/fillField';
 import { buildAccessEvent } from '../../../test/fixtures/attendance';
 import { buildDashboard, buildPersonalSummary } from '../../../test/fixtures/dashboard';
 import {
@@ -100,7 +101,7 @@ it('narrows the counts and their lists to the chosen site', async () => {
   fireEvent.press(screen.getByText('All sites'));
   api.setResponse(getDashboard, buildDashboard(['admin'], { onSiteCount: 90 }));
 
-  fireEvent.press(await screen.findByRole('radio', { name: site.name }));
+  await pressOption('radio', site.name);
   fireEvent.press(await screen.findByLabelText('On site now: 90'));
 
   expect(api.getRequests(getDashboard).at(-1)?.query).toEqual({ siteId: site.id });

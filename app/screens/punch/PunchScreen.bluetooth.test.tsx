@@ -1,13 +1,14 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { emitAppState } from '../../../test/emitAppState';
+import { pressOption } from '../../../test/fillField';
 import { GATE_BEACON } from '../../../test/fixtures/punch';
 import { pressButton } from '../../../test/pressButton';
 import { renderPunchScreen } from '../../../test/renderPunchScreen';
 import { createPunch } from '../../api/generated';
 
 async function startSearch() {
-  fireEvent.press(screen.getByRole('tab', { name: 'Nearby' }));
+  await pressOption('tab', 'Nearby');
   await pressButton('Punch in');
 }
 

@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { FakePunchServer } from '../../../test/FakePunchServer';
+import { pressOption } from '../../../test/fillField';
 import {
   buildPunchedInOverview,
   buildPunchOverview,
@@ -80,7 +81,7 @@ describe('NFC', () => {
 
 describe('QR', () => {
   async function startScan() {
-    fireEvent.press(screen.getByRole('tab', { name: 'Scan QR' }));
+    await pressOption('tab', 'Scan QR');
     await pressButton('Punch in');
   }
 
@@ -125,7 +126,7 @@ describe('QR', () => {
 
   it('remembers the method after a restart', async () => {
     const { services } = await renderPunchScreen();
-    fireEvent.press(screen.getByRole('tab', { name: 'Scan QR' }));
+    await pressOption('tab', 'Scan QR');
     screen.unmount();
 
     await renderPunchScreen({ services });

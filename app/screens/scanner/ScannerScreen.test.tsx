@@ -1,7 +1,8 @@
-import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeServices } from '../../../test/createFakeServices';
 import { FakeApi } from '../../../test/FakeApi';
+import { fillField, pressOption } from '../../../test/fillField';
 import { pressButton } from '../../../test/pressButton';
 import { CARD_PAYLOAD, guardedSite, renderScanner } from '../../../test/renderScanner';
 import { listSites, scanCard } from '../../api/generated';
@@ -15,8 +16,8 @@ async function getGrantedRequest(api: FakeApi) {
 
 async function typeCardCode(cardNumber: string, totpCode: string) {
   await pressButton('Type code');
-  await fireEventAsync.changeText(screen.getByLabelText('Card number'), cardNumber);
-  await fireEventAsync.changeText(screen.getByLabelText('Current code'), totpCode);
+  await fillField('Card number', cardNumber);
+  await fillField('Current code', totpCode);
   await pressButton('Check card');
 }
 
@@ -29,7 +30,7 @@ describe('gate', () => {
   async function chooseDockGate() {
     const api = createApiWithGates('Main gate', 'Dock gate');
     const { services } = await renderScanner({ api });
-    await fireEventAsync.press(await screen.findByRole('radio', { name: /Dock gate/ }));
+    await pressOption('radio', /Dock gate/);
     await screen.unmountAsync();
     return { api, services };
   }
@@ -78,7 +79,7 @@ describe('direction selector', () => {
     ['Verify only', { verifyOnly: true }],
   ])('keeps %s for the next scan', async (name, expected) => {
     const { api, scanCode } = await renderScanner();
-    await fireEventAsync.press(await screen.findByRole('tab', { name }));
+    await pressOption('tab', name);
     await scanCode(CARD_PAYLOAD);
     await pressButton('Scan next');
 

@@ -1,6 +1,7 @@
-import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { FakeApi } from '../../../test/FakeApi';
+import { fillField, pressOption } from '../../../test/fillField';
 import { pressButton } from '../../../test/pressButton';
 import { renderScreen } from '../../../test/renderScreen';
 import {
@@ -31,8 +32,8 @@ function renderTimesheets(items = [timesheet]) {
 
 async function choosePeriod(from: string, to: string) {
   await pressButton('Change dates');
-  await fireEventAsync.changeText(screen.getByLabelText('First day'), from);
-  await fireEventAsync.changeText(screen.getByLabelText('Last day'), to);
+  await fillField('First day', from);
+  await fillField('Last day', to);
   await pressButton('Show timesheets');
 }
 
@@ -78,7 +79,7 @@ it('opens the download link of the chosen period and layout', async () => {
   const { api, services } = await renderTimesheets();
   await choosePeriod('2026-03-01', '2026-03-15');
   await pressButton('Download CSV');
-  await fireEventAsync.press(screen.getByRole('radio', { name: /By day/ }));
+  await pressOption('radio', /By day/);
 
   await pressButton('Download');
 

@@ -1,7 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { FakeApi } from '../../../test/FakeApi';
+import { fillField, pressOption } from '../../../test/fillField';
 import { buildVisitor } from '../../../test/fixtures/visitors';
+import { pressButton } from '../../../test/pressButton';
 import { renderScreen } from '../../../test/renderScreen';
 import { createVisitorEvent, listVisitors, type Visitor } from '../../api/generated';
 import { VisitorListScreen, VisitorsScreen } from './VisitorsScreen';
@@ -45,7 +47,7 @@ it('loads the chosen view', async () => {
   await renderScreen(VisitorsScreen, { api });
   await screen.findByText('Nothing yet');
 
-  fireEvent.press(screen.getByRole('tab', { name: 'Upcoming' }));
+  await pressOption('tab', 'Upcoming');
 
   expect(await screen.findByText('Yuki Mori')).toBeOnTheScreen();
 });
@@ -54,7 +56,7 @@ it('searches on the server', async () => {
   const api = createApi();
   await renderScreen(VisitorsScreen, { api });
 
-  fireEvent.changeText(screen.getByLabelText('Search'), ' vogel ');
+  await fillField('Search', ' vogel ');
 
   expect(await screen.findByText('No matches')).toBeOnTheScreen();
   expect(api.getRequests(listVisitors).at(-1)?.query).toEqual({ view: 'today', search: 'vogel' });
@@ -63,7 +65,7 @@ it('searches on the server', async () => {
 it('opens a visit', async () => {
   const { navigations } = await renderScreen(VisitorsScreen, { api: createApi(buildVisitor()) });
 
-  fireEvent.press(await screen.findByRole('button', { name: /Yuki Mori/ }));
+  await pressButton(/Yuki Mori/);
 
   expect(navigations).toEqual([{ name: 'Visitor', params: { visitorId: 'visitor-yuki' } }]);
 });
@@ -71,7 +73,7 @@ it('opens a visit', async () => {
 it('offers to book a visitor when there are none', async () => {
   const { navigations } = await renderScreen(VisitorsScreen, { api: createApi() });
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Book a visitor' }));
+  await pressButton('Book a visitor');
 
   expect(navigations).toEqual([{ name: 'VisitorForm' }]);
 });
@@ -91,10 +93,10 @@ it('checks a visitor out from the list', async () => {
   const checkedOut: Visitor = { ...insideVisitor, status: 'checkedOut', canCheckOut: false };
   const api = createApi(insideVisitor).setResponse(createVisitorEvent, checkedOut);
   await renderScreen(VisitorsScreen, { api });
-  fireEvent.press(await screen.findByRole('button', { name: 'Check out Lena Vogel' }));
+  await pressButton('Check out Lena Vogel');
   api.setResponse(listVisitors, { items: [checkedOut] });
 
-  fireEvent.press(screen.getByRole('button', { name: 'Check out' }));
+  await pressButton('Check out');
 
   expect(await screen.findByText('Checked out')).toBeOnTheScreen();
   expect(api.getRequests(createVisitorEvent)).toMatchObject([
@@ -109,7 +111,7 @@ it('lets a guard start a walk-in', async () => {
   });
   await screen.findByText('Nothing yet');
 
-  fireEvent.press(screen.getByRole('button', { name: 'Walk-in' }));
+  await pressButton('Walk-in');
 
   expect(navigations).toEqual([{ name: 'VisitorForm', params: { walkIn: true } }]);
 });

@@ -1,6 +1,7 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { FakeApi } from '../../../../test/FakeApi';
+import { fillField, pressOption } from '../../../../test/fillField';
 import { buildVisitor } from '../../../../test/fixtures/visitors';
 import { pressButton } from '../../../../test/pressButton';
 import { renderScanner } from '../../../../test/renderScanner';
@@ -26,8 +27,8 @@ async function scanPass(api: FakeApi) {
 async function typePassCode(api: FakeApi, passCode: string) {
   await renderScanner({ api });
   await pressButton('Type code');
-  await fireEventAsync.press(screen.getByRole('tab', { name: 'Visitor pass' }));
-  await fireEventAsync.changeText(screen.getByLabelText('Pass code'), passCode);
+  await pressOption('tab', 'Visitor pass');
+  await fillField('Pass code', passCode);
   await pressButton('Check pass');
 }
 
