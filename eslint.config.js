@@ -44,7 +44,7 @@ const entryPointZones = [
 const testFiles = ['**/*.test.{ts,tsx}', 'e2e/**/*.{spec,scenes}.ts'];
 
 module.exports = defineConfig([
-  globalIgnores(['app/api/generated', '.cache', '**/.expo', 'dist', 'test-results']),
+  globalIgnores(['app/api/generated', '**/.cache', '**/.expo', 'dist', 'test-results']),
   expoConfig,
   {
     files: ['**/*.js'],

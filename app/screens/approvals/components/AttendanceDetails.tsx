@@ -6,7 +6,7 @@ import { Banner, Icon, Text, Touchable } from '../../../components';
 import { useAppNavigation } from '../../../hooks/navigation';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { reviewReasonLabels } from '../../../utils/attendanceLabels';
-import { formatDuration, joinDetails, type Formatter } from '../../../utils/format';
+import { formatDuration, type Formatter } from '../../../utils/format';
 import { DetailPanel, DetailValue } from './DetailPanel';
 
 export function AttendanceDetails({ request }: { request: AttendanceRequest }): ReactElement {
