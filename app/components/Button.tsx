@@ -92,7 +92,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
   },
   compact: { minHeight: sizes.touchTarget, gap: spacing.xs, paddingHorizontal: spacing.md },
-  fill: { flex: 1 },
+  fill: { flex: 1, paddingHorizontal: spacing.xs },
   disabled: { opacity: opacities.disabled },
   label: { flexShrink: 1 },
 });

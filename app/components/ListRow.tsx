@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsNarrowWindow } from '../hooks/useIsNarrowWindow';
 import { spacing, type ColorName } from '../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -43,6 +44,7 @@ export function ListRow({
   showsChevron = Boolean(onPress) && !trailing,
   'aria-label': accessibleName,
 }: ListRowProps): ReactElement {
+  const rowStyle = [styles.row, useIsNarrowWindow() && styles.narrowRow];
   const content = (
     <>
       {leading}
@@ -66,9 +68,9 @@ export function ListRow({
       {showsChevron && <Icon name="chevron-forward" size={18} />}
     </>
   );
-  if (!onPress) return <View style={styles.row}>{content}</View>;
+  if (!onPress) return <View style={rowStyle}>{content}</View>;
   return (
-    <Touchable aria-label={accessibleName} onPress={() => onPress()} style={styles.row}>
+    <Touchable aria-label={accessibleName} onPress={() => onPress()} style={rowStyle}>
       {content}
     </Touchable>
   );
@@ -82,6 +84,7 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingVertical: 11,
   },
+  narrowRow: { gap: spacing.sm },
   text: { flex: 1 },
   value: { maxWidth: '40%' },
 });

@@ -35,13 +35,12 @@ export function PhotoField({ control }: { control: VisitorFormControl }): ReactE
             style={styles.preview}
           />
         ) : (
-          <IconCircle icon="person-outline" tone="info" size={PREVIEW_SIZE} />
+          <IconCircle icon="camera-outline" tone="info" size={PREVIEW_SIZE} />
         )}
         <Button
           compact
           fill
           variant="secondary"
-          icon="camera-outline"
           label={photo ? 'Retake' : 'Add photo (optional)'}
           onPress={() => setIsCameraOpen(true)}
         />
