@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { useAppNavigation } from '../hooks/navigation';
 import { useCurrentUser } from '../hooks/useCurrentUser';
 import { useGuardGate } from '../hooks/useGuardGate';
 import { ChoiceSheet } from './ChoiceSheet';
@@ -27,22 +28,30 @@ export function GateSheet(sheetProps: GateSheetProps): ReactElement {
       onChoose={({ value }) => chooseGate(value)}
     >
       {!sitesQuery.data && <QueryFallback query={sitesQuery} />}
-      {sitesQuery.data && gates.length === 0 && <NoGatesState />}
+      {sitesQuery.data && gates.length === 0 && <NoGatesState onNavigate={sheetProps.onClose} />}
     </ChoiceSheet>
   );
 }
 
-export function NoGatesState(): ReactElement {
+export function NoGatesState({ onNavigate }: { onNavigate?: () => void }): ReactElement {
+  const navigation = useAppNavigation();
   const { isAdmin } = useCurrentUser();
+
+  function openSites(): void {
+    onNavigate?.();
+    navigation.navigate('Sites');
+  }
+
   return (
     <EmptyState
       icon="business-outline"
       title="No gates yet"
       message={
         isAdmin
-          ? 'Add a gate under More, in Sites and gates.'
+          ? 'Scans and vehicles are recorded at a gate. Add a site and its first gate.'
           : 'Ask your admin to assign you to a site that has a gate.'
       }
+      action={isAdmin ? { label: 'Set up a gate', onPress: openSites } : undefined}
     />
   );
 }
