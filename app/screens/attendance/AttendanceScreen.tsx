@@ -9,9 +9,9 @@ import {
   IconCircle,
   ListCard,
   ListRow,
-  ListSkeleton,
-  QueryView,
+  QueryFallback,
   Screen,
+  StaleDataBanner,
   StatusPill,
   TextLink,
 } from '../../components';
@@ -36,6 +36,7 @@ export function AttendanceScreen({ route, navigation }: ScreenProps<'Attendance'
     // Keeps the member's name in the header while another month loads.
     placeholderData: keepPreviousData,
   });
+  const month = query.isPlaceholderData ? undefined : query.data;
   const openDay = (date: string): void => navigation.navigate('AttendanceDay', { date, userId });
 
   return (
@@ -55,10 +56,11 @@ export function AttendanceScreen({ route, navigation }: ScreenProps<'Attendance'
         />
       }
     >
+      <StaleDataBanner query={query} />
       <MonthCard
         monthStart={monthStart}
         today={today}
-        month={query.isPlaceholderData ? undefined : query.data}
+        month={month}
         onChangeMonth={setMonthStart}
         onOpenDay={openDay}
       />
@@ -71,14 +73,10 @@ export function AttendanceScreen({ route, navigation }: ScreenProps<'Attendance'
           />
         </ListCard>
       )}
-      {query.isPlaceholderData ? (
-        <ListSkeleton />
+      {month ? (
+        <DayList days={month.items.filter(({ date }) => date <= today)} onOpenDay={openDay} />
       ) : (
-        <QueryView query={query}>
-          {({ items }) => (
-            <DayList days={items.filter(({ date }) => date <= today)} onOpenDay={openDay} />
-          )}
-        </QueryView>
+        <QueryFallback query={query} />
       )}
     </Screen>
   );
