@@ -80,10 +80,10 @@ test('a holiday that an admin adds costs no leave', async ({ workplace, openPhon
   const { page } = await openPhone({ email: workplace.admin.email });
   await openMoreRow(page, 'Leave');
   await pressButton(page, 'Holidays');
-  await pressButton(page, 'Add holiday');
+  await pressButton(page, 'Add a holiday');
   await fillField(page, 'Name', 'Harbor Day');
   await fillField(page, 'Date', getLeaveDate(1));
-  await pressButton(page, 'Save holiday');
+  await pressButton(page, 'Add holiday');
   await page.getByRole('button', { name: 'Remove Harbor Day' }).waitFor();
 
   await pressButton(page, 'Back');

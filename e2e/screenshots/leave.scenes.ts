@@ -112,7 +112,7 @@ test('holidays', async ({ openPhone, captureScene }) => {
   await page.getByText('Holidays that an admin adds').waitFor();
   await captureScene(page, 'holidays-empty');
 
+  await pressButton(page, 'Add a holiday');
   await pressButton(page, 'Add holiday');
-  await pressButton(page, 'Save holiday');
   await captureScene(page, 'holiday-form-errors');
 });

@@ -34,7 +34,7 @@ test('reading the gate', async ({ openPhone, workplace, captureScene }) => {
 
   await phone.updateSettings({ cameraPermission: 'denied' });
   await startPunchIn(page, 'Scan QR');
-  await page.getByText('Allow the camera').waitFor();
+  await page.getByText('Camera access is off').waitFor();
   await captureScene(page, 'camera-denied');
   await cancelButton.click();
 

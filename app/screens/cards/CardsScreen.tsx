@@ -22,6 +22,7 @@ export function CardsScreen({ navigation }: ScreenProps<'Cards'>): ReactElement 
       }
       headerBottom={
         <>
+          <SearchField placeholder="Search by name or card number" onSearch={setSearch} />
           <SegmentedControl
             label="Card status"
             options={[
@@ -33,7 +34,6 @@ export function CardsScreen({ navigation }: ScreenProps<'Cards'>): ReactElement 
             value={view}
             onChange={setView}
           />
-          <SearchField placeholder="Search by name or card number" onSearch={setSearch} />
         </>
       }
     >

@@ -11,7 +11,7 @@ async function submitHoliday(api) {
   const rendered = await renderScreen(HolidayFormScreen, { api });
   await fillField('Name', 'New Year’s Day');
   await fillField('Date', '2028-01-01');
-  await pressButton('Save holiday');
+  await pressButton('Add holiday');
   return rendered;
 }
 

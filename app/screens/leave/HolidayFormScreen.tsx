@@ -29,9 +29,9 @@ export function HolidayFormScreen({ navigation }: ScreenProps<'HolidayForm'>): R
 
   return (
     <FormScreen
-      title="New holiday"
+      title="Add a holiday"
       form={form}
-      submitLabel="Save holiday"
+      submitLabel="Add holiday"
       onSubmit={(values) => createHoliday({ body: { id: requestId, ...values } })}
       onSuccess={({ data }) => showHoliday(data)}
     >

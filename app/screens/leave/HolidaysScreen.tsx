@@ -20,7 +20,13 @@ export function HolidaysScreen({ route, navigation }: ScreenProps<'Holidays'>): 
       title="Holidays"
       onRefresh={query.refetch}
       footer={
-        isAdmin && <Button label="Add holiday" onPress={() => navigation.navigate('HolidayForm')} />
+        isAdmin && (
+          <Button
+            icon="add"
+            label="Add a holiday"
+            onPress={() => navigation.navigate('HolidayForm')}
+          />
+        )
       }
     >
       <Card>

@@ -68,7 +68,7 @@ export function PeopleScreen({ navigation }: ScreenProps<'People'>): ReactElemen
       }
       headerBottom={
         <>
-          <SearchField placeholder="Name or email" onSearch={setSearch} />
+          <SearchField placeholder="Search by name or email" onSearch={setSearch} />
           <FilterChips
             label="Show"
             options={filters}

@@ -62,7 +62,9 @@ export function SitesScreen({ navigation }: ScreenProps<'Sites'>): ReactElement 
       title="Sites and gates"
       onRefresh={query.refetch}
       headerRight={<Button compact icon="add" label="Add" onPress={openSiteForm} />}
-      headerBottom={isSearchable && <SearchField placeholder="Site name" onSearch={setSearch} />}
+      headerBottom={
+        isSearchable && <SearchField placeholder="Search by name" onSearch={setSearch} />
+      }
     >
       <QueryView query={query}>{({ items }) => renderSites(items)}</QueryView>
     </Screen>

@@ -31,13 +31,13 @@ export function TimesheetsScreen(): ReactElement {
       scrollable={false}
       headerBottom={
         <>
+          <SearchField placeholder="Search by name" onSearch={setSearch} />
           <SegmentedControl
             label="Period"
             options={periodOptions}
             value={isPreset ? selection : 'custom'}
             onChange={(value) => (value === 'custom' ? openPeriodSheet() : setSelection(value))}
           />
-          <SearchField placeholder="Search by name" onSearch={setSearch} />
         </>
       }
       footer={

@@ -10,7 +10,7 @@ export function VisitorFormScreen({ route, navigation }: ScreenProps<'VisitorFor
   const { user, isAdmin } = useCurrentUser();
   const { gate, sitesQuery } = useGuardGate();
   const isWalkIn = route.params?.walkIn ?? false;
-  const title = isWalkIn ? 'Walk-in visitor' : 'New visitor';
+  const title = isWalkIn ? 'Walk-in visitor' : 'Invite a visitor';
   const sites = (sitesQuery.data?.items ?? []).filter(
     (site) => !isWalkIn || isAdmin || user.siteIds.includes(site.id),
   );

@@ -1,19 +1,10 @@
-import type { Visitor, VisitorStatus, VisitorView } from '../../api/generated';
+import type { Visitor, VisitorView } from '../../api/generated';
 import type { StatusAppearance } from '../../components';
+import { visitorStatusAppearances } from '../../components/visitorStatusAppearances';
 import { formatDate, type Formatter } from '../../utils/format';
 
-const statusAppearances: Record<VisitorStatus, StatusAppearance> = {
-  pending: { label: 'Pending', tone: 'warning' },
-  approved: { label: 'Approved', tone: 'info' },
-  rejected: { label: 'Rejected', tone: 'danger' },
-  cancelled: { label: 'Cancelled', tone: 'neutral' },
-  checkedIn: { label: 'Checked in', tone: 'success' },
-  checkedOut: { label: 'Checked out', tone: 'neutral' },
-  expired: { label: 'Expired', tone: 'neutral' },
-};
-
 export function getStatusAppearance({ status, overstay }: Visitor): StatusAppearance {
-  if (!overstay) return statusAppearances[status];
+  if (!overstay) return visitorStatusAppearances[status];
   return { label: 'Overstay', tone: status === 'checkedIn' ? 'danger' : 'neutral' };
 }
 

@@ -8,7 +8,7 @@ import {
   SectionHeader,
   StatusPill,
 } from '../../../components';
-import { approvalStatusAppearances } from '../../../components/ApprovalProgressNote';
+import { visitorStatusAppearances } from '../../../components/visitorStatusAppearances';
 import { useAppNavigation } from '../../../hooks/navigation';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { joinDetails } from '../../../utils/format';
@@ -55,11 +55,7 @@ export function GuardSection({ dashboard, siteId }: SectionProps): ReactElement 
             leading={<Avatar name={name} />}
             title={name}
             subtitle={joinDetails(formatTime(windowStart), `for ${hostName}`)}
-            trailing={
-              <StatusPill
-                {...approvalStatusAppearances[status === 'pending' ? 'pending' : 'approved']}
-              />
-            }
+            trailing={<StatusPill {...visitorStatusAppearances[status]} />}
             onPress={() => navigation.navigate('Visitor', { visitorId: id })}
           />
         ))}

@@ -17,7 +17,7 @@ export function GateCodeScanner({ onScan }: { onScan: (code: string) => void }):
       {permission === 'denied' && (
         <PermissionDeniedState
           icon="camera-outline"
-          title="Allow the camera"
+          title="Camera access is off"
           message="Lintel needs it to read the gate’s QR code. It takes no pictures."
         />
       )}
