@@ -1,6 +1,7 @@
-import { createContext, use, type ReactElement, type ReactNode } from 'react';
+import { createContext, type ReactElement, type ReactNode } from 'react';
 
 import type { Services } from '../services';
+import { useRequiredContext } from './useRequiredContext';
 
 const ServicesContext = createContext<Services | null>(null);
 
@@ -14,9 +15,5 @@ export function ServicesProvider({ services, children }: ServicesProviderProps):
 }
 
 export function useServices(): Services {
-  const services = use(ServicesContext);
-  if (services === null) {
-    throw new Error('useServices was called outside ServicesProvider');
-  }
-  return services;
+  return useRequiredContext(ServicesContext, 'ServicesContext');
 }

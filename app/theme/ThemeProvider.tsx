@@ -1,4 +1,4 @@
-import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
+import { createContext, type ReactElement, type ReactNode, use } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { colorsByScheme, type Colors, type ColorScheme } from './colors';
@@ -25,7 +25,7 @@ export function ThemeProvider({ scheme, children }: ThemeProviderProps): ReactEl
 }
 
 export function useTheme(): Theme {
-  return useContext(ThemeContext);
+  return use(ThemeContext);
 }
 
 /** Builds one style sheet per scheme and returns a hook that selects the current one. */
