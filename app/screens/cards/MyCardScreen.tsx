@@ -5,13 +5,13 @@ import { useWindowDimensions } from 'react-native';
 import { Banner, EmptyState, QueryFallback, Screen, StaleDataBanner } from '../../components';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useMyCard } from '../../hooks/useMyCard';
+import { useServerNow } from '../../hooks/useServerNow';
 import { CardFace } from './components/CardFace';
 import { InactiveCardState } from './components/InactiveCardState';
 import { CodeSkeleton, MyCardSkeleton } from './components/MyCardSkeleton';
 import { PresentByNfc } from './components/PresentByNfc';
 import { RotatingCode } from './components/RotatingCode';
 import { useCanEmulateCard } from './hooks/useCanEmulateCard';
-import { useServerNow } from './hooks/useServerNow';
 import { useTotpSecret } from './hooks/useTotpSecret';
 
 const EXPIRY_WARNING_MS = 14 * millisecondsInDay;

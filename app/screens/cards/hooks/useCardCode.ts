@@ -1,5 +1,5 @@
+import { useServerNow } from '../../../hooks/useServerNow';
 import { encodeCardPayload, generateTotpCode, getRemainingSeconds } from '../../../utils/cardCode';
-import { useServerNow } from './useServerNow';
 
 export interface CardKey {
   cardNumber: string;

@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 
 import { EmptyState, ListCard, SectionHeader } from '../../../components';
 import { useAppNavigation } from '../../../hooks/navigation';
-import { useCurrentUser } from '../../../hooks/useCurrentUser';
-import { useNow } from '../../../hooks/useNow';
+import { useServerNow } from '../../../hooks/useServerNow';
 import { formatAge } from '../../../utils/format';
 import { ActivityRow } from './ActivityRow';
 import type { SectionProps } from './SectionProps';
@@ -12,7 +11,7 @@ const AGE_UPDATE_INTERVAL_MS = 60_000;
 
 export function ActivitySection({ dashboard, siteId }: SectionProps): ReactElement {
   const navigation = useAppNavigation();
-  const serverTimeMs = useNow(AGE_UPDATE_INTERVAL_MS) + useCurrentUser().serverClockOffsetMs;
+  const serverTimeMs = useServerNow(AGE_UPDATE_INTERVAL_MS);
   const items = dashboard.recentActivity ?? [];
 
   if (items.length === 0) {
