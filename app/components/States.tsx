@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { getErrorMessage, isNetworkError } from '../api/errors';
-import { useServices } from '../context/ServicesContext';
+import { useOpenSettingsAction } from '../hooks/useOpenSettingsAction';
 import { spacing, type Tone } from '../theme';
 import { Banner } from './Banner';
 import { Button } from './Button';
@@ -85,14 +85,8 @@ export function ErrorState({
 export function PermissionDeniedState(
   props: Omit<EmptyStateProps, 'action' | 'tone'> & { title: string },
 ): ReactElement {
-  const { system } = useServices();
-  return (
-    <EmptyState
-      {...props}
-      tone="warning"
-      action={{ label: 'Open Settings', onPress: () => void system.openSettings() }}
-    />
-  );
+  const settingsAction = useOpenSettingsAction();
+  return <EmptyState {...props} tone="warning" action={settingsAction} />;
 }
 
 /** Shows the user's message for a failed request, and nothing while `error` is null. */

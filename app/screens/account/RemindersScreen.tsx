@@ -11,16 +11,17 @@ import {
 } from '../../components';
 import { usePreference } from '../../context/AccountContext';
 import { useServices } from '../../context/ServicesContext';
+import { useOpenSettingsAction } from '../../hooks/useOpenSettingsAction';
 import { usePermission } from '../../hooks/usePermission';
 
 export function RemindersScreen(): ReactElement {
-  const { localNotifications, siteExit, system } = useServices();
+  const { localNotifications, siteExit } = useServices();
   const notifications = usePermission(localNotifications);
   const backgroundLocation = usePermission(siteExit);
   const [isAutoPunchOutOn, setIsAutoPunchOutOn] = usePreference('isAutoPunchOutReminderOn');
   const [isSiteExitOn, setIsSiteExitOn] = usePreference('isSiteExitReminderOn');
   const [isConsentVisible, setIsConsentVisible] = useState(false);
-  const settingsAction = { label: 'Open Settings', onPress: () => void system.openSettings() };
+  const settingsAction = useOpenSettingsAction();
   const lacksBackgroundLocation =
     backgroundLocation.status !== null && backgroundLocation.status !== 'granted';
 

@@ -10,6 +10,7 @@ import { Banner, EmptyState, IconButton, PagedList, Screen } from '../../compone
 import { useServices } from '../../context/ServicesContext';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useInvalidateTags } from '../../hooks/useInvalidateTags';
+import { useOpenSettingsAction } from '../../hooks/useOpenSettingsAction';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { usePermission } from '../../hooks/usePermission';
 import { showToast } from '../../store/toastStore';
@@ -66,13 +67,14 @@ export function NotificationsScreen(): ReactElement {
 }
 
 function AlertPermissionBanner(): ReactElement | null {
-  const { localNotifications, system } = useServices();
+  const { localNotifications } = useServices();
+  const settingsAction = useOpenSettingsAction();
   const { status, requestPermission } = usePermission(localNotifications);
   if (status === null || status === 'granted') return null;
 
   const action =
     status === 'denied'
-      ? { label: 'Open Settings', onPress: () => void system.openSettings() }
+      ? settingsAction
       : { label: 'Turn on', onPress: () => void requestPermission() };
   return (
     <Banner

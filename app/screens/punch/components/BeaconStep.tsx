@@ -3,6 +3,7 @@ import { useMemo, type ReactElement } from 'react';
 import type { Direction, PunchSite } from '../../../api/generated';
 import { Button } from '../../../components';
 import { useServices } from '../../../context/ServicesContext';
+import { useOpenSettingsAction } from '../../../hooks/useOpenSettingsAction';
 import { useBeaconSearch, type BeaconSearchFailure } from '../hooks/useBeaconSearch';
 import { findGate, listBeaconUuids, type GateProof } from '../utils/gateProof';
 import { PanelMessage, type PanelMessageProps } from './PanelMessage';
@@ -77,7 +78,8 @@ interface SearchFailureProps {
 }
 
 function SearchFailure({ failure, onRetry }: SearchFailureProps): ReactElement {
-  const { beacons, system } = useServices();
+  const { beacons } = useServices();
+  const settingsAction = useOpenSettingsAction();
   const canRetry = failure !== 'off' && failure !== 'unsupported';
 
   return (
@@ -86,9 +88,7 @@ function SearchFailure({ failure, onRetry }: SearchFailureProps): ReactElement {
       {failure === 'off' && (
         <Button label="Turn on Bluetooth" onPress={() => void beacons.openBluetoothSettings()} />
       )}
-      {failure === 'denied' && (
-        <Button label="Open Settings" onPress={() => void system.openSettings()} />
-      )}
+      {failure === 'denied' && <Button {...settingsAction} />}
       {canRetry && (
         <Button
           label="Try again"

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 
 import { Banner, Icon, Row, Text, type IconName } from '../../../components';
-import { useServices } from '../../../context/ServicesContext';
 import { useCurrentUser } from '../../../hooks/useCurrentUser';
+import { useOpenSettingsAction } from '../../../hooks/useOpenSettingsAction';
 import {
   createThemedStyles,
   radii,
@@ -26,9 +26,8 @@ interface LocationStatusProps {
 
 /** Says, before the punch, whether the phone is inside a site, or why that is unknown. */
 export function LocationStatus({ location, nearest }: LocationStatusProps): ReactElement | null {
-  const { system } = useServices();
   const { geofenceRequired } = useCurrentUser().organization;
-  const settingsAction = { label: 'Open Settings', onPress: () => void system.openSettings() };
+  const settingsAction = useOpenSettingsAction();
   const fallbackHint = `You can still punch by gate tag or QR code.${geofenceRequired ? ' It will go to review.' : ''}`;
 
   if (location.status === 'locating') return <LocationChip text="Finding your location…" />;

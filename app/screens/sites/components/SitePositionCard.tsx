@@ -11,6 +11,7 @@ import {
   Text,
 } from '../../../components';
 import { useServices } from '../../../context/ServicesContext';
+import { useOpenSettingsAction } from '../../../hooks/useOpenSettingsAction';
 import type { Coordinates, SiteArea } from '../../../services';
 
 interface SitePositionCardProps {
@@ -20,7 +21,8 @@ interface SitePositionCardProps {
 }
 
 export function SitePositionCard({ area, onMove }: SitePositionCardProps): ReactElement {
-  const { location, system } = useServices();
+  const { location } = useServices();
+  const settingsAction = useOpenSettingsAction();
   const locating = useMutation({
     mutationFn: async () => {
       if ((await location.requestPermission()) !== 'precise') return 'denied';
@@ -37,7 +39,7 @@ export function SitePositionCard({ area, onMove }: SitePositionCardProps): React
         <Banner
           tone="warning"
           message="Allow precise location to place the site where you stand."
-          action={{ label: 'Open Settings', onPress: () => void system.openSettings() }}
+          action={settingsAction}
         />
       )}
       {locating.data === 'noFix' && (
