@@ -2,9 +2,9 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
 import { spacing } from '../theme';
-import { DividedList, Divider } from './Card';
+import { Divider } from './Card';
 import { Column } from './Layout';
-import { OptionRow, type Option } from './OptionRow';
+import { type Option, OptionRow, RadioList } from './OptionRow';
 import { SearchField } from './SearchField';
 import { Sheet } from './Sheet';
 import { NoMatchesState } from './States';
@@ -108,17 +108,7 @@ export function ChoiceSheet({
           onChoose={chooseOption}
         />
       ) : (
-        <DividedList>
-          {options.map((option) => (
-            <OptionRow
-              key={option.value}
-              {...option}
-              role="radio"
-              checked={option.value === value}
-              onPress={() => chooseOption(option)}
-            />
-          ))}
-        </DividedList>
+        <RadioList options={options} value={value} onChoose={chooseOption} />
       )}
       {children}
     </Sheet>

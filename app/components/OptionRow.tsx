@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { opacities } from '../theme';
+import { DividedList } from './Card';
 import { Icon } from './Icon';
 import { ListRow } from './ListRow';
 import { Touchable } from './Touchable';
@@ -63,6 +64,37 @@ export function OptionRow({
         trailing={leading ? indicator : undefined}
       />
     </Touchable>
+  );
+}
+
+interface RadioListProps<Value extends string> {
+  options: readonly Option<Value>[];
+  /** The value of the checked option. */
+  value: Value | undefined;
+  onChoose: (option: Option<Value>) => void;
+  disabled?: boolean;
+}
+
+export function RadioList<Value extends string>({
+  options,
+  value,
+  onChoose,
+  disabled,
+}: RadioListProps<Value>): ReactElement {
+  return (
+    <DividedList>
+      {options.map((option) => (
+        <OptionRow
+          key={option.value}
+          role="radio"
+          label={option.label}
+          description={option.description}
+          checked={option.value === value}
+          disabled={disabled}
+          onPress={() => onChoose(option)}
+        />
+      ))}
+    </DividedList>
   );
 }
 

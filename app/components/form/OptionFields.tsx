@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { spacing } from '../../theme';
 import { toggleItem } from '../../utils/toggleItem';
 import { DividedList } from '../Card';
-import { OptionRow, type Option } from '../OptionRow';
+import { type Option, OptionRow, RadioList } from '../OptionRow';
 import { SegmentedControl, type Segment } from '../SegmentedControl';
 import { SwitchRow } from '../SwitchRow';
 import { FieldFrame, type FieldProps } from './Field';
@@ -35,17 +35,11 @@ export function RadioField<Values extends FieldValues, Output>({
       hint={hint}
       error={fieldState.error?.message}
     >
-      <DividedList>
-        {options.map(({ value, ...option }) => (
-          <OptionRow
-            key={value}
-            {...option}
-            role="radio"
-            checked={value === field.value}
-            onPress={() => field.onChange(value)}
-          />
-        ))}
-      </DividedList>
+      <RadioList
+        options={options}
+        value={field.value}
+        onChoose={({ value }) => field.onChange(value)}
+      />
     </FieldFrame>
   );
 }

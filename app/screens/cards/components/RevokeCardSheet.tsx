@@ -6,7 +6,7 @@ import {
   getCardQueryKey,
   revokeCardMutation,
 } from '../../../api/generated/@tanstack/react-query.gen';
-import { ConfirmSheet, DividedList, OptionRow } from '../../../components';
+import { ConfirmSheet, RadioList } from '../../../components';
 import { useInvalidateTags } from '../../../hooks/useInvalidateTags';
 import { showToast } from '../../../store/toastStore';
 import { getFirstName } from '../../../utils/names';
@@ -56,19 +56,16 @@ export function RevokeCardSheet({ card, visible, onClose }: RevokeCardSheetProps
         onClose();
       }}
     >
-      <DividedList>
-        {effects.map(([value, description]) => (
-          <OptionRow
-            key={value}
-            role="radio"
-            label={revocationReasonLabels[value]}
-            description={description}
-            checked={value === reason}
-            disabled={revocation.isPending}
-            onPress={() => setReason(value)}
-          />
-        ))}
-      </DividedList>
+      <RadioList
+        options={effects.map(([value, description]) => ({
+          value,
+          label: revocationReasonLabels[value],
+          description,
+        }))}
+        value={reason}
+        disabled={revocation.isPending}
+        onChoose={({ value }) => setReason(value)}
+      />
     </ConfirmSheet>
   );
 }

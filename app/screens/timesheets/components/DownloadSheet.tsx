@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 
 import { createTimesheetExportLink, type TimesheetLayout } from '../../../api/generated';
-import { ConfirmSheet, DividedList, OptionRow, type Option } from '../../../components';
+import { ConfirmSheet, type Option, RadioList } from '../../../components';
 import { useServices } from '../../../context/ServicesContext';
 import { formatPeriod, type Period } from '../period';
 
@@ -46,17 +46,11 @@ export function DownloadSheet({ visible, period, onClose }: DownloadSheetProps):
         onClose();
       }}
     >
-      <DividedList>
-        {layoutOptions.map(({ value, ...optionProps }) => (
-          <OptionRow
-            key={value}
-            {...optionProps}
-            role="radio"
-            checked={value === layout}
-            onPress={() => setLayout(value)}
-          />
-        ))}
-      </DividedList>
+      <RadioList
+        options={layoutOptions}
+        value={layout}
+        onChoose={({ value }) => setLayout(value)}
+      />
     </ConfirmSheet>
   );
 }
