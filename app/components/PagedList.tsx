@@ -2,6 +2,7 @@ import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { ActivityIndicator, FlatList, View } from 'react-native';
 
+import { getLoadedItems, loadNextPage } from '../hooks/usePagedQuery';
 import { createThemedStyles, radii, spacing, useTheme } from '../theme';
 import { Divider } from './Card';
 import { QueryFallback, StaleDataBanner } from './QueryView';
@@ -46,8 +47,7 @@ export function PagedList<Item>({
   const { colors } = useTheme();
   const bottomInset = useBottomInset();
   const refreshControl = useRefreshControl(() => Promise.all([query.refetch(), onRefresh?.()]));
-  const pages = query.data?.pages;
-  const items = useMemo(() => pages?.flatMap((page) => page.items) ?? [], [pages]);
+  const items = useMemo(() => getLoadedItems(query.data), [query.data]);
 
   function isSameSection(item: Item, neighbor: Item | undefined): boolean {
     return neighbor !== undefined && getSectionTitle?.(item) === getSectionTitle?.(neighbor);
@@ -71,10 +71,6 @@ export function PagedList<Item>({
     );
   }
 
-  function loadNextPage(): void {
-    if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
-  }
-
   return (
     <FlatList
       // Lets a hardware keyboard scroll a list whose rows take no focus.
@@ -83,7 +79,7 @@ export function PagedList<Item>({
       keyExtractor={getKey}
       renderItem={renderCell}
       initialNumToRender={15}
-      onEndReached={query.isFetchNextPageError ? undefined : loadNextPage}
+      onEndReached={query.isFetchNextPageError ? undefined : () => loadNextPage(query)}
       onEndReachedThreshold={1}
       refreshControl={refreshControl}
       keyboardDismissMode="on-drag"
@@ -97,7 +93,7 @@ export function PagedList<Item>({
           <View />
         </View>
       }
-      ListEmptyComponent={pages ? empty : <QueryFallback query={query} skeleton={skeleton} />}
+      ListEmptyComponent={query.data ? empty : <QueryFallback query={query} skeleton={skeleton} />}
       ListFooterComponent={
         <View>
           {query.isFetchingNextPage && (
@@ -107,7 +103,9 @@ export function PagedList<Item>({
               style={styles.spaced}
             />
           )}
-          {query.isFetchNextPageError && <ErrorBanner error={query.error} onRetry={loadNextPage} />}
+          {query.isFetchNextPageError && (
+            <ErrorBanner error={query.error} onRetry={() => loadNextPage(query)} />
+          )}
         </View>
       }
     />

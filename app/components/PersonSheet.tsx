@@ -6,7 +6,7 @@ import {
   listDirectoryInfiniteOptions,
   listUsersInfiniteOptions,
 } from '../api/generated/@tanstack/react-query.gen';
-import { usePagedQuery } from '../hooks/usePagedQuery';
+import { getLoadedItems, loadNextPage, usePagedQuery } from '../hooks/usePagedQuery';
 import { Avatar } from './Avatar';
 import { ChoiceList } from './ChoiceSheet';
 import { IconCircle } from './IconCircle';
@@ -47,9 +47,7 @@ function PersonList({
     enabled: Boolean(roles),
   });
   const query = roles ? roleQuery : directoryQuery;
-  const people = (query.data?.pages ?? [])
-    .flatMap((page) => page.items)
-    .filter((person) => person.id !== excludedUserId);
+  const people = getLoadedItems(query.data).filter((person) => person.id !== excludedUserId);
   const noneOptions = noneLabel && search === '' ? [{ value: '', label: noneLabel }] : [];
 
   function renderFooter(): ReactElement {
@@ -72,9 +70,7 @@ function PersonList({
         value ? <Avatar name={label} /> : <IconCircle icon="remove" />
       }
       footer={renderFooter()}
-      onEndReached={() => {
-        if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
-      }}
+      onEndReached={() => loadNextPage(query)}
     />
   );
 }

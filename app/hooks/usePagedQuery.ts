@@ -26,3 +26,13 @@ export function usePagedQuery<
     getNextPageParam: (page) => page.nextCursor as PageParam,
   });
 }
+
+/** Returns the items of every page in `data`, in order. */
+export function getLoadedItems<Item>(data: { pages: { items: Item[] }[] } | undefined): Item[] {
+  return data?.pages.flatMap((page) => page.items) ?? [];
+}
+
+/** Does nothing after the last page, or while the next page is already loading. */
+export function loadNextPage(query: UseInfiniteQueryResult<unknown, unknown>): void {
+  if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
+}

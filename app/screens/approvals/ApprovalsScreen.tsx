@@ -15,7 +15,7 @@ import { NotLiveBanner } from '../../components/NotLiveBanner';
 import { RejectSheet } from '../../components/RejectSheet';
 import type { ScreenProps } from '../../hooks/navigation';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { usePagedQuery } from '../../hooks/usePagedQuery';
+import { getLoadedItems, usePagedQuery } from '../../hooks/usePagedQuery';
 import { approvalKinds, requestDescriptions } from './approvalKinds';
 import { getSubjectName } from './components/ApprovalHeading';
 import { ApprovalSkeleton } from './components/ApprovalSkeleton';
@@ -42,7 +42,7 @@ export function ApprovalsScreen({ route, navigation }: ScreenProps<'Approvals'>)
   }, [chosenKind, firstWaitingKind, navigation]);
 
   const query = usePagedQuery(listApprovalsInfiniteOptions({ query: { kind } }));
-  const items = query.data?.pages.flatMap((page) => page.items) ?? [];
+  const items = getLoadedItems(query.data);
   const selection = useSelection(items);
   const isOnline = useIsOnline();
   const rejection = useDecision();

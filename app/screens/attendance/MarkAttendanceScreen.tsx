@@ -19,7 +19,7 @@ import {
 import type { ScreenProps } from '../../hooks/navigation';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useFormatter } from '../../hooks/useFormatter';
-import { usePagedQuery } from '../../hooks/usePagedQuery';
+import { getLoadedItems, usePagedQuery } from '../../hooks/usePagedQuery';
 import { MarkSheet } from './components/MarkSheet';
 import { isMarkable } from './daySummary';
 import { getMemberAppearance } from './teamStatus';
@@ -52,7 +52,7 @@ export function MarkAttendanceScreen({
   const canMark = (member: TeamMember): boolean => member.userId !== user.id && isMarkable(member);
   const isSelected = (member: TeamMember): boolean =>
     selection.some(({ userId }) => userId === member.userId);
-  const markableMembers = query.data?.pages.flatMap((page) => page.items).filter(canMark) ?? [];
+  const markableMembers = getLoadedItems(query.data).filter(canMark);
   const selectionAction =
     selection.length > 0
       ? { label: 'Clear', onPress: () => setSelection([]) }

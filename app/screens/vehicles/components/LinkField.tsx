@@ -17,7 +17,7 @@ import {
   FieldButton,
   QueryFallback,
 } from '../../../components';
-import { usePagedQuery } from '../../../hooks/usePagedQuery';
+import { getLoadedItems, loadNextPage, usePagedQuery } from '../../../hooks/usePagedQuery';
 import type { LogValues, VehicleLink } from '../vehicleSchemas';
 
 const CLOSED_VISIT_STATUSES: VisitorStatus[] = ['rejected', 'cancelled', 'expired'];
@@ -76,7 +76,7 @@ function LinkList({ siteId, selectedId, onChoose }: LinkListProps): ReactElement
   const visitors = (visitorQuery.data?.items ?? []).filter(
     ({ status }) => !CLOSED_VISIT_STATUSES.includes(status),
   );
-  const employees = employeeQuery.data?.pages.flatMap((page) => page.items) ?? [];
+  const employees = getLoadedItems(employeeQuery.data);
   const options = [
     ...(search ? [] : [NONE_OPTION]),
     ...visitors.map(({ id, name, hostName }) => ({
@@ -111,7 +111,7 @@ function LinkList({ siteId, selectedId, onChoose }: LinkListProps): ReactElement
         value ? <Avatar name={label} /> : <IconCircle icon="remove" />
       }
       footer={renderFooter()}
-      onEndReached={() => void employeeQuery.fetchNextPage({ cancelRefetch: false })}
+      onEndReached={() => loadNextPage(employeeQuery)}
     />
   );
 }
