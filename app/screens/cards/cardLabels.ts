@@ -1,10 +1,4 @@
-import type {
-  Card,
-  CardDenialReason,
-  CardRevocationReason,
-  CardScanMethod,
-  CardStatus,
-} from '../../api/generated';
+import type { Card, CardRevocationReason, CardScanMethod, CardStatus } from '../../api/generated';
 import type { StatusAppearance } from '../../components';
 import { formatDate, type Formatter } from '../../utils/format';
 
@@ -19,16 +13,6 @@ export const revocationReasonLabels: Record<CardRevocationReason, string> = {
   leftOrganization: 'Left the organization',
   replaced: 'Replaced by a new card',
   other: 'Something else',
-};
-
-export const denialReasonLabels: Record<CardDenialReason, string> = {
-  cardUnknown: 'unknown card',
-  cardRevoked: 'card revoked',
-  cardExpired: 'card expired',
-  holderDeactivated: 'account deactivated',
-  cardLocked: 'too many wrong codes',
-  cardCodeInvalid: 'wrong or old code',
-  cardCodeReused: 'code already used',
 };
 
 export const scanMethodLabels: Record<CardScanMethod, string> = {

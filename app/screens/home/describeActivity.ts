@@ -1,7 +1,6 @@
 import type {
   ActivityItem,
   DenialActivity,
-  DenialReason,
   PunchActivity,
   VehicleActivity,
   VisitorActivity,
@@ -9,6 +8,7 @@ import type {
 import type { IconName } from '../../components';
 import type { Tone } from '../../theme';
 import { accessMethodLabels } from '../../utils/attendanceLabels';
+import { denialLabels } from '../../utils/denialLabels';
 import { directionIcons } from '../../utils/directionIcons';
 import { joinDetails } from '../../utils/format';
 import { vehicleTypeAppearances } from '../../utils/vehicleTypes';
@@ -19,21 +19,6 @@ interface ActivityDescription {
   title: string;
   subtitle: string;
 }
-
-const denialLabels: Record<DenialReason, string> = {
-  cardUnknown: 'Not one of your cards',
-  cardRevoked: 'Card revoked',
-  cardExpired: 'Card expired',
-  holderDeactivated: 'Account deactivated',
-  cardLocked: 'Too many wrong codes',
-  cardCodeInvalid: 'Wrong or old code',
-  cardCodeReused: 'Code already used',
-  outsideWindow: 'Pass not valid then',
-  wrongSite: 'Pass for another site',
-  notApproved: 'Visit not approved',
-  cancelled: 'Visit cancelled',
-  notCheckedIn: 'Never checked in',
-};
 
 /** Returns undefined for a kind of item that a newer server has added. */
 export function describeActivity(item: ActivityItem): ActivityDescription | undefined {

@@ -4,8 +4,9 @@ import type { CardScan } from '../../../api/generated';
 import { Column, IconCircle, ListRow, Text, type IconName } from '../../../components';
 import { useFormatter } from '../../../hooks/useFormatter';
 import type { Tone } from '../../../theme';
+import { denialLabels } from '../../../utils/denialLabels';
 import { joinDetails } from '../../../utils/format';
-import { denialReasonLabels, scanMethodLabels } from '../cardLabels';
+import { scanMethodLabels } from '../cardLabels';
 
 interface ScanAppearance {
   title: string;
@@ -15,7 +16,8 @@ interface ScanAppearance {
 
 function getScanAppearance({ denialReason, direction }: CardScan): ScanAppearance {
   if (denialReason) {
-    return { title: `Denied: ${denialReasonLabels[denialReason]}`, icon: 'close', tone: 'danger' };
+    const title = `Denied: ${denialLabels[denialReason].toLowerCase()}`;
+    return { title, icon: 'close', tone: 'danger' };
   }
   if (direction === 'in') return { title: 'Entered', icon: 'log-in-outline', tone: 'success' };
   if (direction === 'out') return { title: 'Left', icon: 'log-out-outline', tone: 'info' };
