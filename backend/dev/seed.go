@@ -9,7 +9,6 @@ import (
 	"time"
 
 	"lintel/internal/application"
-	"lintel/internal/encryption"
 	"lintel/internal/gate"
 	"lintel/internal/identity"
 	"lintel/internal/postgres/localdb"
@@ -30,8 +29,7 @@ var featureSeeds = []func(ctx context.Context, s *seeder) error{
 
 // seeder builds one organization through the real services, so its data obeys every rule.
 type seeder struct {
-	app     *application.Application
-	keyring *encryption.Keyring
+	app *application.Application
 	// now is the real time. All history is relative to it.
 	now time.Time
 	// random has a fixed seed, so that screenshots are reproducible.
@@ -67,7 +65,6 @@ func seedDatabase(ctx context.Context, server localdb.Server, opts options, seed
 		organization.Timezone = cmp.Or(opts.seedTimezone, organization.Timezone)
 		s := &seeder{
 			app:         app,
-			keyring:     deps.Keyring,
 			now:         now,
 			random:      rand.New(rand.NewPCG(1, 1)),
 			usersByName: map[string]identity.Caller{},
