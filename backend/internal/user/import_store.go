@@ -54,14 +54,10 @@ func (s *Service) storeImport(ctx context.Context, tx *postgres.Tx, caller ident
 func insertImportedUsers(ctx context.Context, tx *postgres.Tx, caller identity.Caller, rows []*ImportRow) error {
 	params := postgres.InsertImportedUsersParams{OrganizationID: caller.Organization.ID, CreatedBy: caller.UserID, Now: tx.Now}
 	for _, row := range rows {
-		roleNames := make([]string, len(row.Roles))
-		for index, role := range row.Roles {
-			roleNames[index] = string(role)
-		}
 		params.IDs = append(params.IDs, row.userID)
 		params.FullNames = append(params.FullNames, row.FullName)
 		params.Emails = append(params.Emails, row.Email)
-		params.RoleLists = append(params.RoleLists, strings.Join(roleNames, ","))
+		params.RoleLists = append(params.RoleLists, joinRoles(row.Roles, ","))
 		params.ReportingHeads = append(params.ReportingHeads, row.reportingHeadID)
 	}
 	err := tx.InsertImportedUsers(ctx, params)

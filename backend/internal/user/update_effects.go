@@ -79,9 +79,13 @@ func listChanges(before, after Profile) audit.Changes {
 }
 
 func describeRoles(roles []identity.Role) string {
+	return joinRoles(roles, " and ")
+}
+
+func joinRoles(roles []identity.Role, separator string) string {
 	names := make([]string, len(roles))
 	for index, role := range roles {
 		names[index] = string(role)
 	}
-	return strings.Join(names, " and ")
+	return strings.Join(names, separator)
 }
