@@ -39,10 +39,6 @@ func (f fixture) openRequest() uuid.UUID {
 	return f.requester.LogVehicle(f.BuildVehicleEntry()).ID
 }
 
-func (f fixture) updateUser(user *servertest.User, update servertest.JSON) {
-	f.Admin.Patch("/users/"+user.ID.String(), update).RequireSuccess()
-}
-
 func TestRequestGoesOnlyToTheReportingHead(t *testing.T) {
 	f := newFixture(t)
 	otherSupervisor := f.AddUser(identity.RoleSupervisor)
@@ -71,13 +67,13 @@ func TestPendingRequestMovesToANewHeadAndThenToTheAdmins(t *testing.T) {
 	newHead := f.AddUser(identity.RoleSupervisor)
 	id := f.openRequest()
 
-	f.updateUser(f.requester, servertest.JSON{"reportingHeadId": newHead.ID})
+	f.UpdateUser(f.requester, servertest.JSON{"reportingHeadId": newHead.ID})
 
 	assert.Len(t, newHead.ListApprovals(), 1)
 	assert.Empty(t, f.head.ListApprovals())
 	assert.Empty(t, f.Admin.ListApprovals())
 
-	f.updateUser(newHead, servertest.JSON{"active": false})
+	f.UpdateUser(newHead, servertest.JSON{"active": false})
 
 	assert.Len(t, f.Admin.ListApprovals(), 1)
 	f.head.Approve(kind, id).RequireProblem(http.StatusForbidden, "notApprover")
@@ -87,7 +83,7 @@ func TestNewHeadIsNotifiedOfAPendingRequestOnce(t *testing.T) {
 	f := newFixture(t)
 	newHead := f.AddUser(identity.RoleSupervisor)
 	f.openRequest()
-	f.updateUser(f.requester, servertest.JSON{"reportingHeadId": newHead.ID})
+	f.UpdateUser(f.requester, servertest.JSON{"reportingHeadId": newHead.ID})
 
 	f.server.RunJobs()
 	f.server.RunJobs()
@@ -111,7 +107,7 @@ func TestSoleAdminCanNameASupervisorToDecideTheirRequest(t *testing.T) {
 	f := newFixture(t)
 	log := f.Admin.LogVehicle(f.BuildVehicleEntry())
 
-	f.updateUser(f.Admin, servertest.JSON{"reportingHeadId": f.head.ID})
+	f.UpdateUser(f.Admin, servertest.JSON{"reportingHeadId": f.head.ID})
 
 	f.head.Approve(kind, log.ID).RequireSuccess()
 }
@@ -151,7 +147,7 @@ func TestUrgentRequestAlsoReachesTheAdminsAfterFiveMinutes(t *testing.T) {
 
 func TestEscalatedRequestIsListedOnceForAHeadWhoIsAnAdmin(t *testing.T) {
 	f := newFixture(t)
-	f.updateUser(f.requester, servertest.JSON{"reportingHeadId": f.Admin.ID})
+	f.UpdateUser(f.requester, servertest.JSON{"reportingHeadId": f.Admin.ID})
 	f.openRequest()
 
 	f.server.Clock.Advance(time.Hour)

@@ -37,7 +37,7 @@ func TestHistoryListsAbsenceOnFinishedWorkingDatesAfterTheFirstDay(t *testing.T)
 func TestHistoryHasNoAbsenceAfterDeactivation(t *testing.T) {
 	f := newFixture(t)
 	f.supervisor.CreateMark(servertest.BuildMark(f.employee, getMarchDate(5)))
-	f.org.Admin.Patch("/users/"+f.employee.ID.String(), servertest.JSON{"active": false}).RequireSuccess()
+	f.org.DeactivateUser(f.employee)
 	f.Clock.Set(getMarchTime(12, 9, 0))
 
 	actual := formatHistory(f.org.Admin, "?userId="+f.employee.ID.String())

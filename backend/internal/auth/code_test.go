@@ -82,7 +82,7 @@ func TestDeactivatedUserCannotSignIn(t *testing.T) {
 	server := servertest.Start(t)
 	org := server.CreateEmptyOrganization()
 	employee := org.AddUser(identity.RoleEmployee)
-	org.Admin.Patch("/users/"+employee.ID.String(), generated.UserUpdate{Active: new(false)}).RequireSuccess()
+	org.DeactivateUser(employee)
 	flow := signInFlow{Server: server, email: employee.Email}
 
 	flow.verifyCode(flow.receiveCode()).RequireProblem(http.StatusForbidden, "noOrganization")

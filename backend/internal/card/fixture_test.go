@@ -79,7 +79,7 @@ func (f fixture) revokeCard(reason string) *servertest.Response {
 }
 
 func (f fixture) setHolderActive(isActive bool) {
-	f.org.Admin.Patch("/users/"+f.holder.ID.String(), servertest.JSON{"active": isActive}).RequireSuccess()
+	f.org.UpdateUser(f.holder, servertest.JSON{"active": isActive})
 }
 
 func (f fixture) getCardPath() string {

@@ -106,7 +106,7 @@ func TestIssueMissingSkipsHoldersAndDeactivatedUsers(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
 	leaver := f.org.AddUser(identity.RoleEmployee)
-	f.org.Admin.Patch("/users/"+leaver.ID.String(), servertest.JSON{"active": false}).RequireSuccess()
+	f.org.DeactivateUser(leaver)
 
 	issuedCount := getIssuedCount(f.issueMissingCards())
 

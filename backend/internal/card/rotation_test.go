@@ -17,7 +17,7 @@ func TestEmailChangeInvalidatesTheSecretOnThePreviousOwnersPhone(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
 
-	f.org.Admin.Patch("/users/"+f.holder.ID.String(), servertest.JSON{"email": "corrected@example.com"}).RequireSuccess()
+	f.org.UpdateUser(f.holder, servertest.JSON{"email": "corrected@example.com"})
 
 	f.requireDenial(f.buildScan(), "cardCodeInvalid")
 }

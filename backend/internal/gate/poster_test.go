@@ -59,7 +59,7 @@ func TestPosterLinkRechecksIssuerRole(t *testing.T) {
 	issuer := org.AddUser(identity.RoleAdmin)
 	posterURL := createPosterURL(issuer, org.Gate)
 
-	org.Admin.Patch("/users/"+issuer.ID.String(), servertest.JSON{"roles": []string{"guard"}}).RequireSuccess()
+	org.UpdateUser(issuer, servertest.JSON{"roles": []string{"guard"}})
 
 	server.Anonymous.Get(posterURL).RequireProblem(http.StatusNotFound, "linkExpired")
 }

@@ -100,7 +100,7 @@ func TestDeactivationCancelsOnlyPendingRequests(t *testing.T) {
 	f := newFixture(t, 20)
 	approved, pending := f.createApproved("2027-03-01", "2027-03-02"), f.createPending("2027-03-15", "2027-03-16")
 
-	f.Admin.Patch("/users/"+f.employee.ID.String(), servertest.JSON{"active": false}).RequireSuccess()
+	f.DeactivateUser(f.employee)
 
 	assert.Equal(t, generated.ApprovalStatusApproved, f.getRequest(approved.ID).Status)
 	assert.Equal(t, generated.ApprovalStatusCancelled, f.getRequest(pending.ID).Status)

@@ -93,7 +93,7 @@ func TestHalfDayOverlapsApprovedWholeDay(t *testing.T) {
 
 func TestPersonalWorkWeekCountsSaturday(t *testing.T) {
 	f := newFixture(t, 20)
-	f.Admin.Patch("/users/"+f.employee.ID.String(), servertest.JSON{"workWeek": []int{2, 3, 4, 5, 6}}).RequireSuccess()
+	f.UpdateUser(f.employee, servertest.JSON{"workWeek": []int{2, 3, 4, 5, 6}})
 
 	assert.Equal(t, 1.0, f.createPending("2027-03-13", "2027-03-13").Days)
 }

@@ -28,7 +28,7 @@ func listSummaries(org *servertest.Organization, query string) []string {
 func TestAuditLogDescribesAdministrationNewestFirst(t *testing.T) {
 	org := servertest.Start(t).CreateOrganization()
 	asha := org.AddUser(identity.RoleEmployee, servertest.WithName("Asha Rao"))
-	org.Admin.Patch("/users/"+asha.ID.String(), servertest.JSON{"roles": []string{"admin", "employee"}}).RequireSuccess()
+	org.UpdateUser(asha, servertest.JSON{"roles": []string{"admin", "employee"}})
 	org.Admin.Post("/gates/"+org.Gate.ID.String()+"/rotate-secret", nil).RequireSuccess()
 	org.UpdatePolicy(generated.OrganizationUpdate{AutoPunchOutHours: new(10), GeofenceRequired: new(false)})
 

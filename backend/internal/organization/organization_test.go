@@ -77,7 +77,7 @@ func TestSummaryCountsOnlyActiveRecordsOfTheOrganization(t *testing.T) {
 	org.AddGate(org.Site, "Loading dock")
 	org.Admin.Post("/sites/"+org.AddSite("Depot").ID.String()+"/archive", nil).RequireSuccess()
 	leaver := org.AddUser(identity.RoleEmployee)
-	org.Admin.Patch("/users/"+leaver.ID.String(), generated.UserUpdate{Active: new(false)}).RequireSuccess()
+	org.DeactivateUser(leaver)
 
 	actual := servertest.Decode[generated.OrganizationSummary](org.Admin.Get("/organization/summary"))
 

@@ -117,6 +117,18 @@ func (o *Organization) AddUser(role identity.Role, options ...UserOption) *User 
 	return o.server.SignIn(invited.Email)
 }
 
+// UpdateUser changes user's fields as the organization's admin.
+func (o *Organization) UpdateUser(user *User, update JSON) {
+	o.server.t.Helper()
+	o.Admin.Patch("/users/"+user.ID.String(), update).RequireSuccess()
+}
+
+// DeactivateUser deactivates user as the organization's admin.
+func (o *Organization) DeactivateUser(user *User) {
+	o.server.t.Helper()
+	o.UpdateUser(user, JSON{"active": false})
+}
+
 // BuildUserRequest returns the valid POST /users body that AddUser would send.
 func (o *Organization) BuildUserRequest(role identity.Role, options ...UserOption) generated.UserCreate {
 	number := fixtureCounter.Add(1)

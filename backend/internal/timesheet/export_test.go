@@ -116,7 +116,7 @@ func TestLinkStopsWorkingWhenItsIssuerLosesTheRole(t *testing.T) {
 	issuer := f.org.AddUser(identity.RoleAdmin)
 	link := createMarchLink(issuer, "day")
 
-	f.org.Admin.Patch("/users/"+issuer.ID.String(), servertest.JSON{"roles": []string{"employee"}}).RequireSuccess()
+	f.org.UpdateUser(issuer, servertest.JSON{"roles": []string{"employee"}})
 
 	f.server.Anonymous.Get(link).RequireProblem(http.StatusNotFound, "linkExpired")
 }

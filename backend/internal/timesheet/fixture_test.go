@@ -65,7 +65,7 @@ func (f fixture) requestCorrection(dayOfMarch int, inTime, outTime string) gener
 }
 
 func (f fixture) updateEmployee(changes servertest.JSON) {
-	f.org.Admin.Patch("/users/"+f.employee.ID.String(), changes).RequireSuccess()
+	f.org.UpdateUser(f.employee, changes)
 }
 
 func getMarchDate(day int) time.Time {

@@ -229,7 +229,7 @@ func TestDeactivatingAGuardCancelsTheirPendingEntries(t *testing.T) {
 	f := newFixture(t)
 	entry := f.logEntry("AA 1")
 
-	f.Admin.Patch("/users/"+f.guard.ID.String(), servertest.JSON{"active": false}).RequireSuccess()
+	f.DeactivateUser(f.guard)
 
 	assert.Equal(t, generated.ApprovalStatusCancelled, f.getLog(entry.ID).Status)
 	assert.Empty(t, f.Admin.ListApprovals())

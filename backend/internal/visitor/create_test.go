@@ -91,7 +91,7 @@ func TestIDOfAnotherCreatorsVisitConflicts(t *testing.T) {
 
 func TestDeactivatedUserCannotBeHost(t *testing.T) {
 	f := newFixture(t)
-	f.org.Admin.Patch("/users/"+f.host.ID.String(), servertest.JSON{"active": false}).RequireSuccess()
+	f.org.DeactivateUser(f.host)
 	request := f.org.BuildVisit()
 	request.HostID = &f.host.ID
 
