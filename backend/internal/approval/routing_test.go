@@ -62,7 +62,7 @@ func TestRequestWithoutAReportingHeadGoesToEveryAdmin(t *testing.T) {
 	assert.Empty(t, f.head.ListApprovals())
 }
 
-func TestPendingRequestMovesToANewHeadAndThenToTheAdmins(t *testing.T) {
+func TestPendingRequestMovesToANewHead(t *testing.T) {
 	f := newFixture(t)
 	newHead := f.AddUser(identity.RoleSupervisor)
 	id := f.openRequest()
@@ -72,8 +72,16 @@ func TestPendingRequestMovesToANewHeadAndThenToTheAdmins(t *testing.T) {
 	assert.Len(t, newHead.ListApprovals(), 1)
 	assert.Empty(t, f.head.ListApprovals())
 	assert.Empty(t, f.Admin.ListApprovals())
+	f.head.Approve(kind, id).RequireProblem(http.StatusForbidden, "notApprover")
+}
 
-	f.UpdateUser(newHead, servertest.JSON{"active": false})
+func TestPendingRequestMovesToTheAdminsWhenItsNewHeadIsDeactivated(t *testing.T) {
+	f := newFixture(t)
+	newHead := f.AddUser(identity.RoleSupervisor)
+	id := f.openRequest()
+	f.UpdateUser(f.requester, servertest.JSON{"reportingHeadId": newHead.ID})
+
+	f.DeactivateUser(newHead)
 
 	assert.Len(t, f.Admin.ListApprovals(), 1)
 	f.head.Approve(kind, id).RequireProblem(http.StatusForbidden, "notApprover")

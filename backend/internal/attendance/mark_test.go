@@ -42,13 +42,27 @@ func TestMarkWithOneTimeIsRefused(t *testing.T) {
 	f.supervisor.Post("/attendance/marks", mark).RequireProblem(http.StatusUnprocessableEntity, "incompleteTimes")
 }
 
-func TestMarkNamesItsAuthorInHistoryInboxAndAuditLog(t *testing.T) {
+func TestMarkNamesItsAuthorInHistory(t *testing.T) {
 	f := newFixture(t)
 
 	f.supervisor.CreateMark(f.buildMarkForToday())
 
 	assert.Equal(t, new("Ravi Shah"), f.employee.GetTimeline(getMarchDate(8)).Day.EditorName)
+}
+
+func TestMarkNamesItsAuthorInTheInbox(t *testing.T) {
+	f := newFixture(t)
+
+	f.supervisor.CreateMark(f.buildMarkForToday())
+
 	assert.Equal(t, "Mon, 8 Mar, by Ravi Shah", f.employee.ListNotifications()[0].Body)
+}
+
+func TestMarkNamesItsAuthorInTheAuditLog(t *testing.T) {
+	f := newFixture(t)
+
+	f.supervisor.CreateMark(f.buildMarkForToday())
+
 	assert.Equal(t, "Marked Asha Rao present on Mon, 8 Mar",
 		servertest.QueryValue[string](f.Server, "SELECT summary FROM audit_entries WHERE actor_id = $1", f.supervisor.ID))
 }
