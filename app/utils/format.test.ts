@@ -99,3 +99,34 @@ it.each([
 it('joins only the details that are present', () => {
   expect(joinDetails('Main gate', undefined, false, '', 'QR')).toBe('Main gate · QR');
 });
+
+describe('on a phone that lacks the name of the zone', () => {
+  function createFormatterForMissingZone(timeZone: string) {
+    const { DateTimeFormat } = Intl;
+    jest.spyOn(Intl, 'DateTimeFormat').mockImplementation((locales, options) => {
+      if (options?.timeZone === timeZone) throw new RangeError('Invalid timezone name!');
+      return new DateTimeFormat(locales, options);
+    });
+    return createFormatter({ timeZone, uses24HourClock: true });
+  }
+
+  afterEach(() => jest.restoreAllMocks());
+
+  it('follows daylight saving time through an older name', () => {
+    const { formatTime } = createFormatterForMissingZone('Europe/Kyiv');
+
+    expect(formatTime('2027-07-01T06:00:00Z')).toBe('09:00');
+  });
+
+  it('converts a wall time through an older name', () => {
+    const { toInstant } = createFormatterForMissingZone('Asia/Kathmandu');
+
+    expect(toInstant('2027-07-01', '09:00')).toBe('2027-07-01T03:15:00.000Z');
+  });
+
+  it('uses the standard offset of a zone that has no other name', () => {
+    const { formatTime } = createFormatterForMissingZone('America/Ciudad_Juarez');
+
+    expect(formatTime('2027-01-21T16:00:00Z')).toBe('09:00');
+  });
+});

@@ -2,6 +2,7 @@ import { differenceInCalendarDays, differenceInMinutes, format } from 'date-fns'
 import { formatInTimeZone, fromZonedTime, getTimezoneOffset } from 'date-fns-tz';
 
 import { parsePlainDate } from './plainDate';
+import { resolveTimeZone } from './timeZone';
 
 /** An RFC 3339 string, epoch milliseconds or a Date. Never a plain `YYYY-MM-DD` date. */
 export type Instant = string | number | Date;
@@ -101,10 +102,12 @@ export interface Formatter extends FormatterOptions {
 const relativeDayNames: Record<number, string> = { [-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
 
 export function createFormatter({ timeZone, uses24HourClock }: FormatterOptions): Formatter {
+  const supportedTimeZone = resolveTimeZone(timeZone);
+
   // date-fns-tz formats through a device-zone Date, which is an hour off inside the device's DST
   // gap. Its offset is always right, so the wall time is computed from that in UTC.
   function toZonedIsoString(instant: Instant): string {
-    const offsetMs = getTimezoneOffset(formatInTimeZone(instant, timeZone, 'xxx'));
+    const offsetMs = getTimezoneOffset(formatInTimeZone(instant, supportedTimeZone, 'xxx'));
     return new Date(new Date(instant).getTime() + offsetMs).toISOString();
   }
 
@@ -114,7 +117,7 @@ export function createFormatter({ timeZone, uses24HourClock }: FormatterOptions)
   const formatTime = (instant: Instant): string => formatWallTime(getWallTime(instant));
 
   function toInstant(date: string, wallTime: string): string {
-    return fromZonedTime(`${date}T${wallTime}:00`, timeZone).toISOString();
+    return fromZonedTime(`${date}T${wallTime}:00`, supportedTimeZone).toISOString();
   }
 
   function formatWallTime(wallTime: string): string {
