@@ -10,9 +10,14 @@ export function useQueryTriggers(network: NetworkService): void {
 
   useEffect(() => focusManager.setFocused(isForeground), [isForeground]);
 
+  useEffect(() => network.onChange(setOnline), [network]);
+
+  // Android can block the network for a background app, and no change event follows the unblocking.
   useEffect(() => {
-    const setOnline = (isOnline: boolean): void => onlineManager.setOnline(isOnline);
-    void network.isOnline().then(setOnline);
-    return network.onChange(setOnline);
-  }, [network]);
+    if (isForeground) void network.isOnline().then(setOnline);
+  }, [network, isForeground]);
+}
+
+function setOnline(isOnline: boolean): void {
+  onlineManager.setOnline(isOnline);
 }
