@@ -3,8 +3,10 @@ import { VisionCamera } from 'react-native-vision-camera';
 import { cameraPermission } from './cameraPermission';
 
 jest.mock('react-native-vision-camera', () => ({
-  VisionCamera: { requestCameraPermission: async () => false },
+  VisionCamera: { requestCameraPermission: jest.fn(async () => false) },
 }));
+
+beforeEach(() => jest.clearAllMocks());
 
 it.each([
   ['not-determined', 'undetermined'],
@@ -17,5 +19,14 @@ it.each([
 });
 
 it('reports a refused prompt as denied', async () => {
+  Object.assign(VisionCamera, { cameraPermissionStatus: 'not-determined' });
+
   expect(await cameraPermission.requestPermission()).toBe('denied');
+});
+
+it('does not request a permission that is already granted', async () => {
+  Object.assign(VisionCamera, { cameraPermissionStatus: 'authorized' });
+
+  expect(await cameraPermission.requestPermission()).toBe('granted');
+  expect(VisionCamera.requestCameraPermission).not.toHaveBeenCalled();
 });

@@ -15,6 +15,8 @@ export const cameraPermission: PermissionService = {
   },
 
   async requestPermission() {
+    // On Android even a request that shows no prompt briefly sends the app to the background.
+    if (VisionCamera.cameraPermissionStatus === 'authorized') return 'granted';
     return (await VisionCamera.requestCameraPermission()) ? 'granted' : 'denied';
   },
 };
