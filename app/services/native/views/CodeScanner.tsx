@@ -39,6 +39,8 @@ export function CodeScanner({ isActive, onScan, onError, style }: CodeScannerPro
     <Camera
       device="back"
       outputs={[output]}
+      // Android's default SurfaceView supports neither layering nor transparency.
+      implementationMode="compatible"
       isActive={isActive && isForeground}
       onError={onError}
       style={style}

@@ -37,6 +37,8 @@ export function PhotoCamera({
     <Camera
       device={facing}
       outputs={[output]}
+      // Android's default SurfaceView supports neither layering nor transparency.
+      implementationMode="compatible"
       isActive={isActive && isForeground}
       onError={onError}
       style={style}
