@@ -1,8 +1,8 @@
 import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { hideToast, useToastStore } from '../store/toastStore';
+import { hideToast, useToastStore, type Toast } from '../store/toastStore';
 import { createThemedStyles, radii, shadows, sizes, spacing } from '../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -11,7 +11,7 @@ const TOAST_DURATION_MS = 4000;
 const FOOTER_CLEARANCE = sizes.button + 3 * spacing.md;
 
 /** Mounted once, after the navigator. */
-export function ToastHost(): ReactElement | null {
+export function ToastHost(): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const toast = useToastStore((state) => state.toast);
@@ -25,13 +25,24 @@ export function ToastHost(): ReactElement | null {
 
   useEffect(() => hideToast, []);
 
-  if (!toast) return null;
+  // Mounted also without a toast, since the view misses a keyboard that opened before its mount.
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
+      style={styles.host}
+    >
+      {toast && <ToastView toast={toast} marginBottom={insets.bottom + FOOTER_CLEARANCE} />}
+    </KeyboardAvoidingView>
+  );
+}
+
+function ToastView({ toast, marginBottom }: { toast: Toast; marginBottom: number }): ReactElement {
+  const styles = useStyles();
   const isError = toast.kind === 'error';
   const color = isError ? 'onPrimary' : 'onInverseSurface';
   return (
-    <View
-      style={[styles.toast, isError && styles.error, { bottom: insets.bottom + FOOTER_CLEARANCE }]}
-    >
+    <View style={[styles.toast, isError && styles.error, { marginBottom }]}>
       <Icon name={isError ? 'alert-circle' : 'checkmark-circle'} color={color} />
       <Text variant="bodyStrong" color={color} style={styles.message}>
         {toast.message}
@@ -41,10 +52,9 @@ export function ToastHost(): ReactElement | null {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
+  host: { position: 'absolute', inset: 0, justifyContent: 'flex-end', pointerEvents: 'none' },
   toast: {
-    position: 'absolute',
-    left: spacing.lg,
-    right: spacing.lg,
+    marginHorizontal: spacing.lg,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
@@ -53,7 +63,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radii.control,
     backgroundColor: colors.inverseSurface,
     boxShadow: shadows.floating,
-    pointerEvents: 'none',
   },
   error: { backgroundColor: colors.dangerSolid },
   message: { flex: 1 },

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import type { Control, FieldPath, FieldValues } from 'react-hook-form';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 
 import { createThemedStyles, radii, sizes, spacing } from '../../theme';
 import { Icon, type IconName } from '../Icon';
@@ -105,9 +105,15 @@ export function FieldButton({
   onPress,
   ...frameProps
 }: FieldButtonProps): ReactElement {
+  function openSheet(): void {
+    // Otherwise the keyboard returns when the sheet closes, and scrolls back to its text field.
+    Keyboard.dismiss();
+    onPress();
+  }
+
   return (
     <FieldFrame {...frameProps}>
-      <Touchable aria-label={frameProps.label} accessibilityValue={{ text }} onPress={onPress}>
+      <Touchable aria-label={frameProps.label} accessibilityValue={{ text }} onPress={openSheet}>
         <FieldValue
           text={text}
           placeholder={placeholder}

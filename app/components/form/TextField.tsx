@@ -55,6 +55,8 @@ export function TextField<Values extends FieldValues, Output>({
           }}
           placeholderTextColor={colors.textSecondary}
           keyboardAppearance={scheme}
+          // iOS moves a multiline input above the keyboard only if the input itself cannot scroll.
+          scrollEnabled={inputProps.numberOfLines !== undefined}
           style={[
             styles.input,
             inputProps.multiline && styles.multiline,

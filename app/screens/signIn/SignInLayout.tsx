@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView } from 'react-native';
+import { ScrollView } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { Column, Logo, Text } from '../../components';
@@ -25,23 +25,21 @@ export function SignInLayout({
 
   return (
     <SafeAreaView style={styles.screen}>
-      <KeyboardAvoidingView behavior="padding" style={styles.screen}>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-          <Column align="flex-start">{icon}</Column>
-          <Column>
-            <Text role="heading" variant="title" style={styles.title}>
-              {title}
-            </Text>
-            {typeof description === 'string' ? (
-              <Text color="textSecondary">{description}</Text>
-            ) : (
-              description
-            )}
-          </Column>
-          <Column gap="lg">{children}</Column>
-          {footer && <Column style={styles.footer}>{footer}</Column>}
-        </ScrollView>
-      </KeyboardAvoidingView>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <Column align="flex-start">{icon}</Column>
+        <Column>
+          <Text role="heading" variant="title" style={styles.title}>
+            {title}
+          </Text>
+          {typeof description === 'string' ? (
+            <Text color="textSecondary">{description}</Text>
+          ) : (
+            description
+          )}
+        </Column>
+        <Column gap="lg">{children}</Column>
+        {footer && <Column style={styles.footer}>{footer}</Column>}
+      </ScrollView>
     </SafeAreaView>
   );
 }

@@ -1,6 +1,6 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState, type ReactElement } from 'react';
-import { BackHandler, Platform } from 'react-native';
+import { BackHandler, KeyboardAvoidingView, Platform, StyleSheet } from 'react-native';
 
 import { createQueryClient } from '../../api/queries';
 import { Button, IconCircle } from '../../components';
@@ -31,23 +31,28 @@ export function SignInScreen(): ReactElement {
 
   return (
     <QueryClientProvider client={queryClient}>
-      {step === 'email' && <EmailStep defaultEmail={email} onCodeSent={showCodeStep} />}
-      {step === 'code' && (
-        <CodeStep
-          email={email}
-          onChangeEmail={() => setStep('email')}
-          onNoOrganization={() => setStep('noOrganization')}
-        />
-      )}
-      {step === 'noOrganization' && (
-        <SignInLayout
-          icon={<IconCircle icon="mail-unread-outline" tone="info" size={64} />}
-          title="Ask your admin for an invite"
-          description={`${email} isn’t part of a workplace on Lintel yet. Once your admin adds you, sign in here with that address.`}
-        >
-          <Button label="Use another email" onPress={() => setStep('email')} />
-        </SignInLayout>
-      )}
+      {/* Around all steps, since the view misses a keyboard that opened before its mount. */}
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        {step === 'email' && <EmailStep defaultEmail={email} onCodeSent={showCodeStep} />}
+        {step === 'code' && (
+          <CodeStep
+            email={email}
+            onChangeEmail={() => setStep('email')}
+            onNoOrganization={() => setStep('noOrganization')}
+          />
+        )}
+        {step === 'noOrganization' && (
+          <SignInLayout
+            icon={<IconCircle icon="mail-unread-outline" tone="info" size={64} />}
+            title="Ask your admin for an invite"
+            description={`${email} isn’t part of a workplace on Lintel yet. Once your admin adds you, sign in here with that address.`}
+          >
+            <Button label="Use another email" onPress={() => setStep('email')} />
+          </SignInLayout>
+        )}
+      </KeyboardAvoidingView>
     </QueryClientProvider>
   );
 }
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -3,7 +3,7 @@ import SystemDateTimePicker, {
 } from '@react-native-community/datetimepicker';
 import { endOfDay, format, parse, startOfDay } from 'date-fns';
 import type { ReactElement } from 'react';
-import { Platform, StyleSheet } from 'react-native';
+import { Keyboard, Platform, StyleSheet } from 'react-native';
 
 import { Touchable } from '../../../components/Touchable';
 import { useTheme } from '../../../theme';
@@ -79,6 +79,7 @@ function AndroidDateTimePicker(props: DateTimePickerProps): ReactElement {
   const { label, mode, onChange, disabled, children } = props;
 
   function openDialog(): void {
+    Keyboard.dismiss();
     DateTimePickerAndroid.open({
       ...getLimits(props),
       mode,
