@@ -1,7 +1,15 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { TextInput, View } from 'react-native';
 
-import { createThemedStyles, inputTypography, radii, sizes, spacing, useTheme } from '../theme';
+import {
+  createThemedStyles,
+  inputTypography,
+  MAX_FONT_SCALE,
+  radii,
+  sizes,
+  spacing,
+  useTheme,
+} from '../theme';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 
@@ -44,6 +52,7 @@ export function SearchField({
         placeholder={placeholder}
         placeholderTextColor={colors.textSecondary}
         keyboardAppearance={scheme}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"

@@ -68,6 +68,18 @@ function SheetPanel({
     }).start();
   }
 
+  const header = (
+    <Row style={styles.padded}>
+      <Column fill gap="xs">
+        <Text role="heading" variant="subtitle">
+          {title}
+        </Text>
+        {description ? <Text color="textSecondary">{description}</Text> : null}
+      </Column>
+      {!footer && <IconButton icon="close" label="Close" onPress={onClose} />}
+    </Row>
+  );
+
   return (
     <KeyboardAvoidingView
       behavior="padding"
@@ -89,25 +101,22 @@ function SheetPanel({
           { paddingBottom: insets.bottom + spacing.lg, transform: [{ translateY }] },
         ]}
       >
-        <Row style={styles.padded}>
-          <Column fill gap="xs">
-            <Text role="heading" variant="subtitle">
-              {title}
-            </Text>
-            {description ? <Text color="textSecondary">{description}</Text> : null}
-          </Column>
-          {!footer && <IconButton icon="close" label="Close" onPress={onClose} />}
-        </Row>
-        {!scrollable && <View style={styles.fill}>{children}</View>}
-        {scrollable && children ? (
+        {scrollable ? (
+          // The header scrolls too: with large text or the keyboard, it alone can fill the window.
           <ScrollView
             bounces={false}
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.padded}
+            contentContainerStyle={styles.scrollContent}
           >
-            {children}
+            {header}
+            {children ? <View style={styles.padded}>{children}</View> : null}
           </ScrollView>
-        ) : null}
+        ) : (
+          <>
+            {header}
+            <View style={styles.fill}>{children}</View>
+          </>
+        )}
         {footer ? <View style={styles.padded}>{footer}</View> : null}
       </Animated.View>
     </KeyboardAvoidingView>
@@ -125,5 +134,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   fill: { flex: 1 },
+  scrollContent: { gap: spacing.lg },
   padded: { gap: spacing.md, paddingHorizontal: spacing.lg },
 }));

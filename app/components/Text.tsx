@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
-import { typography, useTheme, type ColorName, type TextVariant } from '../theme';
+import { MAX_FONT_SCALE, typography, useTheme, type ColorName, type TextVariant } from '../theme';
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -19,7 +19,7 @@ export function Text({
   const { colors } = useTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[typography[variant], { color: colors[color], textAlign: align }, style]}
       {...props}
     />

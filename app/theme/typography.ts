@@ -40,6 +40,9 @@ export const typography = {
 
 export type TextVariant = keyof typeof typography;
 
+/** The limit of the system font scale, which goes above 3 on iOS. */
+export const MAX_FONT_SCALE = 2;
+
 /** The limit of the system font scale for text inside a box of fixed size. */
 export const FIXED_BOX_FONT_SCALE = 1.2;
 

@@ -6,6 +6,7 @@ import {
   createThemedStyles,
   fontFamilies,
   inputTypography,
+  MAX_FONT_SCALE,
   sizes,
   spacing,
   useTheme,
@@ -55,6 +56,7 @@ export function TextField<Values extends FieldValues, Output>({
           }}
           placeholderTextColor={colors.textSecondary}
           keyboardAppearance={scheme}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           // iOS moves a multiline input above the keyboard only if the input itself cannot scroll.
           scrollEnabled={inputProps.numberOfLines !== undefined}
           style={[
