@@ -27,6 +27,7 @@ export function FilterChips<const Value extends string>({
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
       <ScrollView
+        ref={scrollViewRef}
         horizontal
         keyboardShouldPersistTaps="handled"
         showsHorizontalScrollIndicator={false}
