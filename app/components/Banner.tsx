@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { radii, spacing, tones, useTheme, type Tone } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -33,11 +34,17 @@ export function Banner({
   const { colors } = useTheme();
   const { foreground, background } = tones[tone];
   const link = action && <TextLink small color={foreground} {...action} />;
+  const isAlert = tone === 'danger';
+  useAnnouncement(isAlert ? [title, message].filter(Boolean).join('. ') : undefined);
   return (
     <View style={[styles.banner, { backgroundColor: colors[background] }]}>
       <Icon name={icon} color={foreground} />
       <View style={styles.text}>
-        <View accessible role={tone === 'danger' ? 'alert' : undefined} aria-live="polite">
+        <View
+          accessible
+          role={isAlert ? 'alert' : undefined}
+          aria-live={isAlert ? undefined : 'polite'}
+        >
           {title ? (
             <Text variant="captionStrong" color={foreground}>
               {title}

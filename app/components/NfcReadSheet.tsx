@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { useServices } from '../context/ServicesContext';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import type { NfcRead } from '../hooks/useNfcRead';
 import { Button } from './Button';
 import { IconCircle } from './IconCircle';
@@ -17,6 +18,7 @@ interface NfcReadSheetProps {
 export function NfcReadSheet({ read, title }: NfcReadSheetProps): ReactElement {
   const { nfc } = useServices();
   const hasFailed = read.errorMessage !== null;
+  useAnnouncement(read.errorMessage ?? undefined);
   return (
     <Sheet
       visible={hasFailed || (read.isReading && !nfc.hasSystemSheet)}
@@ -31,7 +33,7 @@ export function NfcReadSheet({ read, title }: NfcReadSheetProps): ReactElement {
     >
       <Column align="center" gap="lg">
         <IconCircle icon="radio-outline" tone={hasFailed ? 'warning' : 'info'} size={96} />
-        <Text aria-live="polite" color="textSecondary" align="center">
+        <Text color="textSecondary" align="center">
           {read.errorMessage ?? read.prompt}
         </Text>
       </Column>

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import type { Control, FieldPath, FieldValues } from 'react-hook-form';
 import { Keyboard, View } from 'react-native';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { createThemedStyles, radii, sizes, spacing } from '../../theme';
 import { Icon, type IconName } from '../Icon';
 import { Text } from '../Text';
@@ -29,12 +30,13 @@ interface FieldFrameProps {
 /** The label above a control, and its error or hint below. */
 export function FieldFrame({ label, hint, error, fill, children }: FieldFrameProps): ReactElement {
   const styles = useStyles();
+  useAnnouncement(error);
   return (
     <View style={[styles.frame, fill && styles.fill]}>
       {label ? <Text variant="captionStrong">{label}</Text> : null}
       {children}
       {error ? (
-        <Text role="alert" aria-live="polite" variant="caption" color="danger">
+        <Text role="alert" variant="caption" color="danger">
           {error}
         </Text>
       ) : null}

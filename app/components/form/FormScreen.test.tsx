@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { useForm } from 'react-hook-form';
+import { AccessibilityInfo } from 'react-native';
 
 import { FakeApi } from '../../../test/FakeApi';
 import { fillField } from '../../../test/fillField';
@@ -91,4 +92,17 @@ it('closes when the user discards the input', async () => {
   await pressButton('Discard');
 
   expect(isClosed()).toBe(true);
+});
+
+it.each([
+  ['a field', { field: 'name', userMessage: 'Name is too long' }],
+  ['the form', { userMessage: 'This site is archived' }],
+])('announces a refusal of %s to screen readers', async (_, problem) => {
+  await renderFilledForm(new FakeApi().setProblem(updateSite, problem));
+
+  await pressButton('Save');
+
+  await waitFor(() =>
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(problem.userMessage),
+  );
 });

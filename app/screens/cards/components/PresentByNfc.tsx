@@ -3,6 +3,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 
 import { Button, Column, IconCircle, Sheet, Text, type IconName } from '../../../components';
 import { useServices } from '../../../context/ServicesContext';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useIsForeground } from '../../../hooks/useIsForeground';
 import type { Tone } from '../../../theme';
 import { useCardCode, type CardKey } from '../hooks/useCardCode';
@@ -40,10 +41,11 @@ function CardEmulation({ cardKey }: { cardKey: CardKey }): ReactElement {
   useEffect(() => () => void cardEmulation.stopEmulation(), [cardEmulation]);
 
   const { message, ...iconProps } = appearances[state];
+  useAnnouncement(message);
   return (
     <Column align="center" gap="lg">
       <IconCircle {...iconProps} size={96} />
-      <Text aria-live="polite" color="textSecondary" align="center">
+      <Text color="textSecondary" align="center">
         {message}
       </Text>
     </Column>

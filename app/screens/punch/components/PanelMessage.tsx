@@ -1,7 +1,8 @@
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, ActivityIndicator } from 'react-native';
+import { type ReactElement } from 'react';
+import { ActivityIndicator } from 'react-native';
 
 import { Column, IconCircle, Row, Text, TintedCircle, type IconName } from '../../../components';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useTheme, type Tone } from '../../../theme';
 
 const ICON_SIZE = 48;
@@ -23,9 +24,7 @@ export function PanelMessage({
 }: PanelMessageProps): ReactElement {
   const { colors } = useTheme();
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
+  useAnnouncement(title);
 
   return (
     <Row>

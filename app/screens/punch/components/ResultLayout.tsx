@@ -1,5 +1,4 @@
-import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { type ReactElement, type ReactNode } from 'react';
 
 import {
   Button,
@@ -11,6 +10,7 @@ import {
   type IconName,
 } from '../../../components';
 import { useAppNavigation } from '../../../hooks/navigation';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { spacing, type Tone } from '../../../theme';
 
 export interface ResultSummary {
@@ -38,9 +38,7 @@ export function ResultLayout({
 }: ResultLayoutProps): ReactElement {
   const navigation = useAppNavigation();
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(`${title} ${time ?? ''}`);
-  }, [title, time]);
+  useAnnouncement(`${title} ${time ?? ''}`);
 
   return (
     <Screen
