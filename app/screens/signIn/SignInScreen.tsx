@@ -1,9 +1,10 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { useEffect, useState, type ReactElement } from 'react';
-import { BackHandler, KeyboardAvoidingView, Platform, StyleSheet } from 'react-native';
+import { useState, type ReactElement } from 'react';
+import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 
 import { createQueryClient } from '../../api/queries';
 import { Button, IconCircle } from '../../components';
+import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { CodeStep } from './CodeStep';
 import { EmailStep } from './EmailStep';
 import { SignInLayout } from './SignInLayout';
@@ -15,14 +16,7 @@ export function SignInScreen(): ReactElement {
   const [step, setStep] = useState<Step>('email');
   const [email, setEmail] = useState('');
 
-  useEffect(() => {
-    if (Platform.OS !== 'android' || step === 'email') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      setStep('email');
-      return true;
-    });
-    return () => subscription.remove();
-  }, [step]);
+  useAndroidBack(step !== 'email', () => setStep('email'));
 
   function showCodeStep(recipient: string): void {
     setEmail(recipient);

@@ -1,8 +1,10 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import type { Direction, PunchMethod } from '../../../api/generated';
 import { useServices } from '../../../context/ServicesContext';
 import { useAppNavigation } from '../../../hooks/navigation';
+import { useAndroidBack } from '../../../hooks/useAndroidBack';
 import { useCurrentUser } from '../../../hooks/useCurrentUser';
 import { useNfcRead, type NfcRead } from '../../../hooks/useNfcRead';
 import type { OwnPunchStatus } from '../../../hooks/usePunchStatus';
@@ -100,6 +102,7 @@ export function usePunchAttempt(
   // A tab stays mounted when it is left, so leaving has to stop the camera and the radios.
   const handleBlur = useEffectEvent(cancelPunch);
   useEffect(() => navigation.addListener('blur', () => handleBlur()), [navigation]);
+  useAndroidBack(useIsFocused() && step.name !== 'idle', cancelPunch);
 
   return { step, nfcRead, startPunch, readGate, submitProof, cancelPunch };
 }
