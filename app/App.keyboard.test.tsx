@@ -42,7 +42,7 @@ it('shows a toast above a keyboard that is already open', async () => {
   render(<ToastHost />);
   await openKeyboard();
 
-  act(() => showToast('No connection', 'error'));
+  await act(async () => showToast('No connection', 'error'));
 
   expect(getKeyboardPadding('No connection')).toBe(KEYBOARD_HEIGHT);
 });
