@@ -6,6 +6,7 @@ export * from './ChoiceSheet';
 export * from './ConfirmButton';
 export * from './ConfirmSheet';
 export * from './DateButton';
+export * from './DecisionButtons';
 export * from './ErrorBoundary';
 export * from './FilterChips';
 export * from './form/DiscardGuard';

@@ -2,8 +2,7 @@ import { useState, type ReactElement } from 'react';
 
 import { getErrorMessage } from '../../../api/errors';
 import type { ApprovalItem } from '../../../api/generated';
-import { Button, Card, OptionRow, Row, Text } from '../../../components';
-import { useIsOnline } from '../../../hooks/useIsOnline';
+import { Card, DecisionButtons, OptionRow, Row, Text } from '../../../components';
 import { useNow } from '../../../hooks/useNow';
 import { showToast } from '../../../store/toastStore';
 import { formatAge } from '../../../utils/format';
@@ -20,7 +19,6 @@ interface PendingCardProps {
 
 export function PendingCard({ item, onReject }: PendingCardProps): ReactElement {
   const now = useNow(AGE_UPDATE_INTERVAL_MS);
-  const isOnline = useIsOnline();
   const decision = useDecision();
   const [addToRegister, setAddToRegister] = useState(false);
   // An approved card stays until the list has been refetched.
@@ -52,26 +50,13 @@ export function PendingCard({ item, onReject }: PendingCardProps): ReactElement 
           onPress={() => setAddToRegister(!addToRegister)}
         />
       )}
-      <Row>
-        <Button
-          compact
-          fill
-          variant="secondary"
-          label="Reject"
-          aria-label={`Reject ${name}`}
-          disabled={!isOnline || isBusy}
-          onPress={onReject}
-        />
-        <Button
-          compact
-          fill
-          label="Approve"
-          aria-label={`Approve ${name}`}
-          disabled={!isOnline}
-          loading={isBusy}
-          onPress={approveRequest}
-        />
-      </Row>
+      <DecisionButtons
+        compact
+        subjectName={name}
+        isApproving={isBusy}
+        onApprove={approveRequest}
+        onReject={onReject}
+      />
     </Card>
   );
 }

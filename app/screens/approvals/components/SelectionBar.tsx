@@ -1,9 +1,8 @@
 import { useState, type ReactElement } from 'react';
 
 import type { ApprovalItem, ApprovalKind } from '../../../api/generated';
-import { Button, ErrorBanner, Row, Text, TextLink } from '../../../components';
+import { DecisionButtons, ErrorBanner, Row, Text, TextLink } from '../../../components';
 import { RejectSheet } from '../../../components/RejectSheet';
-import { useIsOnline } from '../../../hooks/useIsOnline';
 import { formatCount } from '../../../utils/format';
 import { useBulkDecision } from '../hooks/useDecisions';
 
@@ -24,7 +23,6 @@ export function SelectionBar({
   const approval = useBulkDecision();
   const rejection = useBulkDecision();
   const [isRejecting, setIsRejecting] = useState(false);
-  const isDisabled = !useIsOnline() || items.length === 0;
 
   return (
     <>
@@ -35,26 +33,15 @@ export function SelectionBar({
         </Text>
         <TextLink label="Select all" onPress={onSelectAll} />
       </Row>
-      <Row>
-        <Button
-          fill
-          variant="secondary"
-          label="Reject"
-          aria-label="Reject selected"
-          disabled={isDisabled || approval.isPending}
-          onPress={() => setIsRejecting(true)}
-        />
-        <Button
-          fill
-          label="Approve"
-          aria-label="Approve selected"
-          disabled={isDisabled}
-          loading={approval.isPending}
-          onPress={() =>
-            approval.mutate({ items, kind, decision: 'approved' }, { onSuccess: onDecided })
-          }
-        />
-      </Row>
+      <DecisionButtons
+        subjectName="selected"
+        disabled={items.length === 0}
+        isApproving={approval.isPending}
+        onApprove={() =>
+          approval.mutate({ items, kind, decision: 'approved' }, { onSuccess: onDecided })
+        }
+        onReject={() => setIsRejecting(true)}
+      />
       <RejectSheet
         visible={isRejecting}
         title={`Reject ${formatCount(items.length, 'request')}?`}

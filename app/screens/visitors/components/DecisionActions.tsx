@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
 import { decideVisitor, type Visitor, type VisitorDecisionInput } from '../../../api/generated';
-import { Banner, Button, ErrorBanner, Row } from '../../../components';
+import { Banner, DecisionButtons, ErrorBanner } from '../../../components';
 import { RejectSheet } from '../../../components/RejectSheet';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useVisitorMutation } from '../hooks/useVisitorMutation';
@@ -25,22 +25,11 @@ export function DecisionActions({ visitor }: { visitor: Visitor }): ReactElement
         />
       )}
       {isApproval && <ErrorBanner error={decision.error} />}
-      <Row>
-        <Button
-          fill
-          variant="secondary"
-          label="Reject"
-          disabled={!isOnline || decision.isPending}
-          onPress={() => setIsRejecting(true)}
-        />
-        <Button
-          fill
-          label="Approve"
-          disabled={!isOnline}
-          loading={decision.isPending && isApproval}
-          onPress={() => decision.mutate({ decision: 'approved' })}
-        />
-      </Row>
+      <DecisionButtons
+        isApproving={decision.isPending && isApproval}
+        onApprove={() => decision.mutate({ decision: 'approved' })}
+        onReject={() => setIsRejecting(true)}
+      />
       <RejectSheet
         visible={isRejecting}
         title={`Reject ${visitor.name}’s visit?`}
