@@ -1,7 +1,8 @@
 import { createContext } from 'react';
 import { useStore, type StoreApi } from 'zustand';
 
-import type { Appearance, DevicePreferences } from '../store/preferencesStore';
+import type { AppearanceSetting } from '../services';
+import type { DevicePreferences } from '../store/preferencesStore';
 import type { SessionState, SessionStore } from '../store/sessionStore';
 import { useRequiredContext } from './useRequiredContext';
 
@@ -21,7 +22,7 @@ export function useSession(): SessionState {
   return useStore(useAppStores().sessionStore);
 }
 
-export function useAppearance(): [Appearance, (appearance: Appearance) => void] {
+export function useAppearance(): [AppearanceSetting, (appearance: AppearanceSetting) => void] {
   const { devicePreferences } = useAppStores();
   const { appearance } = useStore(devicePreferences);
   return [appearance, (value) => devicePreferences.setState({ appearance: value })];

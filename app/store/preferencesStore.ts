@@ -2,14 +2,11 @@ import { createStore, type StoreApi } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
 import type { PunchMethod } from '../api/generated';
-import type { KeyValueStorage } from '../services';
-import type { ColorScheme } from '../theme';
-
-export type Appearance = ColorScheme | 'system';
+import { type AppearanceSetting, type KeyValueStorage } from '../services';
 
 /** Choices that apply to the phone, also before sign-in. */
 export interface DevicePreferences {
-  appearance: Appearance;
+  appearance: AppearanceSetting;
 }
 
 /** Choices that belong to one user of the phone. */

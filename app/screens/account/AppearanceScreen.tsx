@@ -9,10 +9,10 @@ import {
   type Option,
 } from '../../components';
 import { useAppearance } from '../../context/AppStoresContext';
-import type { Appearance } from '../../store/preferencesStore';
+import type { AppearanceSetting } from '../../services';
 import type { Tone } from '../../theme';
 
-const options: (Option<Appearance> & { icon: IconName; tone: Tone })[] = [
+const options: (Option<AppearanceSetting> & { icon: IconName; tone: Tone })[] = [
   {
     value: 'system',
     label: 'Automatic',
