@@ -1,5 +1,6 @@
 import { fillField, pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
+import { requestMailedCode } from './support/signIn';
 import { createOrganization, createUniqueEmail } from './support/Workplace';
 
 test('a new organization goes from the set-up guide to an employee’s first punch', async ({
@@ -44,11 +45,8 @@ test('a new organization goes from the set-up guide to an employee’s first pun
   await test.step('sign in and punch as the employee', async () => {
     const [gate] = await devApi.listGates(admin.email);
     const { page: employeePage } = await openPhone({ gate });
-    await fillField(employeePage, 'Work email', employeeEmail);
-    await pressButton(employeePage, 'Send code');
-    await expect.poll(() => devApi.listMail(employeeEmail)).toHaveLength(2);
-    const [codeMail] = await devApi.listMail(employeeEmail);
-    await fillField(employeePage, 'Six-digit code', codeMail.text.match(/\d{6}/)![0]);
+    const code = await requestMailedCode(employeePage, devApi, employeeEmail);
+    await fillField(employeePage, 'Six-digit code', code);
     await employeePage.getByRole('tab', { name: 'Punch' }).click();
     await pressButton(employeePage, 'Punch in');
     await expect(employeePage.getByText('You’re punched in')).toBeVisible();
