@@ -21,7 +21,7 @@ const EXPECTED_FONT_FILES = [
   'Ionicons.ttf',
 ];
 
-/** Returns one message for each reason that `bundle` is not fit for release. */
+/** Returns one message for each release rule that `bundle` violates. */
 export function findBundleViolations({ modulePaths, content }: Bundle): string[] {
   const violations = modulePaths
     .filter((path) => DEVELOPMENT_PATH_PATTERN.test(path))

@@ -23,7 +23,7 @@ export function FakePicker({ options, onChange, ...props }: PickerProps): ReactE
   function selectOption(optionLabel: string): void {
     const option = options.find(({ label }) => label === optionLabel);
     if (option === undefined) {
-      throw new Error(`picker "${props.label}" has no option with label "${optionLabel}"`);
+      throw new Error(`Picker "${props.label}" has no option with label "${optionLabel}"`);
     }
     onChange(option.value);
   }

@@ -6,7 +6,7 @@ export class FakeSiteExit extends FakePermission implements SiteExitService {
 
   async startMonitoring(site: SiteArea): Promise<void> {
     if (this.permission !== 'granted') {
-      throw new Error(`background location permission is ${this.permission}, expected granted`);
+      throw new Error(`Background location permission is ${this.permission}, expected granted`);
     }
     this.monitoredSite = site;
   }

@@ -35,10 +35,10 @@ const MAX_SECURE_VALUE_LENGTH = 2048;
 export class FakeSecureStorage extends FakeStorage implements SecureStorage {
   override async setItem(key: string, value: string): Promise<void> {
     if (!SECURE_KEY_PATTERN.test(key)) {
-      throw new Error(`key "${key}" does not match ${SECURE_KEY_PATTERN}`);
+      throw new Error(`Key "${key}" does not match ${SECURE_KEY_PATTERN}`);
     }
     if (value.length > MAX_SECURE_VALUE_LENGTH) {
-      throw new Error(`value length ${value.length} exceeds ${MAX_SECURE_VALUE_LENGTH}`);
+      throw new Error(`Value length ${value.length} exceeds ${MAX_SECURE_VALUE_LENGTH}`);
     }
     await super.setItem(key, value);
   }

@@ -20,7 +20,7 @@ interface NfcReadOptions {
 export interface NfcRead {
   prompt: string;
   isReading: boolean;
-  /** Why the last read gave nothing, or null. */
+  /** Why the last read failed, or null. */
   errorMessage: string | null;
   startRead: () => void;
   /** Stops the radio and clears the error. */

@@ -18,7 +18,7 @@ export const AUTO_PUNCH_OUT_REMINDER_ID = 'autoPunchOut';
 const AUTO_PUNCH_OUT_LEAD_TIME_MS = minutesToMilliseconds(30);
 const WAITING_PUNCH_REMINDER_DELAY_MS = minutesToMilliseconds(30);
 
-/** Keeps the local reminders in step with the punch state. They fire while the app is closed. */
+/** Synchronizes the local reminders with the punch state. They fire while the app is closed. */
 export function usePunchReminders(): void {
   const { localNotifications, siteExit } = useServices();
   const { sessionStore } = useAppStores();
@@ -71,7 +71,7 @@ function useAutoPunchOutReminder({ autoPunchOutAtMs }: OwnPunchStatus): void {
   }, [localNotifications, formatTime, isOn, autoPunchOutAtMs, isForeground]);
 }
 
-/** A closed app cannot sync, so this asks the user to open it. It outlasts a sign-out. */
+/** A closed app cannot sync, so this asks the user to open it. A sign-out does not cancel it. */
 function useWaitingPunchReminder(): void {
   const { localNotifications } = useServices();
   const id = `waitingPunches.${useCurrentUser().user.id}`;

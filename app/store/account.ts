@@ -45,13 +45,13 @@ export async function loadAccount(
 
 function getTokenOfUser(sessionStore: SessionStore, userId: string): string {
   const { session } = sessionStore.getState();
-  if (session?.userId !== userId) throw new Error(`user ${userId} is not signed in`);
+  if (session?.userId !== userId) throw new Error(`No session exists for userId=${userId}`);
   return session.token;
 }
 
 function updatePunchStatus(queryClient: QueryClient, events: AccessEvent[]): void {
   const { queryKey } = getPunchStatusOptions();
-  // A response that is already on its way predates `events`.
+  // The response to an in-flight request predates `events`.
   void queryClient.cancelQueries({ queryKey });
   queryClient.setQueryData(
     queryKey,

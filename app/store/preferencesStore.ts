@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
 import type { PunchMethod } from '../api/generated';
-import { type AppearanceSetting, type KeyValueStorage } from '../services';
+import type { AppearanceSetting, KeyValueStorage } from '../services';
 
 /** Choices that apply to the phone, also before sign-in. */
 export interface DevicePreferences {

@@ -12,7 +12,7 @@ const sharedColors = {
   badge: '#DC2626',
   onPrimary: '#FFFFFF',
   onPrimarySecondary: '#DBEAFE',
-  // Scanners need dark modules on a light ground in both schemes.
+  // Scanners need dark modules on a light background in both schemes.
   qrForeground: '#000000',
   qrBackground: '#FFFFFF',
   cameraBackground: '#030712',

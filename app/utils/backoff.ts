@@ -1,6 +1,6 @@
 /**
  * Returns the delay before retry number `retryIndex`, counted from 0. It doubles up to `maxDelayMs`,
- * and is jittered so that the phones of a whole shift do not retry together.
+ * and is jittered so that clients do not retry simultaneously.
  */
 export function getBackoffDelayMs(
   retryIndex: number,

@@ -12,7 +12,7 @@ export interface MapBounds {
   heightM: number;
 }
 
-/** Keeps a lone accurate position from filling the map. */
+/** Limits the zoom for a single position with a small accuracy radius. */
 const MIN_RADIUS_M = 25;
 /** Leaves a margin for the controls that screens lay over the map. */
 const MARGIN_FACTOR = 1.6;

@@ -39,7 +39,7 @@ describe('SchematicSiteMap', () => {
     expect(actual).toEqual({ eastM: expect.closeTo(100), northM: expect.closeTo(50) });
   });
 
-  it('ignores a press while it shows no ground', () => {
+  it('ignores a press while it has no site or position', () => {
     const { map, onPress } = renderMap({ sites: [] });
 
     fireEvent(map, 'responderRelease', { nativeEvent: { locationX: 340, locationY: 190 } });

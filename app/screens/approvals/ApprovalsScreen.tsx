@@ -36,7 +36,7 @@ export function ApprovalsScreen({ route, navigation }: ScreenProps<'Approvals'>)
   const firstWaitingKind = segments.find(({ count }) => count)?.value;
   const kind = chosenKind ?? firstWaitingKind ?? 'attendance';
 
-  // Pinning the kind keeps the list from switching under the thumb after its last decision.
+  // Storing the kind in the route keeps the list on it after its last request is decided.
   useEffect(() => {
     if (!chosenKind && firstWaitingKind) navigation.setParams({ kind: firstWaitingKind });
   }, [chosenKind, firstWaitingKind, navigation]);

@@ -48,7 +48,7 @@ export function TimesheetsScreen(): ReactElement {
         />
       }
     >
-      {/* The key keeps one period's rows from standing in for another's while they load. */}
+      {/* The key prevents one period's rows from being another's placeholder data. */}
       <TimesheetList
         key={`${period.from}/${period.to}`}
         period={period}

@@ -16,7 +16,7 @@ export interface CapturedPhoto {
 
 const wallDateTimeSchema = z.object({ date: z.string(), time: z.string() });
 
-/** The server checks the phone number and the window's limits, and names the field at fault. */
+/** The server checks the phone number and the window's limits, and names the invalid field. */
 export const visitorFormSchema = z
   .object({
     name: createTextSchema(100, 'Enter the visitor’s name'),

@@ -74,7 +74,7 @@ export function PunchStatusCard(): ReactElement {
   );
 }
 
-/** The same status in one row, for roles whose Home leads with other people. */
+/** The same status in one row, for approvers and guards. */
 export function CompactPunchStatusCard(): ReactElement {
   const styles = useStyles();
   const navigation = useAppNavigation();

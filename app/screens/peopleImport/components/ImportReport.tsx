@@ -20,7 +20,7 @@ interface ImportReportProps {
   footer: ReactNode;
 }
 
-/** Lists up to 10,000 rows by status, starting with those that most need a look. */
+/** Lists up to 10,000 rows by status, starting with the faulty ones, if any. */
 export function ImportReport({ title, report, children, footer }: ImportReportProps): ReactElement {
   const [status, setStatus] = useState(getInitialStatus(report));
   const rows = useMemo(() => report.rows.filter((row) => row.status === status), [report, status]);

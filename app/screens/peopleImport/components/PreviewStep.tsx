@@ -21,7 +21,7 @@ export function PreviewStep({ text, report, onEdit, onImport }: PreviewStepProps
   const { mutate, isPending, error } = useMutation({
     ...importUsersMutation(),
     onSuccess: (result) => onImport(result),
-    onSettled: () => void invalidateTags('users', 'organization', 'dashboard', 'cards'),
+    onSettled: () => invalidateTags('users', 'organization', 'dashboard', 'cards'),
   });
   // Going back returns to the pasted text instead of discarding it.
   usePreventRemove(true, () => {

@@ -4,7 +4,7 @@ import type { Visitor } from '../../../api/generated';
 import { Banner } from '../../../components';
 import { useFormatter } from '../../../hooks/useFormatter';
 
-/** Explains a state of the visit that calls for attention, and is absent otherwise. */
+/** Explains a pending, rejected or overstayed visit, or an approved walk-in. */
 export function VisitBanner({ visitor }: { visitor: Visitor }): ReactElement | null {
   const { formatTime } = useFormatter();
   const { status, approval, walkIn } = visitor;

@@ -20,7 +20,7 @@ export function useVisitorMutation<Variables = void>(
       showToast(getToastMessage(visitor));
     },
     // A refusal usually means that someone else has changed the visit.
-    onSettled: () => void invalidateTags('visitors', 'approvals', 'dashboard', 'activity'),
+    onSettled: () => invalidateTags('visitors', 'approvals', 'dashboard', 'activity'),
   });
 }
 
