@@ -56,7 +56,9 @@ CREATE INDEX vehicle_logs_history_idx ON vehicle_logs (organization_id, sequence
 CREATE INDEX vehicle_logs_time_idx ON vehicle_logs (organization_id, at, id);
 CREATE INDEX vehicle_logs_site_idx ON vehicle_logs (site_id, at, id);
 CREATE INDEX vehicle_logs_responsible_user_idx ON vehicle_logs (responsible_user_id, at, id);
-CREATE INDEX vehicle_logs_search_idx ON vehicle_logs USING gin (plate_key gin_trgm_ops, driver gin_trgm_ops);
+-- The leading space lets one pattern match the start of any word of the name.
+CREATE INDEX vehicle_logs_search_idx ON vehicle_logs
+    USING gin (plate_key gin_trgm_ops, (' ' || fold_text(driver)) gin_trgm_ops);
 
 -- These views add the names that screens show.
 CREATE VIEW named_vehicle_logs AS

@@ -9,6 +9,7 @@ import {
   updateRegisteredVehicle,
 } from '../../api/generated';
 import {
+  Banner,
   Card,
   ConfirmButton,
   FormScreen,
@@ -37,7 +38,7 @@ export function RegisteredVehicleFormScreen({
       plate: vehicle?.plate ?? '',
       type: vehicle?.type ?? 'car',
       driver: vehicle?.driver ?? '',
-      linkedUser: vehicle?.linkedUser?.active ? vehicle.linkedUser : null,
+      linkedUser: vehicle?.linkedUser ?? null,
     },
   });
   const { control } = form;
@@ -73,6 +74,13 @@ export function RegisteredVehicleFormScreen({
       submitLabel="Save"
       onSubmit={saveVehicle}
     >
+      {vehicle?.linkedUser?.active === false && (
+        <Banner
+          tone="warning"
+          title={`${vehicle.linkedUser.fullName} has left`}
+          message="Each entry needs approval. Remove the vehicle, or change its employee to let it in again."
+        />
+      )}
       <Card>
         <PlateField autoFocus={!vehicle} control={control} name="plate" />
         <SelectField control={control} name="type" label="Type" options={vehicleTypeOptions} />

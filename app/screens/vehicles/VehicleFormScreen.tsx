@@ -133,14 +133,18 @@ function VehicleForm(): ReactElement {
 /** Is always present, so the fields below it stay still while the guard types. */
 function PlateStatusBanner({ lookup }: { lookup: PlateLookup | undefined }): ReactElement {
   if (!lookup) return <Banner tone="neutral" message="A known plate fills in the rest." />;
-  return lookup.registeredVehicle ? (
-    <Banner tone="success" message="Known vehicle. No approval needed." />
-  ) : (
-    <Banner tone="warning" message="Unknown vehicle. Entry needs approval." />
-  );
+  if (!needsApproval(lookup)) {
+    return <Banner tone="success" message="Known vehicle. No approval needed." />;
+  }
+  const cause = lookup.registeredVehicle ? 'Its owner has left' : 'Unknown vehicle';
+  return <Banner tone="warning" message={`${cause}. Entry needs approval.`} />;
+}
+
+function needsApproval({ registeredVehicle }: PlateLookup): boolean {
+  return !registeredVehicle || registeredVehicle.linkedUser?.active === false;
 }
 
 function getSubmitLabel(direction: Direction, lookup: PlateLookup | undefined): string {
   if (direction === 'out') return 'Log exit';
-  return lookup && !lookup.registeredVehicle ? 'Ask for approval' : 'Log entry';
+  return lookup && needsApproval(lookup) ? 'Ask for approval' : 'Log entry';
 }

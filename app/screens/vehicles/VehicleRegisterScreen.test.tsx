@@ -92,6 +92,17 @@ describe('the form', () => {
     ]);
   });
 
+  it('keeps an owner who has left until the admin changes them', async () => {
+    const linkedUser = { id: 'user-paul', fullName: 'Paul Weiss', active: false };
+    const { api } = await renderForm({ vehicle: { ...vehicle, linkedUser } });
+
+    await pressButton('Save');
+
+    await waitFor(() =>
+      expect(api.getRequests(updateRegisteredVehicle)[0]?.body.linkedUserId).toBe('user-paul'),
+    );
+  });
+
   it('removes an edited vehicle after one confirmation', async () => {
     const { api, isClosed } = await renderForm({ vehicle });
     await fillField('Usual driver (optional)', 'Ivy Chen');

@@ -51,12 +51,3 @@ func getPlateKey(plate string) string {
 		return -1
 	}, cases.Fold().String(norm.NFKC.String(plate)))
 }
-
-// buildPlatePattern returns a LIKE pattern for the plate keys that contain search. It matches
-// nothing when search has no letter or digit.
-func buildPlatePattern(search string) string {
-	if key := getPlateKey(search); key != "" {
-		return "%" + key + "%"
-	}
-	return ""
-}

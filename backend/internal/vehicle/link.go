@@ -30,7 +30,7 @@ func resolveLink(
 		err := requireActiveLinkedUser(ctx, tx, caller.Organization.ID, input.LinkedUserID)
 		return link{userID: input.LinkedUserID, responsibleUserID: *input.LinkedUserID}, err
 	case input.LinkedVisitorID != nil:
-		hostID, err := getHostID(ctx, tx, caller.Organization.ID, siteID, *input.LinkedVisitorID)
+		hostID, err := getHostID(ctx, tx, caller.Organization.ID, siteID, input)
 		return link{visitorID: input.LinkedVisitorID, responsibleUserID: hostID}, err
 	case input.Direction != directionIn && previous != nil && previous.Direction == directionIn && previous.SiteID == siteID:
 		// Whoever could read the entry can then read its exit.
@@ -40,13 +40,14 @@ func resolveLink(
 	}
 }
 
-func getHostID(ctx context.Context, tx *postgres.Tx, organizationID, siteID, visitorID uuid.UUID) (uuid.UUID, error) {
+func getHostID(ctx context.Context, tx *postgres.Tx, organizationID, siteID uuid.UUID, input LogInput) (uuid.UUID, error) {
+	visitorID := *input.LinkedVisitorID
 	hostID, err := tx.GetLinkedVisitorHostID(ctx, postgres.GetLinkedVisitorHostIDParams{
-		OrganizationID: organizationID, SiteID: siteID, ID: visitorID,
+		OrganizationID: organizationID, SiteID: siteID, ID: visitorID, IsExit: input.Direction != directionIn,
 	})
 	if postgres.IsNoRows(err) {
 		return uuid.Nil, problem.New(problem.Invalid, "linkedVisitorUnavailable", "Choose a visitor who is expected at this site.",
-			"linkedVisitorId=%s is not a visit to siteId=%s", visitorID, siteID).WithField("linkedVisitorId")
+			"linkedVisitorId=%s is not an open visit to siteId=%s", visitorID, siteID).WithField("linkedVisitorId")
 	}
 	if err != nil {
 		return uuid.Nil, fmt.Errorf("get host of visitor id=%s: %w", visitorID, err)

@@ -38,6 +38,16 @@ func TestVisitorOfAnotherSiteOrOrganizationCannotBeLinked(t *testing.T) {
 	}
 }
 
+func TestEntryCannotLinkACancelledVisit(t *testing.T) {
+	f := newFixture(t)
+	visit := f.Admin.CreateApprovedVisit(f.BuildVisit())
+	f.Admin.Post("/visitors/"+visit.ID.String()+"/cancel", nil).RequireSuccess()
+	entry := f.BuildVehicleEntry()
+	entry.LinkedVisitorID = &visit.ID
+
+	f.guard.Post("/vehicles", entry).RequireProblem(http.StatusUnprocessableEntity, "linkedVisitorUnavailable")
+}
+
 func TestLogCannotLinkBothAnEmployeeAndAVisitor(t *testing.T) {
 	f := newFixture(t)
 	entry := f.BuildVehicleEntry()

@@ -78,6 +78,9 @@ func (s *Service) GetLog(ctx context.Context, caller identity.Caller, id uuid.UU
 
 // ListLogs returns logs, newest first.
 func (s *Service) ListLogs(ctx context.Context, caller identity.Caller, filter Filter) (pagination.Page[Log], error) {
+	if isOnlyPunctuation(filter.Search) {
+		return pagination.Page[Log]{}, nil
+	}
 	cursor, err := pagination.DecodeCursor[int64](filter.Page, math.MaxInt64)
 	if err != nil {
 		return pagination.Page[Log]{}, err
@@ -86,6 +89,7 @@ func (s *Service) ListLogs(ctx context.Context, caller identity.Caller, filter F
 	if err != nil {
 		return pagination.Page[Log]{}, err
 	}
+	platePattern, namePattern := buildSearchPatterns(filter)
 	rows, err := s.db.WithCustomPlans().ListVehicleLogs(ctx, postgres.ListVehicleLogsParams{
 		OrganizationID:       caller.Organization.ID,
 		IsAdmin:              caller.IsAdmin(),
@@ -94,8 +98,8 @@ func (s *Service) ListLogs(ctx context.Context, caller identity.Caller, filter F
 		SiteID:               filter.SiteID,
 		InsideOnly:           filter.View == ViewInside,
 		PendingOnly:          filter.View == ViewPending,
-		PlatePattern:         buildPlatePattern(filter.Search),
-		NamePattern:          postgres.BuildSearchPattern(filter.Search),
+		PlatePattern:         platePattern,
+		NamePattern:          namePattern,
 		CursorSequenceNumber: cursor,
 		RowLimit:             filter.Page.GetQueryLimit(),
 	})

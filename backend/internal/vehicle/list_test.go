@@ -62,6 +62,31 @@ func TestSearchMatchesPartOfAPlateOrOfTheDriversName(t *testing.T) {
 	assert.Empty(t, listPlates(f.guard, "search=%25"))
 }
 
+func TestShortHistorySearchMatchesOnlyTheStartOfAPlateOrName(t *testing.T) {
+	f := newFixture(t)
+	f.logEntry("KA 05 MX 2291")
+
+	for search, expectedCount := range map[string]int{"ka": 1, "im": 1, "sh": 1, "91": 0, "ra": 0} {
+		assert.Len(t, listPlates(f.guard, "view=history&search="+search), expectedCount, search)
+	}
+}
+
+func TestShortSearchOfWaitingVehiclesMatchesAnyPartOfAPlate(t *testing.T) {
+	f := newFixture(t)
+	f.logEntry("KA 05 MX 2291")
+
+	assert.Len(t, listPlates(f.guard, "view=pending&search=91"), 1)
+}
+
+func TestDriverIsFoundWithoutAccents(t *testing.T) {
+	f := newFixture(t)
+	entry := f.BuildVehicleEntry()
+	entry.Driver = "José Núñez"
+	f.guard.LogVehicle(entry)
+
+	assert.Len(t, listPlates(f.guard, "search=nunez"), 1)
+}
+
 func TestHistoryIsPagedNewestFirst(t *testing.T) {
 	f := newFixture(t)
 	for _, plate := range []string{"AA 1", "BB 2", "CC 3"} {

@@ -138,7 +138,7 @@ func getInitialStatus(ctx context.Context, tx *postgres.Tx, organizationID uuid.
 		return approval.StatusApproved, nil
 	}
 	registered, err := findRegisteredVehicle(ctx, tx, organizationID, input.Plate)
-	if err != nil || registered == nil {
+	if err != nil || registered == nil || hasDeactivatedOwner(*registered) {
 		return approval.StatusPending, err
 	}
 	return approval.StatusApproved, nil

@@ -14,8 +14,12 @@ import (
 	"lintel/internal/realtime"
 )
 
-// RegisteredVehicle is a known vehicle, whose entries need no approval.
+// RegisteredVehicle is a known vehicle. Its entries need no approval unless its owner is deactivated.
 type RegisteredVehicle = postgres.NamedRegisteredVehicle
+
+func hasDeactivatedOwner(vehicle RegisteredVehicle) bool {
+	return vehicle.LinkedUserID != nil && !vehicle.LinkedUserActive
+}
 
 // ListRegister returns the vehicles whose plate, driver or employee matches search, by plate.
 func (s *Service) ListRegister(
@@ -65,13 +69,21 @@ func (s *Service) AddToRegister(ctx context.Context, caller identity.Caller, id 
 	})
 }
 
-// RegisterLoggedVehicle makes the plate of a log known, unless it already is.
+// RegisterLoggedVehicle makes the plate of a log known, unless it already is. The log's details
+// replace those of a vehicle whose owner is deactivated.
 func (s *Service) RegisterLoggedVehicle(ctx context.Context, tx *postgres.Tx, caller identity.Caller, logID uuid.UUID) error {
 	log, err := tx.GetVehicleLog(ctx, postgres.GetVehicleLogParams{OrganizationID: caller.Organization.ID, ID: logID})
 	if err != nil {
 		return fmt.Errorf("get vehicle log id=%s: %w", logID, err)
 	}
 	details := Details{Plate: log.Plate, Type: log.Type, Driver: log.Driver, LinkedUserID: log.LinkedUserID}
+	registered, err := findRegisteredVehicle(ctx, tx, caller.Organization.ID, log.Plate)
+	if err != nil {
+		return err
+	}
+	if registered != nil && hasDeactivatedOwner(*registered) {
+		return s.updateDetails(ctx, tx, caller, registered.ID, details)
+	}
 	return s.insertUnlessRegistered(ctx, tx, caller, uuid.New(), details)
 }
 

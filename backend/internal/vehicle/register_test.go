@@ -122,3 +122,28 @@ func TestAnotherOrganizationNeitherSeesNorChangesTheRegister(t *testing.T) {
 	assert.Zero(t, servertest.Decode[generated.PlateLookup](outsider.Get("/vehicles/lookup?plate=AA1")))
 	assert.Equal(t, []generated.RegisteredVehicle{vehicle}, listRegister(f.Admin, ""))
 }
+
+func (f fixture) registerPlateOfDeactivatedOwner(plate string) {
+	request := buildRegistration(plate)
+	request.LinkedUserID = &f.AddUser(identity.RoleEmployee).ID
+	f.Admin.Post("/registered-vehicles", request).RequireSuccess()
+	f.Admin.Patch("/users/"+request.LinkedUserID.String(), servertest.JSON{"active": false}).RequireSuccess()
+}
+
+func TestVehicleOfADeactivatedOwnerNeedsApproval(t *testing.T) {
+	f := newFixture(t)
+	f.registerPlateOfDeactivatedOwner("AA 1")
+
+	assert.Equal(t, generated.ApprovalStatusPending, f.logEntry("AA 1").Status)
+}
+
+func TestApproverCanMakeTheVehicleOfADeactivatedOwnerKnownAgain(t *testing.T) {
+	f := newFixture(t)
+	f.registerPlateOfDeactivatedOwner("AA 1")
+
+	f.Admin.Decide(f.logEntry("AA 1").ID, generated.ApprovalDecision{
+		Kind: kind, Decision: generated.DecisionApproved, AddToRegister: new(true),
+	}).RequireSuccess()
+
+	assert.Equal(t, generated.ApprovalStatusApproved, f.logEntry("AA 1").Status)
+}

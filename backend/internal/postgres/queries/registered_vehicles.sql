@@ -7,7 +7,7 @@ SELECT * FROM named_registered_vehicles WHERE organization_id = @organization_id
 -- name: ListRegisteredVehicles :many
 SELECT * FROM named_registered_vehicles
 WHERE organization_id = @organization_id
-    AND (plate_key LIKE @plate_pattern::text OR driver ILIKE @name_pattern::text OR linked_user_name ILIKE @name_pattern::text)
+    AND (plate_key LIKE @plate_pattern::text OR fold_text(driver || ' ' || linked_user_name) LIKE fold_text(@name_pattern::text))
     AND plate_key > @cursor_plate_key::text
 ORDER BY plate_key
 LIMIT @row_limit::int;

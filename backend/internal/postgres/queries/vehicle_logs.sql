@@ -37,7 +37,9 @@ RETURNING *;
 SELECT id FROM vehicle_logs WHERE organization_id = @organization_id AND status = 'pending' AND logged_by = @logged_by;
 
 -- name: GetLinkedVisitorHostID :one
-SELECT host_id FROM visitors WHERE organization_id = @organization_id AND site_id = @site_id AND id = @id;
+SELECT host_id FROM visitors
+WHERE organization_id = @organization_id AND site_id = @site_id AND id = @id
+    AND (@is_exit::boolean OR status NOT IN ('rejected', 'cancelled', 'expired'));
 
 -- name: ListVehicleLogs :many
 SELECT * FROM named_vehicle_logs AS logs
@@ -46,7 +48,7 @@ WHERE logs.organization_id = @organization_id
     AND (sqlc.narg('site_id')::uuid IS NULL OR logs.site_id = sqlc.narg('site_id'))
     AND (NOT @inside_only::boolean OR logs.is_inside)
     AND (NOT @pending_only::boolean OR logs.status = 'pending')
-    AND (logs.plate_key LIKE @plate_pattern::text OR logs.driver ILIKE @name_pattern::text)
+    AND (logs.plate_key LIKE @plate_pattern::text OR (' ' || fold_text(logs.driver)) LIKE fold_text(@name_pattern::text))
     AND logs.sequence_number < @cursor_sequence_number::bigint
 ORDER BY logs.sequence_number DESC
 LIMIT @row_limit::int;
