@@ -93,6 +93,17 @@ it('asks for approval of an unknown plate, then opens its log', async () => {
   );
 });
 
+it('asks for approval of a known vehicle whose owner has left', async () => {
+  const { api } = await renderForm();
+  const linkedUser = { id: 'user-paul', fullName: 'Paul Weiss', active: false };
+  api.setResponse(lookUpPlate, { registeredVehicle: { ...registeredVehicle, linkedUser } });
+
+  await fillField('Number plate', registeredVehicle.plate);
+
+  expect(await screen.findByText('Its owner has left. Entry needs approval.')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Ask for approval' })).toBeOnTheScreen();
+});
+
 it.each([
   ['Yuki Mori', { linkedVisitorId: 'visit' }],
   ['Ivy Chen', { linkedUserId: 'user-ivy' }],
@@ -151,6 +162,21 @@ it('retries a lost request with the same ID', async () => {
   await waitFor(() => expect(api.getRequests(logVehicle)).toHaveLength(2));
   const [first, second] = api.getRequests(logVehicle);
   expect(second?.body).toEqual(first?.body);
+});
+
+it('sends another plate under a new ID after a lost request', async () => {
+  const { api } = await renderForm();
+  api.setNetworkError(logVehicle);
+  await typeKnownPlate();
+  await pressButton('Log entry');
+  await screen.findByText(/No connection/);
+
+  await typeUnknownPlate();
+  await pressButton('Ask for approval');
+
+  await waitFor(() => expect(api.getRequests(logVehicle)).toHaveLength(2));
+  const [first, second] = api.getRequests(logVehicle);
+  expect(second?.body.id).not.toBe(first?.body.id);
 });
 
 it('tells a guard without a site what to do', async () => {

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { FakeApi } from '../../../test/FakeApi';
 import { fillField, pressOption } from '../../../test/fillField';
@@ -18,9 +18,9 @@ import { VehiclesScreen } from './VehiclesScreen';
 const inside = buildVehicleLog({ id: 'log-car', plate: 'KA 01 AB 4410' });
 const pending = buildPendingVehicleLog();
 
-function renderVehicles(role: Role = 'guard') {
+function renderVehicles(role: Role = 'guard', site = buildSite()) {
   const api = new FakeApi()
-    .setResponse(listSites, { items: [buildSite()] })
+    .setResponse(listSites, { items: [site] })
     .setResponse(getVehicleCounts, { insideCount: 1, pendingCount: 1 })
     .setResponse(listVehicleLogs, ({ query: { view, search = '' } }) => ({
       items: [view === 'pending' ? pending : inside].filter(({ plate }) => plate.includes(search)),
@@ -36,6 +36,20 @@ it('logs an exit with one tap', async () => {
 
   expect(await screen.findByText('Exit logged for KA 01 AB 4410')).toBeOnTheScreen();
   expect(api.getRequests(logVehicle)).toMatchObject([{ body: { gateId: 'gate-main' } }]);
+});
+
+it('logs an exit at another gate when the entry’s gate is archived', async () => {
+  const gates = [
+    { id: 'gate-north', name: 'North gate' },
+    { id: 'gate-south', name: 'South gate' },
+  ];
+  const { api } = await renderVehicles('guard', buildSite({ gates }));
+  await waitFor(() => expect(api.getRequests(listSites)).not.toEqual([]));
+
+  await pressButton('Exit KA 01 AB 4410');
+
+  await screen.findByText('Exit logged for KA 01 AB 4410');
+  expect(api.getRequests(logVehicle)).toMatchObject([{ body: { gateId: 'gate-north' } }]);
 });
 
 it('reports an exit that could not be logged', async () => {

@@ -13,14 +13,16 @@ interface ExitButtonProps {
   compact?: boolean;
 }
 
-/** Logs the exit at the guard's own gate if it is at that site, and else at the entry's gate. */
+/** Logs the exit at the entry's site: at the guard's own gate, else the entry's, else any open one. */
 export function ExitButton({ entry, label, compact }: ExitButtonProps): ReactElement {
-  const { gate } = useGuardGate();
+  const { gate: ownGate, gates } = useGuardGate();
   const { mutateAsync: createLog, isPending, isSuccess } = useLogVehicle();
 
   function logExit(): void {
     const { plate, type, driver } = entry;
-    const gateId = gate?.siteId === entry.siteId ? gate.id : entry.gateId;
+    const entryGate = gates.find(({ id }) => id === entry.gateId);
+    const exitGate = [ownGate, entryGate, ...gates].find((gate) => gate?.siteId === entry.siteId);
+    const gateId = exitGate?.id ?? entry.gateId;
     createLog({ plate, type, driver, gateId, direction: 'out' }).catch((error) =>
       showToast(getErrorMessage(error), 'error'),
     );
