@@ -60,7 +60,7 @@ func (s *Service) cancelAndNotify(ctx context.Context, tx *postgres.Tx, caller i
 }
 
 // CancelHostedVisits cancels the future visits of a user who is being deactivated. A visitor who
-// is inside stays checked in.
+// is inside stays checked in, but their window ends, which prevents re-entry and alerts the guards.
 func (s *Service) CancelHostedVisits(ctx context.Context, tx *postgres.Tx, caller identity.Caller, hostID uuid.UUID) error {
 	ids, err := tx.ListFutureVisitorIDs(ctx, postgres.ListFutureVisitorIDsParams{
 		OrganizationID: caller.Organization.ID, HostID: hostID, Now: tx.Now,
@@ -71,7 +71,19 @@ func (s *Service) CancelHostedVisits(ctx context.Context, tx *postgres.Tx, calle
 	_, err = s.closeVisits(ctx, tx, postgres.ChangeVisitorStatusesParams{
 		OrganizationID: caller.Organization.ID, IDs: ids, PreviousStatuses: cancellableStatuses, Status: StatusCancelled,
 	})
-	return err
+	if err != nil {
+		return err
+	}
+	visits, err := tx.EndHostedVisitorWindows(ctx, postgres.EndHostedVisitorWindowsParams{
+		OrganizationID: caller.Organization.ID, HostID: hostID, Now: tx.Now,
+	})
+	if err != nil {
+		return fmt.Errorf("end visitor windows of hostId=%s: %w", hostID, err)
+	}
+	for _, visit := range visits {
+		s.publishChange(tx, visit)
+	}
+	return nil
 }
 
 func (s *Service) closeVisits(ctx context.Context, tx *postgres.Tx, params postgres.ChangeVisitorStatusesParams) (closedCount int, _ error) {

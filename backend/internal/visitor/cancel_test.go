@@ -77,3 +77,13 @@ func TestDeactivatingHostCancelsFutureVisitsAndKeepsVisitorInside(t *testing.T) 
 	assert.Equal(t, generated.VisitorStatusCancelled, f.guard.GetVisit(approved.ID).Status)
 	assert.Equal(t, generated.VisitorStatusCheckedIn, f.guard.GetVisit(inside.ID).Status)
 }
+
+func TestVisitorOfADeactivatedHostCannotReenter(t *testing.T) {
+	f := newFixture(t)
+	visit := f.createCheckedInVisit()
+	f.org.Admin.Patch("/users/"+f.host.ID.String(), servertest.JSON{"active": false}).RequireSuccess()
+	recordEvent(f.guard, visit, "out").RequireSuccess()
+	f.server.Clock.Advance(5 * time.Minute)
+
+	f.guard.ScanPass(visit, f.org.Gate).RequireProblem(http.StatusUnprocessableEntity, "passNotValidNow")
+}

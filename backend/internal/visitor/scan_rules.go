@@ -51,6 +51,7 @@ func newDenial(reason string) verdict {
 // evaluateScan decides what a scan at siteID does to a visit that has a pass.
 func evaluateScan(visit postgres.Visitor, siteID uuid.UUID, mode ScanMode, now time.Time) verdict {
 	isInside := visit.Status == StatusCheckedIn
+	isCheckOut := isInside && (mode == ScanAuto || mode == ScanOut)
 	changedAt := cmp.Or(visit.OutAt, visit.InAt)
 	switch {
 	case visit.SiteID != siteID:
@@ -58,15 +59,17 @@ func evaluateScan(visit postgres.Visitor, siteID uuid.UUID, mode ScanMode, now t
 	case visit.Status == StatusCancelled:
 		return newDenial(denialCancelled)
 	case mode == ScanAuto && changedAt != nil && now.Sub(*changedAt) <= repeatScanInterval,
-		mode == ScanIn && isInside,
 		mode == ScanOut && visit.Status == StatusCheckedOut:
 		return verdict{outcome: OutcomeUnchanged}
-	case !isInside && !isInWindow(visit, now):
+	case isCheckOut:
+		return verdict{outcome: OutcomeCheckedOut}
+	case !isInWindow(visit, now):
+		// This includes a checked-in visitor, who may have left without a check-out.
 		return newDenial(denialOutsideWindow)
 	case mode == ScanVerify:
 		return verdict{outcome: OutcomeVerified}
 	case isInside:
-		return verdict{outcome: OutcomeCheckedOut}
+		return verdict{outcome: OutcomeUnchanged}
 	case mode == ScanOut:
 		return newDenial(denialNotCheckedIn)
 	default:

@@ -56,7 +56,9 @@ func TestEvaluateScan(t *testing.T) {
 		"re-entry after the window":        {StatusCheckedOut, ScanAuto, newTime(12, 30), outsideWindow},
 		"verification inside the window":   {StatusApproved, ScanVerify, newTime(11, 0), verified},
 		"verification outside the window":  {StatusApproved, ScanVerify, newTime(9, 0), outsideWindow},
-		"verification of a visitor inside": {StatusCheckedIn, ScanVerify, newTime(12, 30), verified},
+		"verification of a visitor inside": {StatusCheckedIn, ScanVerify, newTime(11, 30), verified},
+		"verification of an overstay":      {StatusCheckedIn, ScanVerify, newTime(12, 30), outsideWindow},
+		"late entry without a check-out":   {StatusCheckedIn, ScanIn, newTime(12, 30), outsideWindow},
 	}
 	for name, testCase := range testCases {
 		t.Run(name, func(t *testing.T) {

@@ -100,6 +100,12 @@ WHERE organization_id = @organization_id AND id = @id;
 -- name: ListFutureVisitorIDs :many
 SELECT id FROM visitors WHERE organization_id = @organization_id AND host_id = @host_id AND window_end >= @now;
 
+-- name: EndHostedVisitorWindows :many
+UPDATE visitors SET window_end = greatest(@now::timestamptz, window_start + interval '1 microsecond')
+WHERE organization_id = @organization_id AND host_id = @host_id
+    AND status IN ('checkedIn', 'checkedOut') AND window_end > @now::timestamptz
+RETURNING *;
+
 -- name: ListVisitorsToExpire :many
 SELECT organization_id, array_agg(id)::uuid[] AS ids
 FROM visitors
