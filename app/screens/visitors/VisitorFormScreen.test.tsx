@@ -101,6 +101,15 @@ it('asks for the site when there are several', async () => {
   expect(await screen.findByText('Choose a site')).toBeOnTheScreen();
 });
 
+it('shows a refusal of the only site', async () => {
+  const { api } = await renderForm();
+  api.setProblem(createVisitor, { field: 'siteId', userMessage: 'Only at your own sites.' });
+
+  await pressButton('Create pass');
+
+  expect(await screen.findByText('Only at your own sites.')).toBeOnTheScreen();
+});
+
 it('sends the same id again after a lost response', async () => {
   const rendered = await renderForm();
   rendered.api.setNetworkError(createVisitor);

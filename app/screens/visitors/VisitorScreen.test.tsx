@@ -12,6 +12,7 @@ import {
   getVisitorPhoto,
   type Visitor,
 } from '../../api/generated';
+import { setLiveStatus } from '../../store/liveStatusStore';
 import { VisitorScreen } from './VisitorScreen';
 
 async function renderVisit(visitor: Visitor, api = new FakeApi()) {
@@ -126,6 +127,14 @@ it('signals the host’s answer to a waiting guard', async () => {
 
   expect(await screen.findByText('Approved by Asha Rao')).toBeOnTheScreen();
   expect(services.haptics.playedFeedback).toEqual(['success']);
+});
+
+it('warns a waiting guard when the answer cannot arrive live', async () => {
+  await renderVisit(buildPendingVisitor());
+
+  act(() => setLiveStatus('interrupted'));
+
+  expect(screen.getByText(/Not live right now/)).toBeOnTheScreen();
 });
 
 it('checks a visitor in without a scan', async () => {

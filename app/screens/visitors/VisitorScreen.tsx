@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import type { Visitor } from '../../api/generated';
 import { getVisitorOptions } from '../../api/generated/@tanstack/react-query.gen';
 import { CardSkeleton, QueryView, Screen, StatusPill } from '../../components';
+import { NotLiveBanner } from '../../components/NotLiveBanner';
 import type { ScreenProps } from '../../hooks/navigation';
 import { CancelVisitButton } from './components/CancelVisitButton';
 import { DecisionActions } from './components/DecisionActions';
@@ -28,6 +29,7 @@ export function VisitorScreen({ route }: ScreenProps<'Visitor'>): ReactElement {
       <QueryView query={query} skeleton={<CardSkeleton height={160} cardCount={2} />}>
         {(visitor) => (
           <>
+            {visitor.status === 'pending' && <NotLiveBanner />}
             <VisitBanner visitor={visitor} />
             <PassCard visitor={visitor} />
             <VisitFacts visitor={visitor} />

@@ -45,7 +45,7 @@ export function VisitorForm({
     resolver: zodResolver(visitorFormSchema),
     defaultValues: getDefaultValues(defaultHost, defaultSiteId, formatter),
   });
-  const { control } = form;
+  const { control, formState } = form;
   const [host, approve] = useWatch({ control, name: ['host', 'approve'] });
   const isHost = host?.id === user.id;
   const hostSubmitLabel = approve ? 'Create pass' : 'Save visit';
@@ -96,7 +96,7 @@ export function VisitorForm({
       </Card>
       <Card>
         <PersonField control={control} name="host" label="Host" />
-        {sites.length > 1 && (
+        {(sites.length > 1 || formState.errors.siteId) && (
           <ChoiceField
             control={control}
             name="siteId"
