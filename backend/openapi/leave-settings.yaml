@@ -140,9 +140,10 @@ components:
         annualDays: { $ref: '#/components/schemas/AnnualDays' }
     LeaveType:
       type: object
-      required: [id, name, annualDays]
+      required: [id, orgId, name, annualDays]
       properties:
         id: { type: string, format: uuid }
+        orgId: { type: string, format: uuid }
         name: { type: string }
         annualDays: { $ref: '#/components/schemas/AnnualDays' }
     LeaveTypeList:

@@ -202,6 +202,8 @@ components:
         status: { $ref: '#/components/schemas/ApprovalStatus' }
         createdAt: { type: string, format: date-time }
         approval: { $ref: '#/components/schemas/ApprovalProgress' }
+        approverId: { type: string, format: uuid, description: Who decided the request. }
+        comment: { type: string, description: The approver's comment. }
         cancelledByName: { type: string }
         cancellationReason: { type: string }
     LeaveRequestPage:
@@ -291,9 +293,11 @@ components:
         reason: { type: string, maxLength: 500 }
     LeaveAdjustment:
       type: object
-      required: [id, typeName, year, days, reason, createdByName, createdAt]
+      required: [id, userId, typeId, typeName, year, days, reason, createdByName, createdAt]
       properties:
         id: { type: string, format: uuid }
+        userId: { type: string, format: uuid }
+        typeId: { type: string, format: uuid }
         typeName: { type: string }
         year: { type: integer }
         days: { type: number, format: double }

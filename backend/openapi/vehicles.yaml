@@ -217,7 +217,8 @@ components:
         direction: { $ref: '#/components/schemas/Direction' }
         at: { type: string, format: date-time }
         status: { $ref: '#/components/schemas/ApprovalStatus' }
-        inside: { type: boolean, description: This is an approved entry and the plate's latest log. }
+        inside:
+          { type: boolean, description: This is an approved entry and the plate's latest log. }
         siteId: { type: string, format: uuid }
         siteName: { type: string }
         gateId: { type: string, format: uuid }
@@ -229,6 +230,7 @@ components:
           type: string
           description: The name of the linked employee or visitor.
           x-go-type-skip-optional-pointer: true
+        approverId: { type: string, format: uuid, description: Who decided the entry. }
         approval: { $ref: '#/components/schemas/ApprovalProgress' }
     VehicleLogPage:
       type: object

@@ -195,6 +195,7 @@ components:
       type: object
       required:
         - id
+        - orgId
         - name
         - phone
         - company
@@ -217,6 +218,7 @@ components:
         - canCheckOut
       properties:
         id: { type: string, format: uuid }
+        orgId: { type: string, format: uuid }
         name: { type: string }
         phone: { type: string }
         company: { type: string }

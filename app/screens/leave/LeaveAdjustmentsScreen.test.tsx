@@ -7,6 +7,8 @@ import { LeaveAdjustmentsScreen } from './LeaveAdjustmentsScreen';
 
 const adjustment = {
   id: 'adjustment',
+  userId: 'user-asha',
+  typeId: 'type-annual',
   typeName: 'Annual',
   year: 2027,
   reason: 'Carried over',

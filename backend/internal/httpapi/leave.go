@@ -100,6 +100,8 @@ func toAPILeaveRequest(source leave.Request) generated.LeaveRequest {
 		Status:             generated.ApprovalStatus(source.Status),
 		CreatedAt:          source.CreatedAt,
 		Approval:           *toAPIApprovalProgress(&source.Approval),
+		ApproverID:         source.Approval.ApproverID,
+		Comment:            omitZero(source.Approval.Comment),
 		CancelledByName:    source.CancelledByName,
 		CancellationReason: omitZero(source.CancellationReason),
 	}

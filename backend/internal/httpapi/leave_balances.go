@@ -62,6 +62,8 @@ func toAPILeaveBalance(balance leave.Balance) generated.LeaveBalance {
 func toAPILeaveAdjustment(adjustment leave.Adjustment) generated.LeaveAdjustment {
 	return generated.LeaveAdjustment{
 		ID:            adjustment.ID,
+		UserID:        adjustment.UserID,
+		TypeID:        adjustment.TypeID,
 		TypeName:      adjustment.TypeName,
 		Year:          adjustment.Year,
 		Days:          adjustment.Days,

@@ -100,7 +100,7 @@ func (s *Server) DeleteHoliday(
 }
 
 func toAPILeaveType(leaveType postgres.LeaveType) generated.LeaveType {
-	return generated.LeaveType{ID: leaveType.ID, Name: leaveType.Name, AnnualDays: leaveType.AnnualDays}
+	return generated.LeaveType{ID: leaveType.ID, OrgID: leaveType.OrganizationID, Name: leaveType.Name, AnnualDays: leaveType.AnnualDays}
 }
 
 func toAPIHoliday(holiday postgres.Holiday) generated.Holiday {

@@ -87,6 +87,7 @@ func toAPIVehicleLog(log vehicle.Log) generated.VehicleLog {
 		LinkedUserID:    log.LinkedUserID,
 		LinkedVisitorID: log.LinkedVisitorID,
 		LinkedName:      log.LinkedName,
+		ApproverID:      getOrZero(log.Approval).ApproverID,
 		Approval:        toAPIApprovalProgress(log.Approval),
 	}
 }

@@ -102,6 +102,7 @@ func (s *Server) GetVisitorPassPage(
 func toAPIVisitor(visit visitor.Visit) generated.Visitor {
 	return generated.Visitor{
 		ID:          visit.ID,
+		OrgID:       visit.OrganizationID,
 		Name:        visit.Name,
 		Phone:       visit.Phone,
 		Company:     visit.Company,
