@@ -12,7 +12,12 @@ async function renderForm() {
   const api = new FakeApi()
     .setResponse(listLeaveTypes, { items: [annualLeave] })
     .setResponse(listLeaveBalances, buildLeaveBalances())
-    .setResponse(createLeaveAdjustment);
+    .setResponse(createLeaveAdjustment, ({ body }) => ({
+      ...body,
+      typeName: annualLeave.name,
+      createdByName: 'Asha Rao',
+      createdAt: '2027-01-20T09:00:00Z',
+    }));
   const params = { person: { id: 'user-daniel', fullName: 'Daniel Kim' }, year: 2027 };
   await renderScreen(LeaveAdjustmentFormScreen, { api, params, user: { roles: ['admin'] } });
   return api;

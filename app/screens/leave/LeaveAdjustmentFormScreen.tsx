@@ -19,11 +19,11 @@ import {
 import type { ScreenProps } from '../../hooks/navigation';
 import { useInvalidateTags } from '../../hooks/useInvalidateTags';
 import { useRequestId } from '../../hooks/useRequestId';
-import { showToast } from '../../store/toastStore';
 import { formatCount } from '../../utils/format';
 import { LeaveTypesLoader } from './components/LeaveTypesLoader';
 import { useLeaveYears } from './hooks/useLeaveYears';
 import { adjustmentFormSchema } from './leaveForms';
+import { showSaveToast } from './showSaveToast';
 
 const TITLE = 'Adjust balance';
 const operationOptions = [
@@ -71,18 +71,17 @@ function AdjustmentForm({ typeOptions, params }: AdjustmentFormProps): ReactElem
   const balance = person && balances?.items.find((item) => item.typeId === typeId);
 
   async function saveAdjustment(values: z.output<typeof adjustmentFormSchema>): Promise<void> {
-    await createLeaveAdjustment({
-      body: {
-        id: requestId,
-        userId: values.person.id,
-        typeId: values.typeId,
-        year: Number(values.year),
-        days: values.operation === 'add' ? values.days : -values.days,
-        reason: values.reason,
-      },
+    const change = {
+      userId: values.person.id,
+      typeId: values.typeId,
+      year: Number(values.year),
+      days: values.operation === 'add' ? values.days : -values.days,
+    };
+    const { data: stored } = await createLeaveAdjustment({
+      body: { id: requestId, ...change, reason: values.reason },
     });
     invalidateTags('leave', 'approvals');
-    showToast('Balance adjusted');
+    showSaveToast('Balance adjusted', stored, change);
   }
 
   return (

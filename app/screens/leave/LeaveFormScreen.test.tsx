@@ -20,7 +20,7 @@ async function renderFilledForm(preview = {}) {
   const api = new FakeApi()
     .setResponse(listLeaveTypes, { items: [annualLeave, sickLeave] })
     .setResponse(previewLeaveRequest, { days: 2, costs, holidays: [], ...preview })
-    .setResponse(createLeaveRequest, buildLeaveRequest());
+    .setResponse(createLeaveRequest, ({ body }) => buildLeaveRequest(body));
   await renderScreen(LeaveFormScreen, { api });
   await fillField('Start date', '2027-02-04');
   await fillField('End date', '2027-02-05');
@@ -125,6 +125,15 @@ it('retries with the same ID after a network error', async () => {
     retry.id,
     retry.id,
   ]);
+});
+
+it('says when a retry returns an earlier attempt with other dates', async () => {
+  const api = await renderFilledForm();
+  api.setResponse(createLeaveRequest, buildLeaveRequest({ endDate: '2027-02-04' }));
+
+  await pressButton('Send request');
+
+  expect(await screen.findByText(/first try was already saved/)).toBeOnTheScreen();
 });
 
 it('sends an admin to the settings while there is no leave type', async () => {

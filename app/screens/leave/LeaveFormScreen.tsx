@@ -16,12 +16,12 @@ import {
 } from '../../components';
 import { useInvalidateTags } from '../../hooks/useInvalidateTags';
 import { useRequestId } from '../../hooks/useRequestId';
-import { showToast } from '../../store/toastStore';
 import { dayHalfLabels } from '../../utils/leaveLabels';
 import { CostPreview } from './components/CostPreview';
 import { LeaveTypesLoader } from './components/LeaveTypesLoader';
 import { useLeaveYears } from './hooks/useLeaveYears';
 import { getLeaveSelection, leaveFormSchema, type LeaveFormValues } from './leaveForms';
+import { showSaveToast } from './showSaveToast';
 
 const TITLE = 'Apply for leave';
 const halfOptions = Object.entries(dayHalfLabels).map(([value, label]) => ({ value, label }));
@@ -60,12 +60,12 @@ function LeaveForm({ typeOptions }: { typeOptions: Option[] }): ReactElement {
   }, [startDate, getValues, setValue]);
 
   async function sendRequest(values: LeaveFormValues): Promise<void> {
-    const { halfDay, reason } = values;
-    await createLeaveRequest({
-      body: { id: requestId, ...getLeaveSelection(values), halfDay, reason },
+    const period = { ...getLeaveSelection(values), halfDay: values.halfDay };
+    const { data: stored } = await createLeaveRequest({
+      body: { id: requestId, ...period, reason: values.reason },
     });
     invalidateTags('leave', 'activity');
-    showToast('Leave request sent');
+    showSaveToast('Leave request sent', stored, period);
   }
 
   return (

@@ -27,13 +27,13 @@ export function LeaveTypeFormScreen({
   async function saveType(values: z.output<typeof leaveTypeFormSchema>): Promise<void> {
     if (leaveType) await updateLeaveType({ path: { id: leaveType.id }, body: values });
     else await createLeaveType({ body: { id: requestId, ...values } });
-    invalidateTags('leave');
+    invalidateTags('leave', 'dashboard', 'organization');
     showToast('Leave type saved');
   }
 
   async function archiveType(id: string): Promise<void> {
     await archiveLeaveType({ path: { id } });
-    invalidateTags('leave');
+    invalidateTags('leave', 'dashboard', 'organization');
     showToast('Leave type archived');
     navigation.goBack();
   }

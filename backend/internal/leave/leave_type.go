@@ -142,7 +142,10 @@ func (s *Service) ArchiveType(ctx context.Context, caller identity.Caller, id uu
 }
 
 func (s *Service) recordTypeChange(ctx context.Context, tx *postgres.Tx, caller identity.Caller, id uuid.UUID, action, summary string) error {
-	s.publishToEveryone(tx, caller, realtime.TopicLeave)
+	// An approver's card shows the balance, and the admins' set-up guide counts the types.
+	s.publishToEveryone(tx, caller, realtime.TopicLeave, realtime.TopicApprovals)
+	admins := realtime.Audience{OrganizationID: caller.Organization.ID, Admins: true}
+	s.hub.Publish(tx, admins, realtime.TopicDashboard, realtime.TopicOrganization)
 	return recordAudit(ctx, tx, caller, id, action, summary)
 }
 

@@ -9,6 +9,7 @@ import (
 	"github.com/stretchr/testify/assert"
 
 	"lintel/internal/httpapi/generated"
+	"lintel/internal/realtime"
 	"lintel/internal/servertest"
 )
 
@@ -28,7 +29,9 @@ func TestDefaultTypesAreAddedOnce(t *testing.T) {
 func TestRetriedTypeIsReturnedUnchanged(t *testing.T) {
 	f := newFixture(t, 20)
 
-	response := f.Admin.Post("/leave-types", generated.LeaveTypeCreate(f.annual))
+	response := f.Admin.Post("/leave-types", generated.LeaveTypeCreate{
+		ID: f.annual.ID, Name: f.annual.Name, AnnualDays: f.annual.AnnualDays,
+	})
 
 	assert.Equal(t, f.annual, servertest.Decode[generated.LeaveType](response))
 }
@@ -77,4 +80,13 @@ func TestArchivedTypeHasABalanceOnlyInYearsInWhichItWasUsed(t *testing.T) {
 
 	assert.Equal(t, 18.0, f.getAvailableDays(2027))
 	assert.Empty(t, servertest.Decode[generated.LeaveBalanceList](f.employee.Get("/leave/balances?year=2028")).Items)
+}
+
+func TestNewTypeUpdatesTheSetupGuideLive(t *testing.T) {
+	admin := servertest.Start(t).CreateEmptyOrganization().Admin
+	connection := admin.OpenLiveConnection()
+
+	admin.Post("/leave-types/defaults", nil).RequireSuccess()
+
+	assert.Contains(t, connection.ReadTopics(), realtime.TopicDashboard)
 }

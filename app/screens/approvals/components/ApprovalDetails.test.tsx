@@ -68,6 +68,14 @@ it('shows the leave balance and who else is away', async () => {
   expect(screen.getByText('Ivy Chen · 3 – 4 Feb')).toBeOnTheScreen();
 });
 
+it('names the year of leave that is not in this year', async () => {
+  const request = buildLeaveRequest({ startDate: '2020-02-04', endDate: '2020-02-05' });
+
+  await renderDetails(buildApprovalItem({ leave: { request, costs: [], teammatesAway: [] } }));
+
+  expect(screen.getByText('4 – 5 Feb · 2020')).toBeOnTheScreen();
+});
+
 it('says that a walk-in is waiting', async () => {
   await renderDetails(buildApprovalItem({ visitor: buildPendingVisitor({ walkIn: true }) }));
 

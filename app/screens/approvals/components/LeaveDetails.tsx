@@ -2,16 +2,24 @@ import type { ReactElement } from 'react';
 
 import type { LeaveApproval, LeaveYearCost, TeammateLeave } from '../../../api/generated';
 import { Banner, Text } from '../../../components';
+import { useFormatter } from '../../../hooks/useFormatter';
 import { formatCount, joinDetails } from '../../../utils/format';
 import { formatLeaveDates } from '../../../utils/leaveLabels';
 import { DetailPanel, DetailValue } from './DetailPanel';
 
 export function LeaveDetails({ leave }: { leave: LeaveApproval }): ReactElement {
   const { request, costs, teammatesAway } = leave;
+  const today = useFormatter().getToday();
+  const year = request.startDate.slice(0, 4);
+  // A range across New Year already names its years.
+  const showsYear = !today.startsWith(year) && request.endDate.startsWith(year);
   return (
     <>
       <DetailPanel>
-        <DetailValue label="Dates" value={formatLeaveDates(request)} />
+        <DetailValue
+          label="Dates"
+          value={joinDetails(formatLeaveDates(request), showsYear && year)}
+        />
         {costs.length > 0 && <DetailValue label="Balance after" value={formatBalances(costs)} />}
       </DetailPanel>
       {request.reason ? <Text>{request.reason}</Text> : null}

@@ -40,7 +40,7 @@ function DefaultTypesOffer(): ReactElement {
   const { mutate, isPending, error } = useMutation({
     ...addDefaultLeaveTypesMutation(),
     onSuccess: () => {
-      invalidateTags('leave');
+      invalidateTags('leave', 'dashboard', 'organization');
       showToast('Leave types added');
     },
   });
