@@ -2816,9 +2816,10 @@ components:
         annualDays: { $ref: '#/components/schemas/AnnualDays' }
     LeaveType:
       type: object
-      required: [id, name, annualDays]
+      required: [id, orgId, name, annualDays]
       properties:
         id: { type: string, format: uuid }
+        orgId: { type: string, format: uuid }
         name: { type: string }
         annualDays: { $ref: '#/components/schemas/AnnualDays' }
     LeaveTypeList:
@@ -2895,6 +2896,8 @@ components:
         status: { $ref: '#/components/schemas/ApprovalStatus' }
         createdAt: { type: string, format: date-time }
         approval: { $ref: '#/components/schemas/ApprovalProgress' }
+        approverId: { type: string, format: uuid, description: Who decided the request. }
+        comment: { type: string, description: The approver's comment. }
         cancelledByName: { type: string }
         cancellationReason: { type: string }
     LeaveRequestPage:
@@ -2984,9 +2987,11 @@ components:
         reason: { type: string, maxLength: 500 }
     LeaveAdjustment:
       type: object
-      required: [id, typeName, year, days, reason, createdByName, createdAt]
+      required: [id, userId, typeId, typeName, year, days, reason, createdByName, createdAt]
       properties:
         id: { type: string, format: uuid }
+        userId: { type: string, format: uuid }
+        typeId: { type: string, format: uuid }
         typeName: { type: string }
         year: { type: integer }
         days: { type: number, format: double }
@@ -3572,7 +3577,8 @@ components:
         direction: { $ref: '#/components/schemas/Direction' }
         at: { type: string, format: date-time }
         status: { $ref: '#/components/schemas/ApprovalStatus' }
-        inside: { type: boolean, description: This is an approved entry and the plate's latest log. }
+        inside:
+          { type: boolean, description: This is an approved entry and the plate's latest log. }
         siteId: { type: string, format: uuid }
         siteName: { type: string }
         gateId: { type: string, format: uuid }
@@ -3584,6 +3590,7 @@ components:
           type: string
           description: The name of the linked employee or visitor.
           x-go-type-skip-optional-pointer: true
+        approverId: { type: string, format: uuid, description: Who decided the entry. }
         approval: { $ref: '#/components/schemas/ApprovalProgress' }
     VehicleLogPage:
       type: object
@@ -3709,6 +3716,7 @@ components:
       type: object
       required:
         - id
+        - orgId
         - name
         - phone
         - company
@@ -3731,6 +3739,7 @@ components:
         - canCheckOut
       properties:
         id: { type: string, format: uuid }
+        orgId: { type: string, format: uuid }
         name: { type: string }
         phone: { type: string }
         company: { type: string }

@@ -132,6 +132,16 @@ it('stays on the preview when the import fails', async () => {
   expect(screen.getByRole('button', { name: 'Invite 1 person' })).toBeEnabled();
 });
 
+it('reports success when an earlier attempt has added everyone', async () => {
+  const { api } = await previewList(buildReport([newRow]));
+  await screen.findByText('Ivy Chen');
+  api.setResponse(importUsers, buildReport([{ ...newRow, status: 'unchanged' }]));
+
+  await pressButton('Invite 1 person');
+
+  expect(await screen.findByText('These people are already added')).toBeOnTheScreen();
+});
+
 it('closes without a question after the import', async () => {
   const { isClosed } = await previewList(buildReport([newRow]));
   await pressButton('Invite 1 person');
