@@ -1,5 +1,7 @@
 import { notifyManager, timeoutManager } from '@tanstack/react-query';
 import { act, configure } from '@testing-library/react-native';
+import { millisecondsInHour } from 'date-fns/constants';
+import { VirtualizedList } from 'react-native';
 
 jest.mock(
   'react-native-safe-area-context',
@@ -12,11 +14,17 @@ configure({ asyncUtilTimeout: 10_000 });
 // TanStack Query notifies components from a timer, which is outside any act() scope of the test.
 notifyManager.setNotifyFunction((notify) => act(notify));
 
-// Its five-minute garbage collection timers must not keep the Jest process alive.
+// TanStack Query's five-minute garbage collection timers must not keep the Jest process alive.
 timeoutManager.setTimeoutProvider<NodeJS.Timeout>({
   setTimeout: (callback, delayMs) =>
     (setTimeout(callback, delayMs) as unknown as NodeJS.Timeout).unref(),
   setInterval: (callback, delayMs) => setInterval(callback, delayMs) as unknown as NodeJS.Timeout,
   clearTimeout: (timer) => clearTimeout(timer),
   clearInterval: (timer) => clearInterval(timer),
+});
+
+// A list recomputes its rendered range from a timer, also outside act(). Jest has no layout, so the
+// range never changes, and this period keeps the timer pending until the list unmounts.
+Object.assign(VirtualizedList, {
+  defaultProps: { updateCellsBatchingPeriod: millisecondsInHour },
 });
