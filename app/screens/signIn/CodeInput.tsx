@@ -3,6 +3,7 @@ import { StyleSheet, TextInput, View } from 'react-native';
 
 import { Row, Text } from '../../components';
 import { createThemedStyles, FIXED_BOX_FONT_SCALE, radii } from '../../theme';
+import { extractDigits } from '../../utils/digits';
 
 export const CODE_LENGTH = 6;
 
@@ -44,7 +45,7 @@ export function CodeInput({ code, hasError, onChange }: CodeInputProps): ReactEl
         inputMode="numeric"
         value={code}
         // No maxLength: it would cut a pasted "123 456" before the space is removed.
-        onChangeText={(text) => onChange(text.replace(/\D/g, '').slice(0, CODE_LENGTH))}
+        onChangeText={(text) => onChange(extractDigits(text).slice(0, CODE_LENGTH))}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         style={[StyleSheet.absoluteFill, styles.input]}

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
-import { isNetworkError } from '../../api/errors';
+import { getProblem, isNetworkError } from '../../api/errors';
 import { requestSignInCode } from '../../api/generated';
 import { Banner, Button, ErrorBanner, Icon, Row, Text, TextField } from '../../components';
 import { useSession } from '../../context/AppStoresContext';
@@ -62,6 +62,13 @@ export function EmailStep({ defaultEmail, onCodeSent }: EmailStepProps): ReactEl
         loading={isSubmitting}
         onPress={submitForm}
       />
+      {getProblem(error)?.errorCode === 'tooManyCodes' && (
+        <Button
+          label="Enter the latest code"
+          variant="secondary"
+          onPress={() => void form.handleSubmit(({ email }) => onCodeSent(email))()}
+        />
+      )}
     </SignInLayout>
   );
 }

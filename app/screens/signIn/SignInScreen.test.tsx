@@ -54,6 +54,16 @@ it('offers Retry when the code cannot be requested', async () => {
   expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
 });
 
+it('signs in with the latest code when no new one can be sent', async () => {
+  const problem = { status: 429, errorCode: 'tooManyCodes' };
+  await submitEmail(createApi().setProblem(requestSignInCode, problem));
+
+  await pressButton('Enter the latest code');
+  await enterCode('481207');
+
+  expect(await screen.findByLabelText('More')).toBeOnTheScreen();
+});
+
 it('accepts a pasted code with separators', async () => {
   const { api } = await submitEmail();
 

@@ -5,13 +5,11 @@ import { z } from 'zod';
 
 import { Button, TextField } from '../../../components';
 import { CARD_NUMBER_LENGTH, encodeCardPayload, TOTP_CODE_LENGTH } from '../../../utils/cardCode';
+import { extractDigits } from '../../../utils/digits';
 import type { TypedFormProps } from '../scan';
 
 function createDigitsSchema(digitCount: number, message: string): z.ZodType<string, string> {
-  return z
-    .string()
-    .transform((text) => text.replace(/\D/g, ''))
-    .pipe(z.string().length(digitCount, message));
+  return z.string().transform(extractDigits).pipe(z.string().length(digitCount, message));
 }
 
 const schema = z.object({
