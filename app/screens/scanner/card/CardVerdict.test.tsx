@@ -89,6 +89,24 @@ it('retries a lost response with the same id', async () => {
   expect(second?.body).toEqual(first?.body);
 });
 
+it('denies a repeated grant whose card has been revoked since', async () => {
+  const holder = { ...cardVerdict.holder, cardRevokedAt: '2026-03-09T11:21:00Z' };
+
+  await scanCardWith(setGrant(new FakeApi(), { holder }));
+
+  expect(await screen.findByText('Access denied')).toBeOnTheScreen();
+});
+
+it('stops showing a grant after 30 s', async () => {
+  await scanCardWith(new FakeApi());
+  await screen.findByText('Access granted');
+
+  const nowSpy = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 30_000);
+
+  expect(await screen.findByRole('heading', { name: 'Previous scan' })).toBeOnTheScreen();
+  nowSpy.mockRestore();
+});
+
 it('gives a second scan of the same code a new id, so that it cannot repeat a grant', async () => {
   const { api, scanCode } = await scanCardWith(new FakeApi());
   await pressButton('Scan next');

@@ -12,6 +12,7 @@ import { Button } from '../../../components';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { parseCardPayload } from '../../../utils/cardCode';
 import type { Formatter } from '../../../utils/format';
+import { GrantedVerdict } from '../components/GrantedVerdict';
 import { UnverifiedScan } from '../components/UnverifiedScan';
 import { VerdictLayout } from '../components/VerdictLayout';
 import type { VerdictProps } from '../scan';
@@ -43,16 +44,28 @@ export function CardVerdict({ scan, onScanNext }: VerdictProps): ReactElement {
   }, [mutate, scan, direction]);
   useEffect(sendScan, [sendScan]);
 
-  if (grant) {
+  // A retry repeats the stored grant, even when the card has been revoked since.
+  if (grant?.holder?.cardRevokedAt) {
     return (
       <VerdictLayout
-        outcome="granted"
+        outcome="denied"
+        title="Access denied"
+        message="This card was revoked after you scanned it"
+        onScanNext={onScanNext}
+      >
+        <HolderDetails holder={grant.holder} verdict={grant} />
+      </VerdictLayout>
+    );
+  }
+  if (grant) {
+    return (
+      <GrantedVerdict
         title="Access granted"
         message={describeGrant(grant, formatter)}
         onScanNext={onScanNext}
       >
         {grant.holder && <HolderDetails holder={grant.holder} verdict={grant} />}
-      </VerdictLayout>
+      </GrantedVerdict>
     );
   }
 

@@ -12,7 +12,7 @@ const BADGE_SIZE = 80;
 const BODY_OVERLAP = 40;
 
 /** `undecided` is neither a grant nor a denial: the guard has to retry or answer a question. */
-type Outcome = 'pending' | 'granted' | 'denied' | 'undecided';
+type Outcome = 'pending' | 'granted' | 'staleGrant' | 'denied' | 'undecided';
 
 interface Appearance {
   color: ColorName;
@@ -23,11 +23,12 @@ interface Appearance {
 const appearances: Record<Outcome, Appearance> = {
   pending: { color: 'primaryDeep' },
   granted: { color: 'successSolid', icon: 'checkmark', feedback: 'success' },
+  staleGrant: { color: 'primaryDeep', icon: 'time-outline' },
   denied: { color: 'dangerSolid', icon: 'close', feedback: 'error' },
   undecided: { color: 'warningSolid', icon: 'help', feedback: 'warning' },
 };
 
-interface VerdictLayoutProps {
+export interface VerdictLayoutProps {
   outcome: Outcome;
   title: string;
   message: string;

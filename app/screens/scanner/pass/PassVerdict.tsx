@@ -6,6 +6,7 @@ import { scanVisitorPass, type Visitor, type VisitorScanProblem } from '../../..
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useInvalidateTags } from '../../../hooks/useInvalidateTags';
 import type { Formatter } from '../../../utils/format';
+import { GrantedVerdict } from '../components/GrantedVerdict';
 import { UnverifiedScan } from '../components/UnverifiedScan';
 import { VerdictLayout } from '../components/VerdictLayout';
 import type { Scan, VerdictProps } from '../scan';
@@ -28,13 +29,9 @@ export function PassVerdict({ scan, onScanNext }: VerdictProps): ReactElement {
 
   if (visitor) {
     return (
-      <VerdictLayout
-        outcome="granted"
-        {...describeGrant(visitor, formatter)}
-        onScanNext={onScanNext}
-      >
+      <GrantedVerdict {...describeGrant(visitor, formatter)} onScanNext={onScanNext}>
         <PassDetails visitor={visitor} />
-      </VerdictLayout>
+      </GrantedVerdict>
     );
   }
   const problem: VisitorScanProblem | undefined = getProblem(error);
