@@ -22,6 +22,8 @@ export function ActivationButton({ person }: { person: User }): ReactElement {
 
   return (
     <ConfirmButton
+      // A live update must close an open sheet, or its button would do the opposite.
+      key={verb}
       label={verb}
       variant={person.active ? 'dangerSecondary' : 'primary'}
       title={`${verb} ${person.fullName}?`}

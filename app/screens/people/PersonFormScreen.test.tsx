@@ -101,6 +101,14 @@ describe('an edit', () => {
     return api.getRequests(updateUser)[0].body;
   }
 
+  it('sends only the changed fields', async () => {
+    const { api } = await renderForm({ userId: omar.id });
+
+    await fillField('Full name', 'Omar Said');
+
+    expect(await saveChanges(api)).toEqual({ fullName: 'Omar Said' });
+  });
+
   it('clears the sites with the guard role', async () => {
     const { api } = await renderForm({ userId: omar.id });
 

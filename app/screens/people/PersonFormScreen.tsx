@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useQuery } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
 import { createUser, updateUser, type User, type UserCreate } from '../../api/generated';
@@ -22,7 +22,12 @@ import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useRequestId } from '../../hooks/useRequestId';
 import { showToast } from '../../store/toastStore';
 import { formatWorkWeek } from '../../utils/workWeek';
-import { getPersonFormDefaults, personFormSchema, roleOptions } from './personForm';
+import {
+  buildPersonUpdate,
+  getPersonFormDefaults,
+  personFormSchema,
+  roleOptions,
+} from './personForm';
 import { useUserInvalidation } from './useUserInvalidation';
 
 export function PersonFormScreen({ route }: ScreenProps<'PersonForm'>): ReactElement {
@@ -34,12 +39,14 @@ function StoredPersonForm({ userId }: { userId: string }): ReactElement {
   const query = useQuery(getUserOptions({ path: { id: userId } }));
   return (
     <FormLoader title="Edit person" query={query}>
-      {(person) => <PersonForm person={person} />}
+      {(person) => <PersonForm initialPerson={person} />}
     </FormLoader>
   );
 }
 
-function PersonForm({ person }: { person?: User }): ReactElement {
+function PersonForm({ initialPerson }: { initialPerson?: User }): ReactElement {
+  // A refetch changes the prop, but not the values that the form started from.
+  const [person] = useState(initialPerson);
   const navigation = useAppNavigation();
   const { organization } = useCurrentUser();
   const { requestId } = useRequestId();
@@ -57,7 +64,7 @@ function PersonForm({ person }: { person?: User }): ReactElement {
     if (person) {
       await updateUser({
         path: { id: person.id },
-        body: { ...values, workWeek: values.workWeek ?? null },
+        body: buildPersonUpdate(person, values),
       });
     } else {
       await createUser({ body: { ...values, id: requestId } });

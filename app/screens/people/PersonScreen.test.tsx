@@ -5,7 +5,7 @@ import { buildUser } from '../../../test/fixtures/account';
 import { buildSite } from '../../../test/fixtures/sites';
 import { pressButton } from '../../../test/pressButton';
 import { renderScreen } from '../../../test/renderScreen';
-import { getUser, listSites, resendInvite, updateUser } from '../../api/generated';
+import { getUser, listSites, resendInvite, signOutUser, updateUser } from '../../api/generated';
 import { PersonScreen } from './PersonScreen';
 
 function renderPerson(overrides: Parameters<typeof buildUser>[0] = {}) {
@@ -14,6 +14,7 @@ function renderPerson(overrides: Parameters<typeof buildUser>[0] = {}) {
     .setResponse(getUser, person)
     .setResponse(updateUser, person)
     .setResponse(resendInvite, person)
+    .setResponse(signOutUser, person)
     .setResponse(listSites, { items: [buildSite()] });
   return renderScreen(PersonScreen, {
     api,
@@ -35,6 +36,16 @@ it('resends the invite', async () => {
 
   await screen.findByText('Invite sent again');
   expect(api.getRequests(resendInvite)[0].path).toEqual({ id: 'user-daniel' });
+});
+
+it('signs a person out everywhere after confirmation', async () => {
+  const { api } = await renderPerson();
+
+  await pressButton('Sign out everywhere');
+  await pressButton('Sign Daniel out');
+
+  await screen.findByText('Daniel Kim is signed out everywhere');
+  expect(api.getRequests(signOutUser)[0].path).toEqual({ id: 'user-daniel' });
 });
 
 it.each([

@@ -33,6 +33,7 @@ import { getFirstName } from '../../utils/names';
 import { formatRoles } from '../../utils/roles';
 import { formatWorkWeek } from '../../utils/workWeek';
 import { ActivationButton } from './ActivationButton';
+import { SignOutButton } from './SignOutButton';
 import { userStatusAppearances } from './userStatus';
 
 export function PersonScreen({ route, navigation }: ScreenProps<'Person'>): ReactElement {
@@ -55,6 +56,7 @@ export function PersonScreen({ route, navigation }: ScreenProps<'Person'>): Reac
             {person.status === 'invited' && <InviteCard person={person} />}
             <DetailsCard person={person} />
             <RecordLinks person={person} />
+            {person.status === 'active' && <SignOutButton person={person} />}
             <ActivationButton person={person} />
           </>
         )}

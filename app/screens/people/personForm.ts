@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import type { Organization, Role, User, UserCreate } from '../../api/generated';
+import type { Organization, Role, User, UserCreate, UserUpdate } from '../../api/generated';
 import type { Option } from '../../components';
 import { createEmailSchema, createTextSchema, personSchema } from '../../utils/formSchemas';
 import { roleLabels } from '../../utils/roles';
@@ -57,4 +57,18 @@ export function getPersonFormDefaults(
     hasOwnWorkWeek: person?.workWeek !== undefined,
     workWeek: person?.workWeek ?? organization.workWeek,
   };
+}
+
+/**
+ * Returns only the fields that differ from `initialPerson`. Sending the others back would undo
+ * another admin's change, such as a removed role.
+ */
+export function buildPersonUpdate(initialPerson: User, values: Omit<UserCreate, 'id'>): UserUpdate {
+  const changes = Object.entries(values)
+    .filter(
+      ([name, value]) =>
+        JSON.stringify(value) !== JSON.stringify(initialPerson[name as keyof User]),
+    )
+    .map(([name, value]) => [name, value ?? null] as const);
+  return Object.fromEntries(changes);
 }

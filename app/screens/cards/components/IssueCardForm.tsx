@@ -88,7 +88,7 @@ export function IssueCardForm({
               description:
                 missingCount === undefined
                   ? undefined
-                  : formatCount(missingCount, 'person', 'people'),
+                  : `${formatCount(missingCount, 'person', 'people')}, including any whose card was revoked`,
             },
           ]}
         />
