@@ -4,7 +4,7 @@ import { FlatList, StyleSheet } from 'react-native';
 import { spacing } from '../theme';
 import { Divider } from './Card';
 import { Column } from './Layout';
-import { type Option, OptionRow, RadioList } from './OptionRow';
+import { OptionRow, RadioList, type Option } from './OptionRow';
 import { SearchField } from './SearchField';
 import { Sheet } from './Sheet';
 import { NoMatchesState } from './States';

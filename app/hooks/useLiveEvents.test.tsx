@@ -5,8 +5,7 @@ import { emitLiveMessage } from '../../test/emitLiveMessage';
 import { FakeApi } from '../../test/FakeApi';
 import { renderScreen } from '../../test/renderScreen';
 import { getMe, listNotifications } from '../api/generated';
-import { LiveIndicator } from '../components/LiveIndicator';
-import { NotificationBell } from '../components/NotificationBell';
+import { LiveIndicator, NotificationBell } from '../components';
 import { SESSION_TOKEN_KEY } from '../store/sessionStore';
 import { useLiveEvents } from './useLiveEvents';
 

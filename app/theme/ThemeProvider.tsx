@@ -1,4 +1,4 @@
-import { createContext, type ReactElement, type ReactNode, use } from 'react';
+import { createContext, use, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { colorsByScheme, type Colors, type ColorScheme } from './colors';

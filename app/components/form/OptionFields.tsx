@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { spacing } from '../../theme';
 import { toggleItem } from '../../utils/toggleItem';
 import { DividedList } from '../Card';
-import { type Option, OptionRow, RadioList } from '../OptionRow';
+import { OptionRow, RadioList, type Option } from '../OptionRow';
 import { SegmentedControl, type Segment } from '../SegmentedControl';
 import { SwitchRow } from '../SwitchRow';
 import { FieldFrame, type FieldProps } from './Field';

@@ -3,6 +3,8 @@ import type { ReactElement } from 'react';
 import type { ApprovalItem } from '../../api/generated';
 import { listApprovalsInfiniteOptions } from '../../api/generated/@tanstack/react-query.gen';
 import {
+  ApprovalProgressNote,
+  approvalStatusAppearances,
   Card,
   EmptyState,
   PagedList,
@@ -11,10 +13,6 @@ import {
   SegmentedControl,
   StatusPill,
 } from '../../components';
-import {
-  ApprovalProgressNote,
-  approvalStatusAppearances,
-} from '../../components/ApprovalProgressNote';
 import type { ScreenProps } from '../../hooks/navigation';
 import { useFormatter } from '../../hooks/useFormatter';
 import { usePagedQuery } from '../../hooks/usePagedQuery';

@@ -5,14 +5,14 @@ import { listApprovalsInfiniteOptions } from '../../api/generated/@tanstack/reac
 import {
   Banner,
   EmptyState,
+  NotLiveBanner,
   PagedList,
+  RejectSheet,
   Row,
   Screen,
   SegmentedControl,
   TextLink,
 } from '../../components';
-import { NotLiveBanner } from '../../components/NotLiveBanner';
-import { RejectSheet } from '../../components/RejectSheet';
 import type { ScreenProps } from '../../hooks/navigation';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { getLoadedItems, usePagedQuery } from '../../hooks/usePagedQuery';

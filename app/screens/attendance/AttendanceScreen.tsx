@@ -5,6 +5,7 @@ import type { AttendanceDay } from '../../api/generated';
 import { listAttendanceDaysOptions } from '../../api/generated/@tanstack/react-query.gen';
 import {
   Button,
+  DateTile,
   EmptyState,
   IconCircle,
   ListCard,
@@ -15,7 +16,6 @@ import {
   StatusPill,
   TextLink,
 } from '../../components';
-import { DateTile } from '../../components/DateTile';
 import type { ScreenProps } from '../../hooks/navigation';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useNow } from '../../hooks/useNow';

@@ -14,9 +14,9 @@ import {
   PagedList,
   Screen,
   SearchField,
+  SiteFilterHeader,
   StatusPill,
 } from '../../components';
-import { SiteFilterHeader } from '../../components/SiteFilterHeader';
 import type { ScreenProps } from '../../hooks/navigation';
 import { useFormatter } from '../../hooks/useFormatter';
 import { usePagedQuery } from '../../hooks/usePagedQuery';

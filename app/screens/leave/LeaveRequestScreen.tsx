@@ -4,6 +4,8 @@ import type { ReactElement } from 'react';
 import type { LeaveRequest } from '../../api/generated';
 import { getLeaveRequestOptions } from '../../api/generated/@tanstack/react-query.gen';
 import {
+  ApprovalProgressNote,
+  approvalStatusAppearances,
   Card,
   CardSkeleton,
   Column,
@@ -16,10 +18,6 @@ import {
   StatusPill,
   Text,
 } from '../../components';
-import {
-  ApprovalProgressNote,
-  approvalStatusAppearances,
-} from '../../components/ApprovalProgressNote';
 import type { ScreenProps } from '../../hooks/navigation';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useFormatter } from '../../hooks/useFormatter';

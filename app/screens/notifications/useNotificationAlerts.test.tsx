@@ -6,7 +6,7 @@ import { FakeApi } from '../../../test/FakeApi';
 import { buildNotification } from '../../../test/fixtures/approvals';
 import { renderScreen } from '../../../test/renderScreen';
 import { listNotifications, markNotificationRead, registerPushToken } from '../../api/generated';
-import { NotificationBell } from '../../components/NotificationBell';
+import { NotificationBell } from '../../components';
 import { useLiveEvents } from '../../hooks/useLiveEvents';
 import { useNotificationAlerts } from './useNotificationAlerts';
 

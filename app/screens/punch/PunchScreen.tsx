@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 
-import { CardSkeleton, EmptyState, Screen, StatusPill } from '../../components';
-import { NfcReadSheet } from '../../components/NfcReadSheet';
+import { CardSkeleton, EmptyState, NfcReadSheet, Screen, StatusPill } from '../../components';
 import { useAppNavigation } from '../../hooks/navigation';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { usePunchStatus, type OwnPunchStatus } from '../../hooks/usePunchStatus';

@@ -1,9 +1,15 @@
 import { useState, type ReactElement } from 'react';
 
 import type { CardScanMethod } from '../../api/generated';
-import { Banner, Button, Row, Screen, SegmentedControl } from '../../components';
-import { GateSheet } from '../../components/GateSheet';
-import { NfcReadSheet } from '../../components/NfcReadSheet';
+import {
+  Banner,
+  Button,
+  GateSheet,
+  NfcReadSheet,
+  Row,
+  Screen,
+  SegmentedControl,
+} from '../../components';
 import { usePreference } from '../../context/AccountContext';
 import { useServices } from '../../context/ServicesContext';
 import type { GuardGate } from '../../hooks/useGuardGate';

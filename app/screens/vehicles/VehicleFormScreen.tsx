@@ -10,13 +10,13 @@ import {
   FieldRow,
   FormScreen,
   ListCard,
+  NoGatesState,
   QueryView,
   Screen,
   SegmentedField,
   SelectField,
   TextField,
 } from '../../components';
-import { NoGatesState } from '../../components/GateSheet';
 import { useAppNavigation } from '../../hooks/navigation';
 import { useGuardGate } from '../../hooks/useGuardGate';
 import { joinDetails } from '../../utils/format';

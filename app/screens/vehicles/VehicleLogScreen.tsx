@@ -5,19 +5,19 @@ import { AccessibilityInfo, StyleSheet } from 'react-native';
 import type { VehicleLog } from '../../api/generated';
 import { getVehicleLogOptions } from '../../api/generated/@tanstack/react-query.gen';
 import {
+  ApprovalProgressNote,
   Button,
   Card,
   CardSkeleton,
   IconCircle,
   KeyValueRow,
   ListCard,
+  LiveIndicator,
+  PlateBadge,
   QueryView,
   Screen,
   Text,
 } from '../../components';
-import { ApprovalProgressNote } from '../../components/ApprovalProgressNote';
-import { LiveIndicator } from '../../components/LiveIndicator';
-import { PlateBadge } from '../../components/PlateBadge';
 import { useServices } from '../../context/ServicesContext';
 import type { ScreenProps } from '../../hooks/navigation';
 import { useCurrentUser } from '../../hooks/useCurrentUser';

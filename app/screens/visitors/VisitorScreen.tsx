@@ -3,8 +3,7 @@ import type { ReactElement } from 'react';
 
 import type { Visitor } from '../../api/generated';
 import { getVisitorOptions } from '../../api/generated/@tanstack/react-query.gen';
-import { CardSkeleton, QueryView, Screen, StatusPill } from '../../components';
-import { NotLiveBanner } from '../../components/NotLiveBanner';
+import { CardSkeleton, NotLiveBanner, QueryView, Screen, StatusPill } from '../../components';
 import type { ScreenProps } from '../../hooks/navigation';
 import { CancelVisitButton } from './components/CancelVisitButton';
 import { DecisionActions } from './components/DecisionActions';

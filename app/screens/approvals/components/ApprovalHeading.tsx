@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 
 import type { ApprovalItem } from '../../../api/generated';
-import { Avatar, Column, IconCircle, Text } from '../../../components';
-import { PlateBadge } from '../../../components/PlateBadge';
+import { Avatar, Column, IconCircle, PlateBadge, Text } from '../../../components';
 import { requestKindLabels } from '../../../utils/attendanceLabels';
 import { formatDate, joinDetails } from '../../../utils/format';
 import { formatLeaveTitle } from '../../../utils/leaveLabels';

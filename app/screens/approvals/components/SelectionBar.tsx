@@ -1,8 +1,14 @@
 import { useState, type ReactElement } from 'react';
 
 import type { ApprovalItem, ApprovalKind } from '../../../api/generated';
-import { DecisionButtons, ErrorBanner, Row, Text, TextLink } from '../../../components';
-import { RejectSheet } from '../../../components/RejectSheet';
+import {
+  DecisionButtons,
+  ErrorBanner,
+  RejectSheet,
+  Row,
+  Text,
+  TextLink,
+} from '../../../components';
 import { formatCount } from '../../../utils/format';
 import { useBulkDecision } from '../hooks/useDecisions';
 

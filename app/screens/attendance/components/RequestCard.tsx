@@ -3,19 +3,17 @@ import { StyleSheet, View } from 'react-native';
 
 import { withdrawAttendanceRequest, type AttendanceRequest } from '../../../api/generated';
 import {
+  ApprovalProgressNote,
+  approvalStatusAppearances,
   Card,
   Column,
   ConfirmButton,
+  DateTile,
   ListRow,
   StatusPill,
   Text,
   type StatusAppearance,
 } from '../../../components';
-import { DateTile } from '../../../components/DateTile';
-import {
-  ApprovalProgressNote,
-  approvalStatusAppearances,
-} from '../../../components/ApprovalProgressNote';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { showToast } from '../../../store/toastStore';
 import { spacing } from '../../../theme';

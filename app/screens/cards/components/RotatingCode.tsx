@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Card, Column, ProgressBar, Text } from '../../../components';
-import { QrCode } from '../../../components/QrCode';
+import { Card, Column, ProgressBar, QrCode, Text } from '../../../components';
 import { CODE_PERIOD_SECONDS, groupDigits } from '../../../utils/cardCode';
 import { useCardCode, type CardKey } from '../hooks/useCardCode';
 

@@ -7,8 +7,8 @@ import {
   ListRow,
   SectionHeader,
   StatusPill,
+  visitorStatusAppearances,
 } from '../../../components';
-import { visitorStatusAppearances } from '../../../components/visitorStatusAppearances';
 import { useAppNavigation } from '../../../hooks/navigation';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { joinDetails } from '../../../utils/format';

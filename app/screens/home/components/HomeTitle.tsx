@@ -1,8 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Avatar, Column, Icon, Row, Text, Touchable } from '../../../components';
-import { LiveIndicator } from '../../../components/LiveIndicator';
+import { Avatar, Column, Icon, LiveIndicator, Row, Text, Touchable } from '../../../components';
 import { useCurrentUser } from '../../../hooks/useCurrentUser';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useIsNarrowWindow } from '../../../hooks/useIsNarrowWindow';

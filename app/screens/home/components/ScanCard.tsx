@@ -1,8 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Column, Icon, Text, Touchable } from '../../../components';
-import { GateSheet } from '../../../components/GateSheet';
+import { Column, GateSheet, Icon, Text, Touchable } from '../../../components';
 import { useAppNavigation } from '../../../hooks/navigation';
 import { useGateChoice } from '../../../hooks/useGuardGate';
 import { usePunchStatus } from '../../../hooks/usePunchStatus';

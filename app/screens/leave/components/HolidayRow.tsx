@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { deleteHoliday, type Holiday } from '../../../api/generated';
-import { ConfirmButton, ListRow } from '../../../components';
-import { DateTile } from '../../../components/DateTile';
+import { ConfirmButton, DateTile, ListRow } from '../../../components';
 import { useCurrentUser } from '../../../hooks/useCurrentUser';
 import { useInvalidateTags } from '../../../hooks/useInvalidateTags';
 import { showToast } from '../../../store/toastStore';

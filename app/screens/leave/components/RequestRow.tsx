@@ -2,11 +2,13 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { LeaveRequest } from '../../../api/generated';
-import { IconCircle, ListRow, StatusPill } from '../../../components';
 import {
   ApprovalProgressNote,
   approvalStatusAppearances,
-} from '../../../components/ApprovalProgressNote';
+  IconCircle,
+  ListRow,
+  StatusPill,
+} from '../../../components';
 import { useAppNavigation } from '../../../hooks/navigation';
 import { useCurrentUser } from '../../../hooks/useCurrentUser';
 import { spacing } from '../../../theme';

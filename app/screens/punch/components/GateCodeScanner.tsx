@@ -1,8 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { EmptyState, PermissionDeniedState } from '../../../components';
-import { Viewfinder } from '../../../components/Viewfinder';
+import { EmptyState, PermissionDeniedState, Viewfinder } from '../../../components';
 import { useServices } from '../../../context/ServicesContext';
 import { usePermission } from '../../../hooks/usePermission';
 import { radii, spacing } from '../../../theme';

@@ -2,8 +2,7 @@ import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { PunchSite } from '../../../api/generated';
-import { Column, IconButton } from '../../../components';
-import { PunchQueueBanner } from '../../../components/PunchQueueBanner';
+import { Column, IconButton, PunchQueueBanner } from '../../../components';
 import { useServices } from '../../../context/ServicesContext';
 import { radii, spacing } from '../../../theme';
 import type { PunchLocationState } from '../hooks/usePunchLocation';

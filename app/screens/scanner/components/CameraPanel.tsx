@@ -2,8 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { EmptyState, PermissionDeniedState } from '../../../components';
-import { Viewfinder } from '../../../components/Viewfinder';
+import { EmptyState, PermissionDeniedState, Viewfinder } from '../../../components';
 import { useServices } from '../../../context/ServicesContext';
 import { usePermission } from '../../../hooks/usePermission';
 import { radii } from '../../../theme';

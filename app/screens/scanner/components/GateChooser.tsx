@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
-import { EmptyState, QueryFallback } from '../../../components';
-import { GateSheet, NoGatesState } from '../../../components/GateSheet';
+import { EmptyState, GateSheet, NoGatesState, QueryFallback } from '../../../components';
 import { useGuardGate } from '../../../hooks/useGuardGate';
 
 /** The scanner's body until the guard has a gate. */

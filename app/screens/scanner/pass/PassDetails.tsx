@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 
 import type { Visitor } from '../../../api/generated';
-import { Card, KeyValueRow, ListCard, StatusPill } from '../../../components';
-import { VisitorIdentity } from '../../../components/VisitorIdentity';
+import { Card, KeyValueRow, ListCard, StatusPill, VisitorIdentity } from '../../../components';
 import { useFormatter } from '../../../hooks/useFormatter';
 
 export function PassDetails({ visitor }: { visitor: Visitor }): ReactElement {

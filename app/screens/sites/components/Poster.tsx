@@ -2,8 +2,15 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
 import { createGatePosterLink, rotateGateSecret, type Gate } from '../../../api/generated';
-import { Button, Card, Column, ConfirmButton, ErrorBanner, Text } from '../../../components';
-import { QrCode } from '../../../components/QrCode';
+import {
+  Button,
+  Card,
+  Column,
+  ConfirmButton,
+  ErrorBanner,
+  QrCode,
+  Text,
+} from '../../../components';
 import { useServices } from '../../../context/ServicesContext';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { showToast } from '../../../store/toastStore';

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { Button } from '../../../components';
-import { NfcReadSheet } from '../../../components/NfcReadSheet';
+import { Button, NfcReadSheet } from '../../../components';
 import { useIsNfcOn, useNfcRead } from '../../../hooks/useNfcRead';
 
 /** Renders nothing where NFC is absent or off; the tag ID can then be typed. */

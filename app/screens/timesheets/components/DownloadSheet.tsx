@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 
 import { createTimesheetExportLink, type TimesheetLayout } from '../../../api/generated';
-import { ConfirmSheet, type Option, RadioList } from '../../../components';
+import { ConfirmSheet, RadioList, type Option } from '../../../components';
 import { useServices } from '../../../context/ServicesContext';
 import { formatPeriod, type Period } from '../period';
 

@@ -2,8 +2,15 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { VehicleLog, VehicleType } from '../../../api/generated';
-import { Column, IconCircle, Row, StatusPill, Text, Touchable } from '../../../components';
-import { PlateBadge } from '../../../components/PlateBadge';
+import {
+  Column,
+  IconCircle,
+  PlateBadge,
+  Row,
+  StatusPill,
+  Text,
+  Touchable,
+} from '../../../components';
 import { useAppNavigation } from '../../../hooks/navigation';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { spacing, type Tone } from '../../../theme';

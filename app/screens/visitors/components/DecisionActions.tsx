@@ -1,8 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
 import { decideVisitor, type Visitor, type VisitorDecisionInput } from '../../../api/generated';
-import { Banner, DecisionButtons, ErrorBanner } from '../../../components';
-import { RejectSheet } from '../../../components/RejectSheet';
+import { Banner, DecisionButtons, ErrorBanner, RejectSheet } from '../../../components';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useVisitorMutation } from '../hooks/useVisitorMutation';
 

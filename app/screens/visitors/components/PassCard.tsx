@@ -1,9 +1,7 @@
 import type { ReactElement } from 'react';
 
 import type { Visitor } from '../../../api/generated';
-import { Card, Column, Text } from '../../../components';
-import { QrCode } from '../../../components/QrCode';
-import { VisitorIdentity } from '../../../components/VisitorIdentity';
+import { Card, Column, QrCode, Text, VisitorIdentity } from '../../../components';
 
 /** Who the visitor is, with their pass for as long as it can be used to enter. */
 export function PassCard({ visitor }: { visitor: Visitor }): ReactElement {

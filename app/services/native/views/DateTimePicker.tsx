@@ -5,7 +5,7 @@ import { endOfDay, format, parse, startOfDay } from 'date-fns';
 import type { ReactElement } from 'react';
 import { Keyboard, Platform, StyleSheet } from 'react-native';
 
-import { Touchable } from '../../../components/Touchable';
+import { Touchable } from '../../../components';
 import { useTheme } from '../../../theme';
 import { formatDate } from '../../../utils/format';
 import { parsePlainDate, toPlainDate } from '../../../utils/plainDate';

@@ -1,9 +1,7 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 
-import { Button } from '../../../components/Button';
-import { Sheet } from '../../../components/Sheet';
-import { Touchable } from '../../../components/Touchable';
+import { Button, Sheet, Touchable } from '../../../components';
 
 interface PickerSheetProps {
   label: string;
