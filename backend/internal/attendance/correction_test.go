@@ -3,6 +3,7 @@ package attendance_test
 import (
 	"net/http"
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
@@ -100,6 +101,18 @@ func TestInvalidCorrectionIsRefused(t *testing.T) {
 			f.employee.Post("/attendance/corrections", correction).RequireProblem(http.StatusUnprocessableEntity, expectedCode)
 		})
 	}
+}
+
+func TestCorrectionMayStartInTheMinuteInWhichAnotherDatesShiftEnded(t *testing.T) {
+	f := newFixture(t)
+	f.punchAt(in, getMarchTime(8, 22, 0))
+	f.punchAt(out, getMarchTime(9, 6, 0).Add(20*time.Second))
+	f.Clock.Set(getMarchTime(9, 15, 0))
+
+	f.employee.CreateCorrection(servertest.BuildCorrection(getMarchDate(9), "06:00", "14:00"))
+	f.approvePendingRequest()
+
+	assert.Equal(t, "corrected 480", f.formatDay(9))
 }
 
 func TestDateHasOnePendingCorrection(t *testing.T) {

@@ -118,7 +118,7 @@ func checkMark(date time.Time, intervals []workday.Interval, isFullLeave bool) e
 
 func checkOverlap(requested workday.Interval, intervals []workday.Interval) error {
 	for _, interval := range intervals {
-		if !interval.Date.Equal(requested.Date) && interval.Overlaps(requested.Start, requested.End) {
+		if !interval.Date.Equal(requested.Date) && interval.OverlapsEdit(requested.Start, requested.End) {
 			field := "outTime"
 			if interval.Date.Before(requested.Date) {
 				field = "inTime"

@@ -40,6 +40,13 @@ func (i Interval) Overlaps(start, end time.Time) bool {
 	return i.Start.Before(end) && start.Before(i.End)
 }
 
+// OverlapsEdit is Overlaps for the whole minutes of a correction or mark. People see punches without
+// their seconds, so an edit from 12:00 follows an out at 12:00:40.
+func (i Interval) OverlapsEdit(start, end time.Time) bool {
+	i.End = i.End.Truncate(time.Minute)
+	return i.Overlaps(start, end)
+}
+
 func (i Interval) isRecentAutoOut(now time.Time) bool {
 	return i.Kind == KindAutoClosed && now.Sub(i.End) < recentAutoOutWindow
 }
@@ -50,7 +57,7 @@ func (i Interval) isReplacedBy(correction Correction) bool {
 		return false
 	}
 	isEarlierAutoOut := i.Kind == KindAutoClosed && i.End.Before(correction.RequestedAt)
-	return isEarlierAutoOut || i.Overlaps(correction.Start, correction.End)
+	return isEarlierAutoOut || i.OverlapsEdit(correction.Start, correction.End)
 }
 
 func applyCorrections(punchedIntervals []Interval, corrections []Correction) []Interval {

@@ -42,6 +42,11 @@ func TestDaysWithCorrections(t *testing.T) {
 			[]Correction{newCorrection("10 Mar 13:00", "10 Mar 17:00")},
 			[]string{"10 Mar corrected 480"},
 		},
+		"it adds to an interval that ends in the minute in which it starts": {
+			[]Punch{newIn("10 Mar 08:00"), newPunch(DirectionOut, parseTime("10 Mar 12:00").Add(40*time.Second))},
+			[]Correction{newCorrection("10 Mar 12:00", "10 Mar 17:00")},
+			[]string{"10 Mar corrected 540"},
+		},
 		"it replaces an earlier correction that it overlaps": {
 			nil,
 			[]Correction{newCorrection("10 Mar 08:00", "10 Mar 18:00"), newCorrection("10 Mar 09:00", "10 Mar 17:00")},
