@@ -66,15 +66,19 @@ func (s *Service) submitPunch(ctx context.Context, caller identity.Caller, input
 	if postgres.IsConstraintViolation(err, "access_events_pkey") {
 		err = problem.NewIDConflict(input.ID)
 	}
-	if _, isRefusal := problem.From(err); !isRefusal {
-		return result, err
+	if _, isRefusal := problem.From(err); isRefusal {
+		return s.refuseUnlessStored(ctx, caller, input.ID, err)
 	}
+	return result, err
+}
 
-	stored, lookupErr := s.getDuplicateResult(ctx, s.db.Queries, caller.Organization.ID, caller.UserID, input.ID)
-	if postgres.IsNoRows(lookupErr) {
-		return PunchResult{}, err
+// refuseUnlessStored returns refusal, or the duplicate verdict when the caller's punch id is stored.
+func (s *Service) refuseUnlessStored(ctx context.Context, caller identity.Caller, id uuid.UUID, refusal error) (PunchResult, error) {
+	stored, err := s.getDuplicateResult(ctx, s.db.Queries, caller.Organization.ID, caller.UserID, id)
+	if postgres.IsNoRows(err) {
+		return PunchResult{}, refusal
 	}
-	return stored, lookupErr
+	return stored, err
 }
 
 func (s *Service) validateAndRecord(

@@ -115,6 +115,19 @@ func TestRepeatOfAVoidedPunchDoesNotOpenAnInterval(t *testing.T) {
 	assert.Equal(t, "none", f.formatDay(8))
 }
 
+func TestDuplicateIsNotAnsweredWithAVoidedPunch(t *testing.T) {
+	f := newFixture(t)
+	f.punchWithoutLocationAt(getMarchTime(8, 9, 0))
+	f.punchAt(out, getMarchTime(8, 10, 0))
+	f.rejectPendingRequest()
+	lateIn := f.queuePunch(in, getMarchTime(8, 8, 0))
+	f.employee.SyncPunches(lateIn)
+
+	actual := f.punchAt(in, getMarchTime(8, 11, 0))
+
+	assert.Equal(t, lateIn.ID, actual.Event.ID)
+}
+
 func TestSecondReviewDoesNotVoidAnApprovedInterval(t *testing.T) {
 	f := newFixture(t)
 	f.punchWithoutLocationAt(getMarchTime(8, 9, 0))

@@ -58,9 +58,9 @@ func (s *Service) Sync(ctx context.Context, caller identity.Caller, sentAt time.
 func (s *Service) syncPunch(ctx context.Context, caller identity.Caller, punch QueuedPunch, sentAt, receivedAt time.Time) (PunchResult, error) {
 	age := receivedAt.Sub(punch.At)
 	if age > maxQueuedPunchAge {
-		return PunchResult{}, problem.New(problem.Invalid, "punchTooOld",
+		return s.refuseUnlessStored(ctx, caller, punch.ID, problem.New(problem.Invalid, "punchTooOld",
 			"This punch is dated more than a year ago. Check your phone's date and time.",
-			"at=%s is more than %d days old", punch.At.Format(time.RFC3339), maxRecordAgeDays)
+			"at=%s is more than %d days old", punch.At.Format(time.RFC3339), maxRecordAgeDays))
 	}
 
 	origin := delivery{isQueued: true}

@@ -113,6 +113,16 @@ func TestPunchDatedOverAYearAgoIsRejected(t *testing.T) {
 	assert.Equal(t, "punchTooOld", actual[0].Problem.ErrorCode)
 }
 
+func TestStoredPunchResentWithATimeOverAYearAgoIsADuplicate(t *testing.T) {
+	f := newFixture(t)
+	resent := f.queuePunch(in, time.Unix(0, 0))
+	resent.ID = f.employee.Punch(f.org.Gate, in).Event.ID
+
+	actual := f.employee.SyncPunches(resent)
+
+	assert.Equal(t, duplicate, actual[0].PunchStatus)
+}
+
 func TestBatchOf200PunchesIsAccepted(t *testing.T) {
 	f := newFixture(t)
 	var punches []generated.QueuedPunchInput
@@ -132,6 +142,8 @@ func TestBatchOver200PunchesIsRefused(t *testing.T) {
 
 	response := f.employee.Post("/punch/sync", generated.PunchSyncInput{SentAt: f.Clock.Now(), Punches: punches})
 
-	assert.Contains(t, response.RequireProblem(http.StatusBadRequest, "malformedRequest").Detail, "200")
+	refusal := response.RequireProblem(http.StatusBadRequest, "malformedRequest")
+	assert.Contains(t, refusal.Detail, "200")
+	assert.Equal(t, "That's too many. The limit is 200 at a time.", refusal.UserMessage)
 	assert.Zero(t, f.countStoredEvents())
 }

@@ -47,7 +47,7 @@ func describeViolation(violation *openapi3.SchemaError) string {
 	case "maxLength":
 		return fmt.Sprintf("Use at most %d characters.", *schema.MaxLength)
 	case "maxItems":
-		return fmt.Sprintf("Choose at most %d.", *schema.MaxItems)
+		return fmt.Sprintf("That's too many. The limit is %d at a time.", *schema.MaxItems)
 	case "minItems":
 		return fmt.Sprintf("Choose at least %d.", schema.MinItems)
 	case "maximum":

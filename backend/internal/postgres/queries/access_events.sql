@@ -65,6 +65,7 @@ JOIN access_events AS originals ON originals.user_id = punches.user_id AND origi
 WHERE punches.organization_id = @organization_id AND punches.user_id = @user_id AND punches.id = @id
     AND (originals.at, originals.id) <= (punches.at, punches.id)
     AND originals.outcome <> 'duplicate' AND originals.source <> 'auto'
+    AND (originals.review_status IS DISTINCT FROM 'rejected' OR punches.review_status = 'rejected')
 ORDER BY originals.at DESC, originals.id DESC
 LIMIT 1;
 
