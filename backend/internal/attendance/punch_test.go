@@ -150,6 +150,15 @@ func TestPunchStateWhilePunchedInAfterABreak(t *testing.T) {
 	assert.Equal(t, expected, actual)
 }
 
+func TestPunchStateHasTheMinutesOfANightShiftThatEndedToday(t *testing.T) {
+	f := newFixture(t)
+	f.punchAt(in, getMarchTime(8, 21, 45))
+
+	f.punchAt(out, getMarchTime(9, 6, 10))
+
+	assert.Equal(t, 505, f.employee.GetPunchState().TodayWorkedMinutes)
+}
+
 func TestPunchStatusListsGatesWithoutTheirProofs(t *testing.T) {
 	f := newFixture(t)
 

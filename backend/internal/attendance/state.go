@@ -21,7 +21,7 @@ type PunchState struct {
 	LastEvent *Event
 	// AutoOutAt is set while the person is punched in, or a direction is required.
 	AutoOutAt *time.Time
-	// WorkedMinutes is that of the open interval's work date, or else of today.
+	// WorkedMinutes is that of the shift that is open or ended today, or else of today.
 	WorkedMinutes int
 }
 
@@ -49,7 +49,11 @@ func (s *Service) GetPunchState(ctx context.Context, caller identity.Caller) (Pu
 
 	var state PunchState
 	result := (&window{events: events}).derive(now)
-	lastEventID := getLastListedEventID(events)
+	lastListed := getLastListedEvent(events)
+	lastEventID := lastListed.ID
+	if lastListed.LocalDate.Equal(workDate) {
+		workDate = lastListed.WorkDate
+	}
 	if interval, isOpen := result.GetOpenInterval(); isOpen {
 		state.IsPunchedIn, state.AutoOutAt = true, &interval.End
 		workDate, lastEventID = interval.Date, interval.InID
@@ -70,7 +74,8 @@ func (s *Service) GetPunchState(ctx context.Context, caller identity.Caller) (Pu
 	return state, err
 }
 
-func getLastListedEventID(events []postgres.AccessEvent) uuid.UUID {
+// getLastListedEvent returns the zero value when none of events is listed.
+func getLastListedEvent(events []postgres.AccessEvent) postgres.AccessEvent {
 	var last postgres.AccessEvent
 	for _, event := range events {
 		outcome := workday.Outcome(event.Outcome)
@@ -79,7 +84,7 @@ func getLastListedEventID(events []postgres.AccessEvent) uuid.UUID {
 			last = event
 		}
 	}
-	return last.ID
+	return last
 }
 
 // ListPunchSites returns the sites at which the caller may punch.

@@ -84,6 +84,15 @@ func TestOutWithoutAnInNeedsAttention(t *testing.T) {
 	assert.Equal(t, []generated.AttentionItem{expected}, f.getPersonalSummary().AttentionItems)
 }
 
+func TestNightShiftsLoneOutNeedsNoAttentionOnceItsCorrectionIsRequested(t *testing.T) {
+	f := newFixture(t)
+	f.plant.employee.Punch(f.plant.gate, generated.DirectionOut)
+
+	f.plant.employee.CreateCorrection(servertest.BuildCorrection(monday.AddDate(0, 0, -1), "23:00", "08:55"))
+
+	assert.Empty(t, f.getPersonalSummary().AttentionItems)
+}
+
 func TestPendingVisitIsExpectedAndNeedsItsHostsAttention(t *testing.T) {
 	f := newFixture(t)
 	visit := f.plant.employee.CreateVisit(f.buildVisit(f.plant, time.Hour))

@@ -10,6 +10,12 @@ WHERE events.organization_id = @organization_id AND events.user_id = @user_id AN
             AND requests.status <> 'cancelled'
             AND (requests.kind = 'correction' OR (requests.kind = 'supervisorMark' AND events.outcome = 'missingIn'))
     )
+    -- The lone out of a night shift has the date after that of its correction.
+    AND NOT EXISTS (
+        SELECT FROM attendance_requests AS requests
+        WHERE events.outcome = 'missingIn' AND requests.user_id = events.user_id AND requests.date = events.work_date - 1
+            AND requests.status <> 'cancelled' AND requests.out_at > events.at - interval '1 hour'
+    )
 ORDER BY events.at DESC;
 
 -- name: CountDaysByDate :many
