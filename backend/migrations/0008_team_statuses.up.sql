@@ -11,7 +11,9 @@ CREATE FUNCTION list_team_statuses(
 ) LANGUAGE sql STABLE AS $$
     WITH night_shifts AS NOT MATERIALIZED (
         SELECT user_id FROM attendance_days
-        WHERE organization_id = for_organization_id AND for_date = today AND date < today
+        WHERE organization_id = for_organization_id AND for_date = today
+            -- A work date is after today when the time zone has moved west. <> would not use the index.
+            AND (date < today OR date > today)
             AND open_since IS NOT NULL AND auto_out_at >= now
     ), leave AS NOT MATERIALIZED (
         SELECT user_id, days FROM approved_leave_days WHERE organization_id = for_organization_id AND date = for_date

@@ -4,6 +4,7 @@ import (
 	"fmt"
 	"testing"
 
+	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -58,6 +59,48 @@ func TestNightShiftIsOnSiteAfterMidnight(t *testing.T) {
 	assert.Equal(t, []string{"Asha Rao present"}, formatTeam(actual))
 	assert.Equal(t, getMarchDate(8), actual.Items[0].WorkDate.Time)
 	assert.Equal(t, new(getMarchTime(8, 22, 0)), actual.Items[0].OpenSince)
+}
+
+func TestOpenIntervalStaysOnSiteWhenTheTimeZoneMovesToAnEarlierDate(t *testing.T) {
+	f := newFixture(t)
+	f.punchAt(in, getMarchTime(9, 1, 0))
+
+	f.org.UpdatePolicy(generated.OrganizationUpdate{Timezone: new("America/Los_Angeles")})
+
+	assert.Equal(t, []string{"Asha Rao present"}, formatTeam(listTeam(f.supervisor, "?status=onSite")))
+}
+
+func TestNobodyIsExpectedOnAHoliday(t *testing.T) {
+	f := newFixture(t)
+
+	f.org.Admin.Post("/holidays", servertest.JSON{"id": uuid.New(), "date": "2027-03-08", "name": "Founders' Day"}).RequireSuccess()
+
+	assert.Equal(t, []string{"Asha Rao dayOff"}, formatTeam(listTeam(f.supervisor, "")))
+}
+
+func (f fixture) approveHalfDayOfLeave(date string) {
+	f.t.Helper()
+	body := servertest.BuildLeaveRequest(f.org.AddLeaveType("Annual", 20), date, date)
+	body["halfDay"] = true
+	request := servertest.Decode[generated.LeaveRequest](f.employee.Post("/leave", body))
+	f.supervisor.Approve(generated.ApprovalKindLeave, request.ID).RequireSuccess()
+}
+
+func TestPersonWithAHalfDayIsOnLeaveAndStillExpectedToday(t *testing.T) {
+	f := newFixture(t)
+
+	f.approveHalfDayOfLeave("2027-03-08")
+
+	assert.Equal(t, []string{"Asha Rao notIn"}, formatTeam(listTeam(f.supervisor, "?status=leave")))
+}
+
+func TestFinishedDateWithAHalfDayIsNotAnAbsence(t *testing.T) {
+	f := newFixture(t)
+	f.approveHalfDayOfLeave("2027-03-08")
+
+	f.Clock.Set(getMarchTime(9, 9, 0))
+
+	assert.Equal(t, []string{"Asha Rao leave"}, formatTeam(listTeam(f.supervisor, "?date=2027-03-08")))
 }
 
 func TestIntervalPastItsLimitIsNotOnSiteBeforeTheJobRuns(t *testing.T) {
