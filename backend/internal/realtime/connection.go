@@ -16,6 +16,10 @@ import (
 // CloseUnauthorized is the WebSocket close code for an invalid session token.
 const CloseUnauthorized = 4401
 
+// MaxUserConnections limits one user's connections to one process. A further one replaces the
+// oldest, which is most likely half-open after a change of network.
+const MaxUserConnections = 16
+
 const (
 	authenticationTimeout = 10 * time.Second
 	writeTimeout          = 10 * time.Second
@@ -108,7 +112,12 @@ func (c *connection) subscribe(ctx context.Context, token string) (*subscription
 	if err != nil {
 		return nil, err
 	}
-	return c.hub.subscribers.subscribe(ctx, listCallerChannels(caller))
+	member, err := c.hub.subscribers.subscribe(ctx, listCallerChannels(caller))
+	if err != nil {
+		return nil, err
+	}
+	c.hub.subscribers.closeOldestMembers(userChannel(caller.UserID), MaxUserConnections)
+	return member, nil
 }
 
 // verifyChannels fails unless token is valid and still grants exactly channels.

@@ -9,6 +9,7 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"lintel/internal/httpapi/generated"
 	"lintel/internal/identity"
 	"lintel/internal/postgres"
 	"lintel/internal/realtime"
@@ -74,13 +75,16 @@ func TestRolledBackTransactionPublishesNothing(t *testing.T) {
 	assert.Empty(t, connection.ReadTopics())
 }
 
-func TestEventOnOneServerReachesAClientOfAnother(t *testing.T) {
+func TestPunchOnOneServerReachesAClientOfAnother(t *testing.T) {
 	server, org := startServer(t)
-	connection := server.StartReplica().SignIn(org.Admin.Email).OpenLiveConnection()
+	employee := org.AddUser(identity.RoleEmployee)
+	remoteAdmin := server.StartReplica().SignIn(org.Admin.Email)
+	connection := remoteAdmin.OpenLiveConnection()
 
-	publishTopic(t, server, realtime.Audience{OrganizationID: org.ID, Admins: true}, realtime.TopicCards)
+	employee.Punch(org.Gate, generated.DirectionIn)
 
-	connection.WaitForTopic(realtime.TopicCards)
+	connection.WaitForTopic(realtime.TopicAttendance)
+	assert.Equal(t, new(1), servertest.Decode[generated.Dashboard](remoteAdmin.Get("/dashboard")).PresentCount)
 }
 
 func TestAudienceLargerThanOneNotifyPayloadIsDelivered(t *testing.T) {
@@ -100,6 +104,23 @@ func TestInvalidTokenIsRefused(t *testing.T) {
 	server, _ := startServer(t)
 
 	assert.Equal(t, realtime.CloseUnauthorized, server.DialLiveEvents("not-a-token").ReadCloseCode())
+}
+
+func TestConnectionOverTheLimitClosesOnlyThatUsersOldest(t *testing.T) {
+	server, org := startServer(t)
+	colleagueConnection := org.AddUser(identity.RoleEmployee).OpenLiveConnection()
+	connections := make([]*servertest.LiveConnection, realtime.MaxUserConnections+1)
+
+	for index := range connections {
+		connections[index] = server.DialLiveEvents(org.Admin.Token)
+		require.Equal(t, "ready", connections[index].ReadMessage().Type)
+	}
+
+	assert.Equal(t, websocket.CloseTryAgainLater, connections[0].ReadCloseCode())
+	publishTopic(t, server, realtime.Audience{OrganizationID: org.ID, Everyone: true}, realtime.TopicCards)
+	for _, connection := range append(connections[1:], colleagueConnection) {
+		connection.WaitForTopic(realtime.TopicCards)
+	}
 }
 
 func TestDeactivationClosesTheConnectionOnEveryServer(t *testing.T) {

@@ -3,22 +3,26 @@ package realtime
 import (
 	"context"
 	"fmt"
+	"maps"
+	"slices"
 	"sync"
 )
 
 // registry holds the subscriptions of this process. It is open only while the relay listens, so
 // a connected client never misses an event.
 type registry struct {
-	mutex         sync.Mutex
-	subscriptions map[channel]map[*subscription]struct{}
-	isOpen        bool
+	mutex sync.Mutex
+	// subscriptions maps each member of a channel to its sequence number, which tells its age.
+	subscriptions      map[channel]map[*subscription]int
+	lastSequenceNumber int
+	isOpen             bool
 	// opened is closed when the registry next opens.
 	opened chan struct{}
 }
 
 func newRegistry() *registry {
 	return &registry{
-		subscriptions: map[channel]map[*subscription]struct{}{},
+		subscriptions: map[channel]map[*subscription]int{},
 		opened:        make(chan struct{}),
 	}
 }
@@ -58,13 +62,27 @@ func (r *registry) subscribe(ctx context.Context, channels []channel) (*subscrip
 	defer r.mutex.Unlock()
 
 	member := newSubscription(channels)
+	r.lastSequenceNumber++
 	for _, name := range channels {
 		if r.subscriptions[name] == nil {
-			r.subscriptions[name] = map[*subscription]struct{}{}
+			r.subscriptions[name] = map[*subscription]int{}
 		}
-		r.subscriptions[name][member] = struct{}{}
+		r.subscriptions[name][member] = r.lastSequenceNumber
 	}
 	return member, nil
+}
+
+// closeOldestMembers closes all but the newest maxCount members of the channel name.
+func (r *registry) closeOldestMembers(name channel, maxCount int) {
+	r.mutex.Lock()
+	defer r.mutex.Unlock()
+	sequenceNumbers := r.subscriptions[name]
+	members := slices.SortedFunc(maps.Keys(sequenceNumbers), func(a, b *subscription) int {
+		return sequenceNumbers[a] - sequenceNumbers[b]
+	})
+	for index := range len(members) - maxCount {
+		members[index].close()
+	}
 }
 
 func (r *registry) unsubscribe(member *subscription) {
