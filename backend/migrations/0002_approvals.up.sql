@@ -79,6 +79,7 @@ CREATE TABLE notifications (
 );
 
 CREATE INDEX notifications_inbox_idx ON notifications (user_id, created_at, id);
+CREATE INDEX notifications_created_idx ON notifications (created_at);
 CREATE INDEX notifications_unread_idx ON notifications (user_id) WHERE read_at IS NULL;
 CREATE INDEX notifications_unread_request_idx ON notifications ((subject ->> 'id'))
     WHERE read_at IS NULL AND kind = 'approvalRequested';

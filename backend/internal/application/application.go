@@ -133,6 +133,7 @@ func (app *Application) listJobs() []jobs.Job {
 		{Name: "eraseExpiredPhotos", Run: app.Visitors.EraseExpiredPhotos},
 		{Name: "notifyNewApprovers", Run: app.Approvals.NotifyNewApprovers},
 		{Name: "emailUnreadNotifications", Run: app.Notifications.EmailUnread},
+		{Name: "deleteExpiredNotifications", Run: app.Notifications.DeleteExpired},
 		{Name: "erasePunchLocations", Run: app.Attendance.EraseExpiredLocations},
 		{Name: "expireCards", Run: app.Cards.ExpireCards},
 		{Name: "sendCardExpiryWarnings", Run: app.Cards.SendExpiryWarnings},

@@ -37,6 +37,15 @@ FROM users
 WHERE users.id = notifications.user_id AND notifications.email_due_at <= @now::timestamptz
 RETURNING notifications.title, notifications.body_encrypted, users.email, users.active;
 
+-- name: DeleteNotificationsBefore :exec
+DELETE FROM notifications
+WHERE id = ANY (ARRAY(
+    SELECT expired.id FROM notifications AS expired
+    WHERE expired.created_at < @cutoff::timestamptz
+    ORDER BY expired.created_at
+    LIMIT @row_limit::int
+));
+
 -- name: DeletePushTokensByHMAC :exec
 DELETE FROM push_tokens WHERE token_hmac = @token_hmac;
 
