@@ -1,4 +1,5 @@
 import { useLiveEvents } from '../hooks/useLiveEvents';
+import { useMidnightRefetch } from '../hooks/useMidnightRefetch';
 import { useCardSync } from '../hooks/useMyCard';
 import { usePunchReminders } from '../hooks/usePunchReminders';
 import { usePunchSync } from '../hooks/usePunchSync';
@@ -12,6 +13,7 @@ export function SignedInEffects(): null {
   usePunchSync();
   usePunchReminders();
   useLiveEvents();
+  useMidnightRefetch();
   useNotificationAlerts();
   return null;
 }
