@@ -3,11 +3,15 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { createFakeServices } from '../../../test/createFakeServices';
 import { createPunchQueue } from '../../../test/createPunchQueue';
 import { FakeApi } from '../../../test/FakeApi';
-import { buildAccessEvent } from '../../../test/fixtures/attendance';
+import {
+  buildAccessEvent,
+  buildAttendanceDay,
+  buildTimeline,
+} from '../../../test/fixtures/attendance';
 import { buildPunchOverview, buildQueuedPunch } from '../../../test/fixtures/punch';
 import { pressButton } from '../../../test/pressButton';
 import { renderScreen } from '../../../test/renderScreen';
-import { getPunchStatus } from '../../api/generated';
+import { getAttendanceTimeline, getPunchStatus } from '../../api/generated';
 import type { PunchOutcome } from '../../offline/punchQueue';
 import { PunchResultScreen } from './PunchResultScreen';
 
@@ -60,6 +64,24 @@ it('leads from an out without an in to a prefilled correction', async () => {
   expect(navigations).toEqual([
     { name: 'CorrectionForm', params: { date: '2027-01-20', outTime: '17:05' } },
   ]);
+});
+
+it('prefills both times for the late exit of an automatically closed shift', async () => {
+  const event = buildAccessEvent({ direction: 'out', at: '2027-01-20T21:40:00Z', missingIn: true });
+  const api = new FakeApi().setResponse(
+    getAttendanceTimeline,
+    buildTimeline({
+      day: buildAttendanceDay({ status: 'autoOut' }),
+      events: [buildAccessEvent({ at: '2027-01-20T09:02:00Z' }), event],
+    }),
+  );
+  const params = { outcome: { status: 'accepted', event } };
+  const { navigations } = await renderScreen(PunchResultScreen, { api, params });
+  await screen.findByText('Your shift was already closed automatically');
+
+  await pressButton('Request a correction');
+
+  expect(navigations[0]?.params).toEqual({ date: '2027-01-20', inTime: '09:02', outTime: '21:40' });
 });
 
 it('warns when a queued QR code names no known gate', async () => {

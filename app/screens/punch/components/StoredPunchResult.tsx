@@ -1,6 +1,8 @@
+import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
 import type { AccessEvent } from '../../../api/generated';
+import { getAttendanceTimelineOptions } from '../../../api/generated/@tanstack/react-query.gen';
 import { Banner, KeyValueRow, ListCard, StatusPill } from '../../../components';
 import { useAppNavigation } from '../../../hooks/navigation';
 import { useFormatter } from '../../../hooks/useFormatter';
@@ -19,6 +21,7 @@ export function StoredPunchResult({ event, isDuplicate }: StoredPunchResultProps
   const navigation = useAppNavigation();
   const { formatTime, getDate, getWallTime } = useFormatter();
   const workedMinutes = usePunchStatus().query.data?.state.todayWorkedMinutes ?? 0;
+  const autoClosedIn = useAutoClosedIn(event);
   const time = formatTime(event.at);
 
   const summary: ResultSummary = isDuplicate
@@ -41,13 +44,21 @@ export function StoredPunchResult({ event, isDuplicate }: StoredPunchResultProps
     onPress: () =>
       navigation.replace('CorrectionForm', {
         date: event.workDate,
+        inTime: autoClosedIn && getWallTime(autoClosedIn.at),
         outTime: getWallTime(event.at),
       }),
   };
 
   return (
     <ResultLayout {...summary} action={event.missingIn ? correctionAction : undefined}>
-      {event.missingIn && (
+      {autoClosedIn && (
+        <Banner
+          tone="warning"
+          title="Your shift was already closed automatically"
+          message="Request a correction, so that the time since then counts too."
+        />
+      )}
+      {event.missingIn && !autoClosedIn && (
         <Banner
           tone="warning"
           title="No punch in to match"
@@ -73,4 +84,14 @@ export function StoredPunchResult({ event, isDuplicate }: StoredPunchResultProps
       )}
     </ResultLayout>
   );
+}
+
+/** Returns the `in` of the automatically closed shift of which `event` is the late exit. */
+function useAutoClosedIn(event: AccessEvent): AccessEvent | undefined {
+  const { data: timeline } = useQuery({
+    ...getAttendanceTimelineOptions({ path: { date: event.workDate } }),
+    enabled: event.missingIn,
+  });
+  if (!event.missingIn || timeline?.day?.status !== 'autoOut') return undefined;
+  return timeline.events.findLast(({ direction, voided }) => direction === 'in' && !voided);
 }
