@@ -4,29 +4,27 @@ import { useState, type ReactElement } from 'react';
 import { Banner, Button, Card, ConfirmSheet } from '../../../components';
 import { useAccount } from '../../../context/AccountContext';
 import { useAppNavigation } from '../../../hooks/navigation';
-import { useFormatter } from '../../../hooks/useFormatter';
 import type { QueuedPunch } from '../../../offline/punchQueue';
 import { spacing } from '../../../theme';
+import { useCorrectionPrefill } from '../hooks/useCorrectionPrefill';
 import { QueuedPunchRow } from './QueuedPunchRow';
 
 export function RejectedPunchCard({ punch }: { punch: QueuedPunch }): ReactElement {
   const navigation = useAppNavigation();
   const { punchQueue } = useAccount();
-  const { getDate, getWallTime } = useFormatter();
+  const correction = useCorrectionPrefill(punch.input);
   const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
-  const { id, at, direction } = punch.input;
-  const removal = useMutation({ mutationFn: () => punchQueue.removePunch(id) });
-
-  function openCorrection(): void {
-    const timeField = direction === 'in' ? 'inTime' : 'outTime';
-    navigation.navigate('CorrectionForm', { date: getDate(at), [timeField]: getWallTime(at) });
-  }
+  const removal = useMutation({ mutationFn: () => punchQueue.removePunch(punch.input.id) });
 
   return (
     <Card style={{ paddingTop: spacing.xs }}>
       <QueuedPunchRow punch={punch} />
       <Banner tone="danger" message={punch.rejectionMessage ?? ''} />
-      <Button compact label="Request correction" onPress={openCorrection} />
+      <Button
+        compact
+        label="Request correction"
+        onPress={() => navigation.navigate('CorrectionForm', correction)}
+      />
       <Button
         compact
         label="Remove"

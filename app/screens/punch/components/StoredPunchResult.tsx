@@ -1,14 +1,13 @@
-import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
 import type { AccessEvent } from '../../../api/generated';
-import { getAttendanceTimelineOptions } from '../../../api/generated/@tanstack/react-query.gen';
 import { Banner, KeyValueRow, ListCard, StatusPill } from '../../../components';
 import { useAppNavigation } from '../../../hooks/navigation';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { usePunchStatus } from '../../../hooks/usePunchStatus';
 import { accessMethodLabels, locationStatusAppearances } from '../../../utils/attendanceLabels';
 import { formatDate, formatDuration } from '../../../utils/format';
+import { useUnpairedIn } from '../hooks/useUnpairedIn';
 import { ResultLayout, type ResultSummary } from './ResultLayout';
 
 interface StoredPunchResultProps {
@@ -21,7 +20,7 @@ export function StoredPunchResult({ event, isDuplicate }: StoredPunchResultProps
   const navigation = useAppNavigation();
   const { formatTime, getDate, getWallTime } = useFormatter();
   const workedMinutes = usePunchStatus().query.data?.state.todayWorkedMinutes ?? 0;
-  const autoClosedIn = useAutoClosedIn(event);
+  const autoClosedIn = useUnpairedIn(event.workDate, { enabled: event.missingIn });
   const time = formatTime(event.at);
 
   const summary: ResultSummary = isDuplicate
@@ -84,14 +83,4 @@ export function StoredPunchResult({ event, isDuplicate }: StoredPunchResultProps
       )}
     </ResultLayout>
   );
-}
-
-/** Returns the `in` of the automatically closed shift of which `event` is the late exit. */
-function useAutoClosedIn(event: AccessEvent): AccessEvent | undefined {
-  const { data: timeline } = useQuery({
-    ...getAttendanceTimelineOptions({ path: { date: event.workDate } }),
-    enabled: event.missingIn,
-  });
-  if (!event.missingIn || timeline?.day?.status !== 'autoOut') return undefined;
-  return timeline.events.findLast(({ direction, voided }) => direction === 'in' && !voided);
 }
