@@ -3291,7 +3291,7 @@ components:
         todayWorkedMinutes:
           type: integer
           minimum: 0
-          description: Closed intervals of the open interval's work date, or else of today.
+          description: Closed intervals of the shift that is open or ended today, or else of today.
     PunchGate:
       type: object
       required: [id, name]

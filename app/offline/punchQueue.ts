@@ -74,6 +74,21 @@ export class PunchQueue {
     this.isLoaded = true;
   }
 
+  /**
+   * Stores a punch that still lacks its fix, until `submitPunch` replaces it. It is sent only after
+   * a restart. A storage error is left for `submitPunch` to handle.
+   */
+  writeDraft(punch: QueuedPunch): Promise<void> {
+    return this.loadPunches()
+      .then(() => this.writePunch(punch))
+      .catch(() => undefined);
+  }
+
+  /** Never rejects: a draft that remains gets the server's verdict after a restart. */
+  removeDraft(punchId: string): Promise<void> {
+    return this.removePunch(punchId).catch(() => undefined);
+  }
+
   /** Rejects only when `punch` could be neither stored nor delivered. */
   async submitPunch(
     punch: QueuedPunch,
@@ -84,7 +99,7 @@ export class PunchQueue {
       await this.writePunch(punch);
     } catch {
       // Full or unreadable storage must not prevent an online punch.
-      return this.sendPunch(punch);
+      return this.sendPunch(punch).finally(() => this.removeDraft(punch.input.id));
     }
 
     const outcome = isOnline ? await this.tryDelivery(punch) : undefined;

@@ -6,6 +6,9 @@ import type { QueuedPunch } from './punchQueue';
 /** For this long after an auto punch-out, the next punch has no default direction. */
 const DIRECTION_REQUIRED_MS = hoursToMilliseconds(4);
 
+// A clock that is further behind has been reset, and its punch is better rejected than moved.
+const MAX_TIME_ADJUSTMENT_MS = hoursToMilliseconds(1);
+
 export interface LastPunch {
   direction: Direction;
   at: string;
@@ -92,14 +95,38 @@ function findLastPunch(
 
   for (const { input, gateName, siteId, siteName } of waitingPunches) {
     const { direction, at, method } = input;
-    const isWithinLimit = lastPunch && Date.parse(at) < Date.parse(lastPunch.at) + limitMs;
-    // As on the server, an `in` during an open interval does not restart it.
-    if (direction === 'in' && isOpen && isWithinLimit) continue;
+    if (lastPunch && !canSupersedeAutoOut(direction, lastPunch)) {
+      const elapsedMs = Date.parse(at) - Date.parse(lastPunch.at);
+      // The server reads punches in time order, so a later one, such as a guard's scan, decides.
+      if (elapsedMs < 0) continue;
+      // As on the server, an `in` during an open interval does not restart it.
+      if (direction === 'in' && isOpen && elapsedMs < limitMs) continue;
+    }
 
     lastPunch = { direction, at, method, gateName, siteId, siteName, origin: 'queue' };
     isOpen = direction === 'in';
   }
   return lastPunch;
+}
+
+function canSupersedeAutoOut(direction: Direction, lastPunch: LastPunch): boolean {
+  return direction === 'out' && lastPunch.origin === 'auto';
+}
+
+/**
+ * Returns the time of a new punch: the device's, or the instant after `lastPunch` when a slow clock
+ * would sort the punch before it. The server would discard such an `in` as a duplicate.
+ */
+export function getNextPunchTimeMs(
+  direction: Direction,
+  lastPunch: LastPunch | undefined,
+  deviceNowMs: number,
+): number {
+  if (!lastPunch || canSupersedeAutoOut(direction, lastPunch)) return deviceNowMs;
+
+  const earliestMs = Date.parse(lastPunch.at) + 1;
+  const isAdjustable = earliestMs - deviceNowMs <= MAX_TIME_ADJUSTMENT_MS;
+  return isAdjustable ? Math.max(deviceNowMs, earliestMs) : deviceNowMs;
 }
 
 /** A waiting punch carries the device's time, and every other one the server's. */
@@ -109,7 +136,7 @@ export function getPunchAgeMs(
   serverClockOffsetMs: number,
 ): number {
   const offsetMs = punch.origin === 'queue' ? 0 : serverClockOffsetMs;
-  return deviceNowMs + offsetMs - Date.parse(punch.at);
+  return Math.max(0, deviceNowMs + offsetMs - Date.parse(punch.at));
 }
 
 /** Advances `state` by a stored event, so it stays right when the refetch after a punch fails. */

@@ -1,5 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { createPunchQueue } from '../../../test/createPunchQueue';
 import { emitAppState } from '../../../test/emitAppState';
 import type { FakeLocation } from '../../../test/FakeLocation';
 import { createServicesAtGate, getPositionFromSite } from '../../../test/fixtures/punch';
@@ -7,11 +8,18 @@ import type { PhoneOptions } from '../../../test/preparePhone';
 import { pressButton } from '../../../test/pressButton';
 import { renderPunchScreen } from '../../../test/renderPunchScreen';
 import { createPunch } from '../../api/generated';
+import type { Services } from '../../services';
 
 function renderWithLocation(location: Partial<FakeLocation>, options: PhoneOptions = {}) {
   const services = createServicesAtGate();
   Object.assign(services.location, location);
   return renderPunchScreen({ services, ...options });
+}
+
+async function readStoredPunches(services: Services) {
+  const restartedQueue = createPunchQueue(services);
+  await restartedQueue.loadPunches();
+  return restartedQueue.store.getState().punches;
 }
 
 it.each([
@@ -122,4 +130,29 @@ it('waits for the fix when the tag is read while locating', async () => {
   await act(async () => deliverFix());
 
   await waitFor(() => expect(api.getRequests(createPunch)[0]?.body.location?.accuracyM).toBe(33));
+});
+
+it('keeps the punch when the app is killed while it waits for the fix', async () => {
+  const { services } = await renderWithLocation({ position: null });
+  services.location.fixDelay = new Promise(() => {});
+  await pressButton('Update my location');
+  await screen.findByText('Finding your location…');
+  await pressButton('Punch in');
+  await screen.findByText('Recording your punch…');
+
+  screen.unmount();
+
+  expect(await readStoredPunches(services)).toMatchObject([
+    { input: { direction: 'in', location: null } },
+  ]);
+});
+
+it('stores nothing of an offline punch that it has refused', async () => {
+  const { services } = await renderWithLocation({ position: getPositionFromSite(2000) });
+  act(() => services.network.setOnline(false));
+
+  await pressButton('Punch in');
+  await screen.findByText('Outside site area');
+
+  expect(await readStoredPunches(services)).toEqual([]);
 });

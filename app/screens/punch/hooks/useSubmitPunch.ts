@@ -4,6 +4,7 @@ import type { Direction, PunchSite } from '../../../api/generated';
 import { useAccount } from '../../../context/AccountContext';
 import { useServices } from '../../../context/ServicesContext';
 import { useCurrentUser } from '../../../hooks/useCurrentUser';
+import { usePunchStatus } from '../../../hooks/usePunchStatus';
 import type { PunchOutcome, Refusal } from '../../../offline/punchQueue';
 import { createQueuedPunch } from '../utils/createQueuedPunch';
 import type { GateProof } from '../utils/gateProof';
@@ -31,28 +32,27 @@ export function useSubmitPunch(
   const { random } = useServices();
   const { punchQueue } = useAccount();
   const { geofenceRequired } = useCurrentUser().organization;
+  const { lastPunch } = usePunchStatus();
 
   return async (direction, proof) => {
-    const atMs = Date.now();
-    const fix = await location.getRecentFix();
+    const id = random.createUuid();
+    const details = { id, atMs: Date.now(), direction, proof, sites, lastPunch };
+    // A fix can take 10 s, in which the app may be killed.
+    const [fix] = await Promise.all([
+      location.getRecentFix(),
+      punchQueue.writeDraft(createQueuedPunch({ ...details, fix: null })),
+    ]);
     const isOnline = onlineManager.isOnline();
 
     // The only verdict that the phone gives itself. Online, the server's sites are more current.
     const isOutside = fix !== null && findNearestSite(sites, fix)?.isInside === false;
     if (!isOnline && geofenceRequired && isOutside) {
+      await punchQueue.removeDraft(id);
       return { status: 'rejected', refusal: OUTSIDE_GEOFENCE };
     }
 
-    const punch = createQueuedPunch({
-      id: random.createUuid(),
-      atMs,
-      direction,
-      proof,
-      fix,
-      sites,
-    });
     try {
-      return await punchQueue.submitPunch(punch, { isOnline });
+      return await punchQueue.submitPunch(createQueuedPunch({ ...details, fix }), { isOnline });
     } catch {
       return { status: 'rejected', refusal: NOT_SAVED };
     }

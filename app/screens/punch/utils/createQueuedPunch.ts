@@ -1,5 +1,6 @@
 import type { Direction, PunchSite } from '../../../api/generated';
 import type { QueuedPunch } from '../../../offline/punchQueue';
+import { getNextPunchTimeMs, type LastPunch } from '../../../offline/punchState';
 import type { LocationFix } from '../../../services';
 import { findGate, type GateProof } from './gateProof';
 import { findNearestSite } from './geofence';
@@ -11,6 +12,7 @@ interface PunchDetails {
   proof: GateProof;
   fix: LocationFix | null;
   sites: readonly PunchSite[];
+  lastPunch: LastPunch | undefined;
 }
 
 export function createQueuedPunch({
@@ -20,6 +22,7 @@ export function createQueuedPunch({
   proof,
   fix,
   sites,
+  lastPunch,
 }: PunchDetails): QueuedPunch {
   const match = findGate(sites, proof);
   const nearest = fix ? findNearestSite(sites, fix) : undefined;
@@ -34,8 +37,9 @@ export function createQueuedPunch({
     ageSeconds: Math.round(Math.abs(atMs - fix.timestampMs) / 1000),
   };
 
+  const at = new Date(getNextPunchTimeMs(direction, lastPunch, atMs)).toISOString();
   return {
-    input: { id, at: new Date(atMs).toISOString(), direction, location, ...proof },
+    input: { id, at, direction, location, ...proof },
     gateName: match?.gate.name,
     siteId: site?.id,
     siteName: site?.name,
