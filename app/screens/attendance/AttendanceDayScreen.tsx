@@ -17,13 +17,13 @@ import {
 } from '../../components';
 import { useAppNavigation, type ScreenProps } from '../../hooks/navigation';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useMemberId } from '../../hooks/useMemberId';
 import { formatDate } from '../../utils/format';
 import { DaySummaryCard } from './components/DaySummaryCard';
 import { MarkSheet } from './components/MarkSheet';
 import { RequestCard } from './components/RequestCard';
 import { Timeline } from './components/Timeline';
 import { getRecordedWallTimes, isMarkable } from './daySummary';
-import { useMemberId } from './useMemberId';
 
 export function AttendanceDayScreen({
   route,

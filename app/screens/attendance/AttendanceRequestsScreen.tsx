@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { listAttendanceRequestsInfiniteOptions } from '../../api/generated/@tanstack/react-query.gen';
 import { CardSkeleton, EmptyState, PagedList, Screen } from '../../components';
 import type { ScreenProps } from '../../hooks/navigation';
+import { useMemberId } from '../../hooks/useMemberId';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { RequestCard } from './components/RequestCard';
-import { useMemberId } from './useMemberId';
 
 export function AttendanceRequestsScreen({
   route,

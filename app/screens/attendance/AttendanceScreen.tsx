@@ -18,12 +18,12 @@ import {
 } from '../../components';
 import type { ScreenProps } from '../../hooks/navigation';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useMemberId } from '../../hooks/useMemberId';
 import { useNow } from '../../hooks/useNow';
 import { attendanceStatusAppearances } from '../../utils/attendanceLabels';
 import { MonthCard } from './components/MonthCard';
 import { formatDaySubtitle, formatDayTitle, WORKED_TIME_UPDATE_INTERVAL_MS } from './daySummary';
 import { getMonthEnd, getMonthStart } from './month';
-import { useMemberId } from './useMemberId';
 
 export function AttendanceScreen({ route, navigation }: ScreenProps<'Attendance'>): ReactElement {
   const userId = useMemberId(route.params?.userId);

@@ -19,6 +19,7 @@ import {
 import type { ScreenProps } from '../../hooks/navigation';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useMemberId } from '../../hooks/useMemberId';
 import { useRequestId } from '../../hooks/useRequestId';
 import { showToast } from '../../store/toastStore';
 import { joinDetails } from '../../utils/format';
@@ -26,7 +27,6 @@ import { addDaysToDate } from '../../utils/plainDate';
 import { formatDayTitle } from './daySummary';
 import { correctionFormSchema, describeShift } from './requestForms';
 import { useAttendanceInvalidation } from './useAttendanceInvalidation';
-import { useMemberId } from './useMemberId';
 
 export function CorrectionFormScreen({
   route: { params },

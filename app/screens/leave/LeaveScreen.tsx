@@ -15,6 +15,7 @@ import {
 } from '../../components';
 import type { ScreenProps } from '../../hooks/navigation';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
+import { useMemberId } from '../../hooks/useMemberId';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { BalanceCard } from './components/BalanceCard';
 import { NoLeaveTypesState } from './components/NoLeaveTypesState';
@@ -22,9 +23,8 @@ import { RequestRow } from './components/RequestRow';
 import { useLeaveYears } from './hooks/useLeaveYears';
 
 export function LeaveScreen({ route, navigation }: ScreenProps<'Leave'>): ReactElement {
-  const { user, isAdmin } = useCurrentUser();
-  // Undefined for the signed-in user's own leave.
-  const userId = route.params?.userId === user.id ? undefined : route.params?.userId;
+  const { isAdmin } = useCurrentUser();
+  const userId = useMemberId(route.params?.userId);
   const { currentYear } = useLeaveYears();
   const [year, setYear] = useState(currentYear);
   const requestsQuery = usePagedQuery(listLeaveRequestsInfiniteOptions({ query: { userId } }));
