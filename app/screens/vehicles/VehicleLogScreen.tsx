@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
-import { useEffect, useRef, type ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import type { VehicleLog } from '../../api/generated';
 import { getVehicleLogOptions } from '../../api/generated/@tanstack/react-query.gen';
@@ -18,9 +18,9 @@ import {
   Screen,
   Text,
 } from '../../components';
-import { useServices } from '../../context/ServicesContext';
 import type { ScreenProps } from '../../hooks/navigation';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
+import { useDecisionFeedback } from '../../hooks/useDecisionFeedback';
 import { useFormatter } from '../../hooks/useFormatter';
 import { spacing } from '../../theme';
 import { vehicleTypeAppearances } from '../../utils/vehicleTypes';
@@ -58,7 +58,7 @@ export function VehicleLogScreen({ route, navigation }: ScreenProps<'VehicleLog'
 function LogDetails({ log }: { log: VehicleLog }): ReactElement {
   const { formatDateTime } = useFormatter();
   const { icon, tone, heading, verb } = getLogAppearance(log);
-  useVerdictFeedback(log.status, heading);
+  useDecisionFeedback(log.status, heading);
 
   return (
     <>
@@ -85,19 +85,6 @@ function LogDetails({ log }: { log: VehicleLog }): ReactElement {
       </ListCard>
     </>
   );
-}
-
-/** Signals a decision that arrives while the guard is waiting for it. */
-function useVerdictFeedback(status: VehicleLog['status'], announcement: string): void {
-  const { haptics } = useServices();
-  const wasPendingRef = useRef(status === 'pending');
-
-  useEffect(() => {
-    if (!wasPendingRef.current || (status !== 'approved' && status !== 'rejected')) return;
-    wasPendingRef.current = false;
-    haptics.playFeedback(status === 'approved' ? 'success' : 'error');
-    AccessibilityInfo.announceForAccessibility(announcement);
-  }, [status, announcement, haptics]);
 }
 
 const styles = StyleSheet.create({

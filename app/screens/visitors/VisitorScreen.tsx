@@ -5,18 +5,19 @@ import type { Visitor } from '../../api/generated';
 import { getVisitorOptions } from '../../api/generated/@tanstack/react-query.gen';
 import { CardSkeleton, NotLiveBanner, QueryView, Screen, StatusPill } from '../../components';
 import type { ScreenProps } from '../../hooks/navigation';
+import { useDecisionFeedback } from '../../hooks/useDecisionFeedback';
 import { CancelVisitButton } from './components/CancelVisitButton';
 import { DecisionActions } from './components/DecisionActions';
 import { PassActions } from './components/PassActions';
 import { PassCard } from './components/PassCard';
 import { VisitBanner } from './components/VisitBanner';
 import { VisitFacts } from './components/VisitFacts';
-import { useHostAnswerFeedback } from './hooks/useHostAnswerFeedback';
 import { getStatusAppearance } from './visitorText';
 
 export function VisitorScreen({ route }: ScreenProps<'Visitor'>): ReactElement {
   const query = useQuery(getVisitorOptions({ path: { id: route.params.visitorId } }));
-  useHostAnswerFeedback(query.data?.status);
+  const status = query.data?.status;
+  useDecisionFeedback(status, `Visit ${status}`);
 
   return (
     <Screen

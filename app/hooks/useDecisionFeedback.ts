@@ -1,11 +1,14 @@
 import { useEffect, useRef } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-import type { VisitorStatus } from '../../../api/generated';
-import { useServices } from '../../../context/ServicesContext';
+import type { ApprovalStatus, VisitorStatus } from '../api/generated';
+import { useServices } from '../context/ServicesContext';
 
-/** Signals a decision that arrives while the visit is open, for a guard who is looking elsewhere. */
-export function useHostAnswerFeedback(status: VisitorStatus | undefined): void {
+/** Plays a haptic and speaks `announcement` when `status` goes from pending to a decision. */
+export function useDecisionFeedback(
+  status: ApprovalStatus | VisitorStatus | undefined,
+  announcement: string,
+): void {
   const { haptics } = useServices();
   const previousStatusRef = useRef(status);
 
@@ -13,8 +16,8 @@ export function useHostAnswerFeedback(status: VisitorStatus | undefined): void {
     const isDecided = status === 'approved' || status === 'rejected';
     if (previousStatusRef.current === 'pending' && isDecided) {
       haptics.playFeedback(status === 'approved' ? 'success' : 'error');
-      AccessibilityInfo.announceForAccessibility(`Visit ${status}`);
+      AccessibilityInfo.announceForAccessibility(announcement);
     }
     previousStatusRef.current = status;
-  }, [status, haptics]);
+  }, [status, announcement, haptics]);
 }
