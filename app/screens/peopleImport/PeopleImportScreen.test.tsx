@@ -1,6 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { FakeApi } from '../../../test/FakeApi';
+import { fillField } from '../../../test/fillField';
 import { pressButton } from '../../../test/pressButton';
 import { renderScreen } from '../../../test/renderScreen';
 import { importUsers, type UserImportReport, type UserImportRow } from '../../api/generated';
@@ -43,7 +44,7 @@ async function previewList(report: UserImportReport) {
 
 async function submitList(api: FakeApi, text = LIST) {
   const rendered = await renderScreen(PeopleImportScreen, { api, user: { roles: ['admin'] } });
-  fireEvent.changeText(screen.getByLabelText('People'), text);
+  await fillField('People', text);
   await pressButton('Preview');
   return rendered;
 }

@@ -1,6 +1,7 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { FakeApi } from '../../../test/FakeApi';
+import { fillField } from '../../../test/fillField';
 import { buildToken } from '../../../test/fixtures/account';
 import { pressButton } from '../../../test/pressButton';
 import { renderApp } from '../../../test/renderApp';
@@ -17,13 +18,13 @@ function createApi() {
 
 async function submitEmail(api = createApi(), email = 'asha@example.com') {
   const phone = await renderApp({ api, user: null });
-  fireEvent.changeText(await screen.findByLabelText('Work email'), email);
+  await fillField('Work email', email);
   await pressButton('Send code');
   return phone;
 }
 
 async function enterCode(code: string) {
-  fireEvent.changeText(await screen.findByLabelText('Six-digit code'), code);
+  await fillField('Six-digit code', code);
 }
 
 it('signs in when the sixth digit is entered, and keeps the token in secure storage', async () => {

@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { differenceInHours } from 'date-fns';
 
 import { FakeApi } from '../../../test/FakeApi';
+import { fillField } from '../../../test/fillField';
 import { buildSite } from '../../../test/fixtures/sites';
 import { buildVisitor } from '../../../test/fixtures/visitors';
 import { pressButton } from '../../../test/pressButton';
@@ -18,12 +19,8 @@ async function renderForm(options: Parameters<typeof renderScreen>[1] = {}, site
     .setResponse(uploadVisitorPhoto)
     .setResponse(createVisitor, buildVisitor());
   const rendered = await renderScreen(VisitorFormScreen, { api, ...options });
-  fireEvent.changeText(await screen.findByLabelText('Name'), ' Yuki Mori ');
+  await fillField('Name', ' Yuki Mori ');
   return rendered;
-}
-
-function fillField(label: string, value: string) {
-  fireEvent.changeText(screen.getByLabelText(label), value);
 }
 
 async function submitForm({ api, navigations }: RenderedScreen, label = 'Create pass') {
@@ -42,10 +39,10 @@ async function takePhoto() {
 
 it('creates and approves in one step, in the organization’s time zone', async () => {
   const rendered = await renderForm({ organization: { timezone: 'Asia/Tokyo' } });
-  fillField('Company (optional)', 'Mori Design');
-  fillField('Start date', '2030-03-08');
-  fillField('Start time', '15:00');
-  fillField('End time', '16:30');
+  await fillField('Company (optional)', 'Mori Design');
+  await fillField('Start date', '2030-03-08');
+  await fillField('Start time', '15:00');
+  await fillField('End time', '16:30');
 
   const actual = await submitForm(rendered);
 
@@ -62,8 +59,8 @@ it('creates and approves in one step, in the organization’s time zone', async 
 
 it('moves the end with the start, also across midnight', async () => {
   const rendered = await renderForm();
-  fillField('Start date', '2030-03-08');
-  fillField('Start time', '23:00');
+  await fillField('Start date', '2030-03-08');
+  await fillField('Start time', '23:00');
 
   const actual = await submitForm(rendered);
 
@@ -72,8 +69,8 @@ it('moves the end with the start, also across midnight', async () => {
 
 it('refuses a window that ends before it starts, and keeps the input', async () => {
   const { api } = await renderForm();
-  fillField('Start time', '15:00');
-  fillField('End time', '14:00');
+  await fillField('Start time', '15:00');
+  await fillField('End time', '14:00');
 
   await pressButton('Create pass');
 
@@ -88,7 +85,7 @@ it('clears the server’s window error when the time changes', async () => {
   await pressButton('Create pass');
   await screen.findByText('This time has passed.');
 
-  fillField('End date', '2099-03-08');
+  await fillField('End date', '2099-03-08');
 
   await waitFor(() => expect(screen.queryByText('This time has passed.')).not.toBeOnTheScreen());
 });
@@ -178,7 +175,7 @@ it('sends an admin without a site to add one', async () => {
     user: { roles: ['admin'] },
   });
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Add a site' }));
+  await pressButton('Add a site');
 
   expect(navigations).toEqual([{ name: 'SiteForm' }]);
 });

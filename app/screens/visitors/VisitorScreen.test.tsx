@@ -1,6 +1,7 @@
 import { act, fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
 
 import { FakeApi } from '../../../test/FakeApi';
+import { fillField } from '../../../test/fillField';
 import { buildPendingVisitor, buildVisitor } from '../../../test/fixtures/visitors';
 import { pressButton } from '../../../test/pressButton';
 import { renderScreen } from '../../../test/renderScreen';
@@ -98,7 +99,7 @@ it('rejects with a comment', async () => {
   api.setResponse(decideVisitor, storeVisit(api, rejected));
 
   await pressButton('Reject');
-  fireEvent.changeText(screen.getByLabelText('Comment'), 'Away');
+  await fillField('Comment', 'Away');
   await fireEventAsync.press(screen.getAllByRole('button', { name: 'Reject' }).at(-1)!);
 
   expect(await screen.findByText('Rejected by Asha Rao')).toBeOnTheScreen();
