@@ -1,17 +1,10 @@
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 
 import { useServices } from '../context/ServicesContext';
 
-interface RequestId {
-  /** Stays the same across retries, so that the server stores the record once. */
-  requestId: string;
-  /** Call after a success when the form stays open for another record. */
-  renewRequestId: () => void;
-}
-
-export function useRequestId(): RequestId {
+/** Returns a UUID that stays the same across retries, so that the server stores the record once. */
+export function useRequestId(): string {
   const { random } = useServices();
-  const [requestId, setRequestId] = useState(() => random.createUuid());
-  const renewRequestId = useCallback(() => setRequestId(random.createUuid()), [random]);
-  return { requestId, renewRequestId };
+  const [requestId] = useState(() => random.createUuid());
+  return requestId;
 }

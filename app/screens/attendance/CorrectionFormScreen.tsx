@@ -34,7 +34,7 @@ export function CorrectionFormScreen({
   const userId = useMemberId(params?.userId);
   const { user } = useCurrentUser();
   const formatter = useFormatter();
-  const { requestId } = useRequestId();
+  const requestId = useRequestId();
   const invalidateAttendance = useAttendanceInvalidation();
   const today = formatter.getToday();
   const form = useForm({

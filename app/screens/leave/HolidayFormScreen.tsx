@@ -13,7 +13,7 @@ import { useLeaveYears } from './hooks/useLeaveYears';
 import { holidayFormSchema } from './leaveForms';
 
 export function HolidayFormScreen({ navigation }: ScreenProps<'HolidayForm'>): ReactElement {
-  const { requestId } = useRequestId();
+  const requestId = useRequestId();
   const { dateLimits } = useLeaveYears();
   const invalidateTags = useInvalidateTags();
   const form = useForm({

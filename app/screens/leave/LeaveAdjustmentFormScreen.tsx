@@ -47,7 +47,7 @@ interface AdjustmentFormProps {
 }
 
 function AdjustmentForm({ typeOptions, params }: AdjustmentFormProps): ReactElement {
-  const { requestId } = useRequestId();
+  const requestId = useRequestId();
   const { currentYear, years } = useLeaveYears();
   const invalidateTags = useInvalidateTags();
   const form = useForm({

@@ -35,7 +35,7 @@ export function LeaveFormScreen(): ReactElement {
 }
 
 function LeaveForm({ typeOptions }: { typeOptions: Option[] }): ReactElement {
-  const { requestId } = useRequestId();
+  const requestId = useRequestId();
   const { dateLimits } = useLeaveYears();
   const invalidateTags = useInvalidateTags();
   const form = useForm<LeaveFormValues>({

@@ -16,7 +16,7 @@ export function LeaveTypeFormScreen({
   navigation,
 }: ScreenProps<'LeaveTypeForm'>): ReactElement {
   const leaveType = route.params?.leaveType;
-  const { requestId } = useRequestId();
+  const requestId = useRequestId();
   const invalidateTags = useInvalidateTags();
   const form = useForm({
     resolver: zodResolver(leaveTypeFormSchema),

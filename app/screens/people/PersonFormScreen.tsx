@@ -49,7 +49,7 @@ function PersonForm({ initialPerson }: { initialPerson?: User }): ReactElement {
   const [person] = useState(initialPerson);
   const navigation = useAppNavigation();
   const { organization } = useCurrentUser();
-  const { requestId } = useRequestId();
+  const requestId = useRequestId();
   const invalidateUsers = useUserInvalidation();
   const form = useForm({
     resolver: zodResolver(personFormSchema),

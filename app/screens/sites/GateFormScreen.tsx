@@ -55,7 +55,7 @@ interface GateFormProps {
 
 function GateForm({ gate, sites }: GateFormProps): ReactElement {
   const navigation = useAppNavigation();
-  const { requestId } = useRequestId();
+  const requestId = useRequestId();
   const invalidateSites = useSiteInvalidation();
   const form = useForm<z.input<typeof gateFormSchema>, unknown, z.output<typeof gateFormSchema>>({
     resolver: zodResolver(gateFormSchema),

@@ -44,7 +44,7 @@ function StoredSiteForm({ siteId }: { siteId: string }): ReactElement {
 }
 
 function SiteForm({ site }: { site?: Site }): ReactElement {
-  const { requestId } = useRequestId();
+  const requestId = useRequestId();
   const invalidateSites = useSiteInvalidation();
   const form = useForm({
     resolver: zodResolver(siteFormSchema),

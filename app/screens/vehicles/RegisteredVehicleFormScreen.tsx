@@ -29,7 +29,7 @@ export function RegisteredVehicleFormScreen({
   navigation,
 }: ScreenProps<'RegisteredVehicleForm'>): ReactElement {
   const vehicle = route.params?.vehicle;
-  const { requestId } = useRequestId();
+  const requestId = useRequestId();
   const invalidateTags = useInvalidateTags();
   const [isRemoved, setIsRemoved] = useState(false);
   const form = useForm({

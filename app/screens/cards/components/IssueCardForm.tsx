@@ -37,7 +37,7 @@ export function IssueCardForm({
   recipients: initialRecipients = 'person',
   person: initialPerson = null,
 }: Partial<Pick<Values, 'recipients' | 'person'>>): ReactElement {
-  const { requestId } = useRequestId();
+  const requestId = useRequestId();
   const invalidateTags = useInvalidateTags();
   const missingCount = useQuery(getCardCountsOptions()).data?.missingCount;
   const today = useFormatter().getToday();

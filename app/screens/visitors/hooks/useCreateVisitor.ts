@@ -16,7 +16,7 @@ export function useCreateVisitor(
 ): (values: VisitorFormOutput) => Promise<Visitor> {
   const { user, serverClockOffsetMs } = useCurrentUser();
   const formatter = useFormatter();
-  const { requestId } = useRequestId();
+  const requestId = useRequestId();
 
   async function sendVisitor(values: VisitorFormOutput): Promise<{ data: Visitor }> {
     const { name, phone, company, purpose, siteId, host, photo } = values;
