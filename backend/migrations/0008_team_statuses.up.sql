@@ -3,30 +3,25 @@
 --
 -- Statistics never cover today's rows, so the planner expects none and would join them by nested
 -- loops. Each IN below is therefore a hashed subplan and not a join, and (SELECT for_date) makes
--- the planner assume an average date.
+-- the planner assume an average date. A WITH clause would keep the function from merging into its
+-- caller, and one page of the list would then compute every person.
 CREATE FUNCTION list_team_statuses(
     for_organization_id uuid, for_head_id uuid, for_site_id uuid, for_date date, today date, now timestamptz
 ) RETURNS TABLE (
     user_id uuid, user_name text, search_name text, status text, on_site boolean, on_leave boolean
 ) LANGUAGE sql STABLE AS $$
-    WITH night_shifts AS NOT MATERIALIZED (
-        SELECT user_id FROM attendance_days
-        WHERE organization_id = for_organization_id AND for_date = today
-            -- A work date is after today when the time zone has moved west. <> would not use the index.
-            AND (date < today OR date > today)
-            AND open_since IS NOT NULL AND auto_out_at >= now
-    ), leave AS NOT MATERIALIZED (
-        SELECT user_id, days FROM approved_leave_days WHERE organization_id = for_organization_id AND date = for_date
-    )
     SELECT
         users.id,
         users.full_name,
         users.search_name,
         CASE
             WHEN days.status IS NOT NULL THEN days.status
-            WHEN users.id IN (SELECT user_id FROM night_shifts) THEN 'present'
+            WHEN night_shift.is_open THEN 'present'
             -- Someone with a half day of leave is still expected today.
-            WHEN users.id IN (SELECT user_id FROM leave WHERE leave.days >= 1 OR for_date <> today) THEN 'leave'
+            WHEN users.id IN (
+                SELECT user_id FROM approved_leave_days AS leave
+                WHERE organization_id = for_organization_id AND date = for_date AND (leave.days >= 1 OR for_date <> today)
+            ) THEN 'leave'
             WHEN NOT extract(isodow FROM for_date)::smallint = ANY (coalesce(
                 users.work_week, (SELECT work_week FROM organizations WHERE id = for_organization_id)
             )) THEN 'dayOff'
@@ -37,12 +32,21 @@ CREATE FUNCTION list_team_statuses(
             WHEN (SELECT min(date) FROM attendance_days WHERE user_id = users.id) < for_date THEN 'absent'
             ELSE 'dayOff'
         END,
-        (for_date = today AND days.auto_out_at >= now) IS TRUE OR users.id IN (SELECT user_id FROM night_shifts),
-        users.id IN (SELECT user_id FROM leave)
+        (for_date = today AND days.auto_out_at >= now) IS TRUE OR night_shift.is_open,
+        users.id IN (SELECT user_id FROM approved_leave_days WHERE organization_id = for_organization_id AND date = for_date)
     FROM users
     LEFT JOIN attendance_days AS days
         ON days.organization_id = for_organization_id AND days.user_id = users.id AND days.date = (SELECT for_date)
     LEFT JOIN latest_punch_sites ON latest_punch_sites.user_id = users.id
+    CROSS JOIN LATERAL (
+        SELECT users.id IN (
+            SELECT user_id FROM attendance_days
+            WHERE organization_id = for_organization_id AND for_date = today
+                -- A work date is after today when the time zone has moved west. <> would not use the index.
+                AND (date < today OR date > today)
+                AND open_since IS NOT NULL AND auto_out_at >= now
+        ) AS is_open
+    ) AS night_shift
     WHERE users.organization_id = for_organization_id AND users.active
         AND (for_head_id IS NULL OR users.reporting_head_id = for_head_id)
         AND (for_site_id IS NULL OR for_site_id = coalesce(days.site_id, latest_punch_sites.site_id))

@@ -27,7 +27,7 @@ WHERE organization_id = @organization_id AND user_id = ANY (@user_ids::uuid[])
     AND date BETWEEN @from_date::date AND @to_date::date;
 
 -- name: SumTimesheets :one
-WITH members AS (
+WITH members AS NOT MATERIALIZED (
     SELECT id FROM users
     WHERE users.organization_id = @organization_id
         AND (sqlc.narg(reporting_head_id)::uuid IS NULL OR reporting_head_id = sqlc.narg(reporting_head_id))
