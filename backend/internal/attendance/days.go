@@ -30,6 +30,8 @@ type DayInputs struct {
 	WorkWeek   []int16
 	// FirstDate is the person's first stored day ever, or zero when they have none.
 	FirstDate time.Time
+	// LastDate is the date of deactivation, or zero for an active person. Later leave does not count.
+	LastDate time.Time
 	// AbsenceEndDate is the first date that cannot be an absence: see GetAbsenceEndDate.
 	AbsenceEndDate time.Time
 }
@@ -42,6 +44,14 @@ type Totals struct {
 	AutoOutDays   int
 	LeaveDays     float64
 	WorkedMinutes int
+}
+
+// GetLastDate returns the date of deactivatedAt, or zero when it is nil.
+func GetLastDate(deactivatedAt *time.Time, location *time.Location) time.Time {
+	if deactivatedAt == nil {
+		return time.Time{}
+	}
+	return calendar.GetDate(*deactivatedAt, location)
 }
 
 // GetAbsenceEndDate returns today, or the date of deactivation for a person who has left.
@@ -60,6 +70,9 @@ func BuildDays(inputs DayInputs) []Day {
 		daysByDate[storedDay.Date] = Day{AttendanceDay: storedDay}
 	}
 	for _, leaveDay := range inputs.LeaveDays {
+		if !inputs.LastDate.IsZero() && leaveDay.Date.After(inputs.LastDate) {
+			continue
+		}
 		day, isStored := daysByDate[leaveDay.Date]
 		if !isStored {
 			day = inputs.buildUnworkedDay(leaveDay.Date, workday.StatusLeave)

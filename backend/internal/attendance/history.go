@@ -94,6 +94,7 @@ func (s *Service) readDayInputs(
 ) (DayInputs, map[time.Time]*string, error) {
 	inputs := DayInputs{
 		UserID: user.ID, From: from, To: to, WorkWeek: organization.WorkWeek,
+		LastDate:       GetLastDate(user.DeactivatedAt, organization.Location),
 		AbsenceEndDate: GetAbsenceEndDate(s.db.Now(), user.DeactivatedAt, organization.Location),
 	}
 	if user.WorkWeek != nil {

@@ -45,6 +45,7 @@ func (s *Service) loadTimesheets(
 			Holidays:       records.holidays,
 			WorkWeek:       organization.WorkWeek,
 			FirstDate:      user.FirstDate,
+			LastDate:       attendance.GetLastDate(user.DeactivatedAt, organization.Location),
 			AbsenceEndDate: attendance.GetAbsenceEndDate(now, user.DeactivatedAt, organization.Location),
 		}
 		if user.WorkWeek != nil {

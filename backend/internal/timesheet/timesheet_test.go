@@ -67,6 +67,18 @@ func TestPersonWhoLeftIsExportedWithoutLaterAbsences(t *testing.T) {
 	assert.Equal(t, []string{"Asha Rao|480|0|2027-03-01"}, actual)
 }
 
+func TestLeaveAfterAPersonHasLeftIsNotCounted(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	response := f.employee.ApplyForLeave(f.org.AddLeaveType("Annual leave", 20), "2027-03-01", "2027-03-05")
+	f.supervisor.Approve(generated.ApprovalKindLeave, servertest.Decode[generated.LeaveRequest](response).ID).RequireSuccess()
+	f.setTime("03-02 17:00")
+
+	f.updateEmployee(servertest.JSON{"active": false})
+
+	assert.Equal(t, 2.0, listTimesheets(f.supervisor, marchQuery)[0].Totals.LeaveDays)
+}
+
 func TestPersonWhoLeftBeforeThePeriodIsOmitted(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
