@@ -19,6 +19,7 @@ export function SiteFilterHeader({ siteId, onChange }: SiteFilterHeaderProps): R
   return (
     <>
       <SectionHeader
+        small
         title={siteId ? siteName : 'All sites'}
         action={{ label: 'Change site', onPress: () => setIsOpen(true) }}
       />

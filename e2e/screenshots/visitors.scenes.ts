@@ -43,10 +43,10 @@ test('booking a visitor', async ({ workplace, openPhone, captureScene }) => {
   await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
   await captureScene(page, 'error');
   await page.getByRole('tab', { name: 'Upcoming' }).click();
-  await expect(page.getByRole('button', { name: 'Book a visitor' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Invite a visitor' })).toBeVisible();
   await captureScene(page, 'empty');
 
-  await pressButton(page, 'Book a visitor');
+  await pressButton(page, 'Invite a visitor');
   await expect(page.getByRole('button', { name: 'Create pass' })).toBeVisible();
   await captureScene(page, 'form');
   await pressButton(page, /Add photo/);

@@ -3,12 +3,13 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { FakeApi } from '../../../test/FakeApi';
 import { pressOption } from '../../../test/fillField';
 import { buildActivityItem, buildPunchActivity } from '../../../test/fixtures/dashboard';
-import { buildPunchOverview, PUNCH_SITE } from '../../../test/fixtures/punch';
+import { buildSite } from '../../../test/fixtures/sites';
 import { pressButton } from '../../../test/pressButton';
 import { renderScreen } from '../../../test/renderScreen';
-import { getPunchStatus, listActivity, type ActivityItem, type Role } from '../../api/generated';
+import { listActivity, listSites, type ActivityItem, type Role } from '../../api/generated';
 import { ActivityScreen } from './ActivityScreen';
 
+const site = buildSite();
 const feed: ActivityItem[] = [
   buildPunchActivity(),
   buildActivityItem({
@@ -35,7 +36,7 @@ const feed: ActivityItem[] = [
 
 function renderActivity({ role = 'admin' as Role, items = feed, params = {} } = {}) {
   const api = new FakeApi()
-    .setResponse(getPunchStatus, buildPunchOverview())
+    .setResponse(listSites, { items: [site] })
     .setResponse(listActivity, ({ query }) => ({
       items: items.filter(({ kind }) => !query.kind || kind === query.kind),
     }));
@@ -72,13 +73,14 @@ it('filters by kind', async () => {
 });
 
 it('starts at the site of Home, and widens to all sites', async () => {
-  const { api } = await renderActivity({ params: { siteId: PUNCH_SITE.id } });
-  await screen.findByText('Only Riverside Plant');
+  const { api } = await renderActivity({ params: { siteId: site.id } });
+  await screen.findByText('Riverside Plant');
 
-  await pressButton('Show all sites');
+  await pressButton('Change site');
+  await pressOption('radio', 'All sites');
 
   const listSiteIds = () => api.getRequests(listActivity).map(({ query }) => query.siteId);
-  await waitFor(() => expect(listSiteIds()).toEqual([PUNCH_SITE.id, undefined]));
+  await waitFor(() => expect(listSiteIds()).toEqual([site.id, undefined]));
 });
 
 it('offers an employee no vehicle filter', async () => {

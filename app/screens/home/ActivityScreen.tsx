@@ -2,25 +2,13 @@ import { useState, type ReactElement } from 'react';
 
 import type { ActivityKind } from '../../api/generated';
 import { listActivityInfiniteOptions } from '../../api/generated/@tanstack/react-query.gen';
-import {
-  Banner,
-  Column,
-  EmptyState,
-  FilterChips,
-  IconButton,
-  PagedList,
-  Screen,
-  SiteSheet,
-  Text,
-  type Segment,
-} from '../../components';
+import { EmptyState, FilterChips, PagedList, Screen, type Segment } from '../../components';
 import { LiveIndicator } from '../../components/LiveIndicator';
+import { SiteFilterHeader } from '../../components/SiteFilterHeader';
 import type { ScreenProps } from '../../hooks/navigation';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useFormatter } from '../../hooks/useFormatter';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
-import { usePunchStatus } from '../../hooks/usePunchStatus';
-import { FIXED_BOX_FONT_SCALE } from '../../theme';
 import { ActivityRow } from './components/ActivityRow';
 
 type KindFilter = ActivityKind | 'all';
@@ -44,10 +32,8 @@ const emptyMessages: Record<KindFilter, string> = {
 export function ActivityScreen({ route }: ScreenProps<'Activity'>): ReactElement {
   const { isAdmin, isGuard, canApprove } = useCurrentUser();
   const { formatRelativeDate, formatTime, getDate } = useFormatter();
-  const { sites } = usePunchStatus();
   const [kind, setKind] = useState<KindFilter>('all');
   const [siteId, setSiteId] = useState(route.params?.siteId);
-  const [isSiteSheetVisible, setIsSiteSheetVisible] = useState(false);
   const query = usePagedQuery(
     listActivityInfiniteOptions({ query: { kind: kind === 'all' ? undefined : kind, siteId } }),
   );
@@ -55,25 +41,9 @@ export function ActivityScreen({ route }: ScreenProps<'Activity'>): ReactElement
 
   return (
     <Screen
-      title={
-        <Column gap="none">
-          <Text role="heading" variant="subtitle" maxFontSizeMultiplier={FIXED_BOX_FONT_SCALE}>
-            Activity
-          </Text>
-          <LiveIndicator inline />
-        </Column>
-      }
+      title="Activity"
       scrollable={false}
-      headerRight={
-        isAdmin &&
-        sites.length > 1 && (
-          <IconButton
-            icon="business-outline"
-            label="Choose a site"
-            onPress={() => setIsSiteSheetVisible(true)}
-          />
-        )
-      }
+      headerRight={<LiveIndicator />}
       headerBottom={
         <FilterChips
           label="Kind of activity"
@@ -89,21 +59,11 @@ export function ActivityScreen({ route }: ScreenProps<'Activity'>): ReactElement
         getSectionTitle={(item) => formatRelativeDate(getDate(item.at))}
         renderItem={(item) => <ActivityRow item={item} timeText={formatTime(item.at)} />}
         header={
-          siteId !== undefined && (
-            <Banner
-              icon="business-outline"
-              message={`Only ${sites.find(({ id }) => id === siteId)?.name ?? 'one site'}`}
-              action={{ label: 'Show all sites', onPress: () => setSiteId(undefined) }}
-            />
+          (isAdmin || siteId !== undefined) && (
+            <SiteFilterHeader siteId={siteId} onChange={setSiteId} />
           )
         }
         empty={<EmptyState icon="pulse-outline" message={emptyMessages[kind]} />}
-      />
-      <SiteSheet
-        visible={isSiteSheetVisible}
-        selectedSiteId={siteId}
-        onChoose={(site) => setSiteId(site?.id)}
-        onClose={() => setIsSiteSheetVisible(false)}
       />
     </Screen>
   );

@@ -1,11 +1,12 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { FakeApi } from '../../../test/FakeApi';
 import { fillField, pressOption } from '../../../test/fillField';
+import { buildSite } from '../../../test/fixtures/sites';
 import { buildVisitor } from '../../../test/fixtures/visitors';
 import { pressButton } from '../../../test/pressButton';
 import { renderScreen } from '../../../test/renderScreen';
-import { createVisitorEvent, listVisitors, type Visitor } from '../../api/generated';
+import { createVisitorEvent, listSites, listVisitors, type Visitor } from '../../api/generated';
 import { VisitorListScreen, VisitorsScreen } from './VisitorsScreen';
 
 const insideVisitor = buildVisitor({
@@ -73,7 +74,7 @@ it('opens a visit', async () => {
 it('offers to book a visitor when there are none', async () => {
   const { navigations } = await renderScreen(VisitorsScreen, { api: createApi() });
 
-  await pressButton('Book a visitor');
+  await pressButton('Invite a visitor');
 
   expect(navigations).toEqual([{ name: 'VisitorForm' }]);
 });
@@ -125,11 +126,24 @@ it('hides the guard’s actions from an employee', async () => {
 });
 
 it('opens on the visitors inside one site', async () => {
-  const api = createApi(insideVisitor);
+  const api = createApi(insideVisitor).setResponse(listSites, { items: [buildSite()] });
   const params = { view: 'inside', siteId: 'site-riverside' };
 
   await renderScreen(VisitorListScreen, { api, params });
 
-  expect(await screen.findByText('Showing Riverside Plant')).toBeOnTheScreen();
+  expect(await screen.findByText('Riverside Plant')).toBeOnTheScreen();
   expect(api.getRequests(listVisitors)[0]?.query).toEqual(params);
+});
+
+it('lets an admin narrow the list to one site', async () => {
+  const sites = [buildSite(), buildSite({ id: 'site-harbor', name: 'Harbor Depot' })];
+  const api = createApi().setResponse(listSites, { items: sites });
+  await renderScreen(VisitorListScreen, { api, user: { roles: ['admin'] } });
+
+  await pressButton('Change site');
+  await pressOption('radio', /Harbor Depot/);
+
+  await waitFor(() =>
+    expect(api.getRequests(listVisitors).at(-1)?.query.siteId).toBe('site-harbor'),
+  );
 });

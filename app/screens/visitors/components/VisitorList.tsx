@@ -3,7 +3,6 @@ import { useState, type ReactElement } from 'react';
 import type { VisitorView } from '../../../api/generated';
 import { listVisitorsInfiniteOptions } from '../../../api/generated/@tanstack/react-query.gen';
 import {
-  Banner,
   Button,
   EmptyState,
   NoMatchesState,
@@ -13,6 +12,7 @@ import {
   SearchField,
   SegmentedControl,
 } from '../../../components';
+import { SiteFilterHeader } from '../../../components/SiteFilterHeader';
 import { useAppNavigation } from '../../../hooks/navigation';
 import { useCurrentUser } from '../../../hooks/useCurrentUser';
 import { useFormatter } from '../../../hooks/useFormatter';
@@ -27,7 +27,7 @@ const viewOptions: { value: VisitorView; label: string }[] = [
 ];
 
 const emptyMessages: Record<VisitorView, string> = {
-  today: 'No visitors are expected today. Book one and share their pass.',
+  today: 'No visitors are expected today. Invite one and share their pass.',
   upcoming: 'Visits booked for tomorrow or later will appear here.',
   past: 'Visits from earlier days will appear here.',
   inside: 'Visitors will appear here once they check in.',
@@ -46,14 +46,13 @@ export function VisitorList({
 }: VisitorListProps): ReactElement {
   const navigation = useAppNavigation();
   const formatter = useFormatter();
-  const { canGuard } = useCurrentUser();
+  const { canGuard, isAdmin } = useCurrentUser();
   const [view, setView] = useState(initialView);
   const [siteId, setSiteId] = useState(initialSiteId);
   const [search, setSearch] = useState('');
   const query = usePagedQuery(
     listVisitorsInfiniteOptions({ query: { view, siteId, search: search || undefined } }),
   );
-  const siteName = query.data?.pages[0]?.items[0]?.siteName ?? 'one site';
   const isBookable = view === 'today' || view === 'upcoming';
   const openForm = (): void => navigation.navigate('VisitorForm');
 
@@ -86,12 +85,8 @@ export function VisitorList({
         getSectionTitle={(visitor) => getSectionTitle(visitor, view, formatter)}
         renderItem={(visitor) => <VisitorRow visitor={visitor} />}
         header={
-          siteId !== undefined && (
-            <Banner
-              icon="business-outline"
-              message={`Showing ${siteName}`}
-              action={{ label: 'All sites', onPress: () => setSiteId(undefined) }}
-            />
+          (isAdmin || siteId !== undefined) && (
+            <SiteFilterHeader siteId={siteId} onChange={setSiteId} />
           )
         }
         empty={
@@ -101,7 +96,7 @@ export function VisitorList({
             <EmptyState
               icon="people-outline"
               message={emptyMessages[view]}
-              action={isBookable ? { label: 'Book a visitor', onPress: openForm } : undefined}
+              action={isBookable ? { label: 'Invite a visitor', onPress: openForm } : undefined}
             />
           )
         }
