@@ -17,9 +17,9 @@ it('takes today from the organization’s zone', () => {
 });
 
 it.each([
-  ['2027-01-21T03:28:00Z', '8:58 AM'],
-  ['2027-01-21T06:30:00Z', '12:00 PM'],
-  ['2027-01-21T18:35:00Z', '12:05 AM'],
+  ['2027-01-21T03:28:00Z', '8:58\u00a0AM'],
+  ['2027-01-21T06:30:00Z', '12:00\u00a0PM'],
+  ['2027-01-21T18:35:00Z', '12:05\u00a0AM'],
 ])('formats %s on the 12-hour clock as %s', (instant, expected) => {
   expect(kolkata.formatTime(instant)).toBe(expected);
 });
@@ -44,9 +44,9 @@ it('converts a date and a wall time to an instant', () => {
 });
 
 it.each([
-  ['2027-01-21T09:30:00Z', '2027-01-21T11:00:00Z', '3:00 – 4:30 PM'],
-  ['2027-01-21T03:32:00Z', '2027-01-21T12:01:00Z', '9:02 AM – 5:31 PM'],
-  ['2027-01-21T16:30:00Z', '2027-01-22T07:00:00Z', '10:00 PM – 12:30 PM'],
+  ['2027-01-21T09:30:00Z', '2027-01-21T11:00:00Z', '3:00 – 4:30\u00a0PM'],
+  ['2027-01-21T03:32:00Z', '2027-01-21T12:01:00Z', '9:02\u00a0AM – 5:31\u00a0PM'],
+  ['2027-01-21T16:30:00Z', '2027-01-22T07:00:00Z', '10:00\u00a0PM – 12:30\u00a0PM'],
 ])('formats the range from %s to %s as %s', (start, end, expected) => {
   expect(kolkata.formatTimeRange(start, end)).toBe(expected);
 });
@@ -55,17 +55,17 @@ it.each([
   ['2027-01-20', 'Yesterday'],
   ['2027-01-21', 'Today'],
   ['2027-01-22', 'Tomorrow'],
-  ['2027-01-12', 'Tue, 12 Jan'],
-  ['2028-01-04', '4 Jan 2028'],
+  ['2027-01-12', 'Tue, 12\u00a0Jan'],
+  ['2028-01-04', '4\u00a0Jan 2028'],
 ])('names the date %s %s', (date, expected) => {
   expect(berlin.formatRelativeDate(date)).toBe(expected);
 });
 
 it.each([
-  ['2027-01-29', '2027-01-29', 'Fri, 29 Jan'],
-  ['2027-02-04', '2027-02-05', '4 – 5 Feb'],
-  ['2027-01-29', '2027-02-02', '29 Jan – 2 Feb'],
-  ['2027-12-29', '2028-01-04', '29 Dec 2027 – 4 Jan 2028'],
+  ['2027-01-29', '2027-01-29', 'Fri, 29\u00a0Jan'],
+  ['2027-02-04', '2027-02-05', '4 – 5\u00a0Feb'],
+  ['2027-01-29', '2027-02-02', '29\u00a0Jan – 2\u00a0Feb'],
+  ['2027-12-29', '2028-01-04', '29\u00a0Dec 2027 – 4\u00a0Jan 2028'],
 ])('formats the dates %s to %s as %s', (startDate, endDate, expected) => {
   expect(formatDateRange(startDate, endDate)).toBe(expected);
 });

@@ -7,12 +7,13 @@ import { resolveTimeZone } from './timeZone';
 /** An RFC 3339 string, epoch milliseconds or a Date. Never a plain `YYYY-MM-DD` date. */
 export type Instant = string | number | Date;
 
+// The no-break space (U+00A0) keeps a day and its month on one line.
 const datePatterns = {
-  short: 'EEE, d MMM',
-  long: 'EEEE, d MMMM',
-  full: 'EEE, d MMM yyyy',
-  withYear: 'd MMM yyyy',
-  dayMonth: 'd MMM',
+  short: 'EEE, d\u00a0MMM',
+  long: 'EEEE, d\u00a0MMMM',
+  full: 'EEE, d\u00a0MMM yyyy',
+  withYear: 'd\u00a0MMM yyyy',
+  dayMonth: 'd\u00a0MMM',
   month: 'MMMM yyyy',
   shortMonth: 'MMM',
   weekday: 'EEE',
@@ -85,7 +86,7 @@ export interface Formatter extends FormatterOptions {
   getWallTime: (instant: Instant) => string;
   /** The RFC 3339 instant of a `YYYY-MM-DD` date and an `HH:MM` time. */
   toInstant: (date: string, wallTime: string) => string;
-  /** "8:58 AM" or "08:58". */
+  /** "8:58 AM", with a no-break space, or "08:58". */
   formatTime: (instant: Instant) => string;
   /** The same for an `HH:MM` time. */
   formatWallTime: (wallTime: string) => string;
@@ -123,13 +124,14 @@ export function createFormatter({ timeZone, uses24HourClock }: FormatterOptions)
   function formatWallTime(wallTime: string): string {
     if (uses24HourClock) return wallTime;
     const hour = Number(wallTime.slice(0, 2));
-    return `${hour % 12 || 12}:${wallTime.slice(3, 5)} ${hour < 12 ? 'AM' : 'PM'}`;
+    return `${hour % 12 || 12}:${wallTime.slice(3, 5)}\u00a0${hour < 12 ? 'AM' : 'PM'}`;
   }
 
   function formatTimeRange(start: Instant, end: Instant): string {
     const [startText, endText] = [formatTime(start), formatTime(end)];
-    const [startClock, startPeriod] = startText.split(' ');
-    const sharesPeriod = getDate(start) === getDate(end) && startPeriod === endText.split(' ')[1];
+    const [startClock, startPeriod] = startText.split('\u00a0');
+    const sharesPeriod =
+      getDate(start) === getDate(end) && startPeriod === endText.split('\u00a0')[1];
     return `${sharesPeriod ? startClock : startText} – ${endText}`;
   }
 

@@ -44,9 +44,11 @@ export function buildPassMessage(
   { getDate, formatTime }: Formatter,
 ): string {
   const { name, siteName, windowStart, passCode, passUrl } = visitor;
+  const startText = `${formatDate(getDate(windowStart))} at ${formatTime(windowStart)}`;
   return [
     `Hello ${name}, here is your visitor pass for ${organizationName}.`,
-    `${siteName}, ${formatDate(getDate(windowStart))} at ${formatTime(windowStart)}`,
+    // A no-break space is outside the GSM alphabet, and would double the size of an SMS.
+    `${siteName}, ${startText.replaceAll('\u00a0', ' ')}`,
     `Show it at the gate, or give the code ${passCode}.`,
     passUrl,
   ].join('\n');

@@ -14,7 +14,7 @@ export function ArrivalsChart({ arrivalsByHour }: { arrivalsByHour: number[] }):
   const hours = arrivalsByHour.map((count, hour) => ({
     count,
     hour,
-    label: formatWallTime(`${String(hour).padStart(2, '0')}:00`).replace(':00 ', ' '),
+    label: formatWallTime(`${String(hour).padStart(2, '0')}:00`).replace(/:00(?=\s)/, ''),
   }));
   const busyHours = hours.filter(({ count }) => count > 0);
   const startHour = Math.min(DEFAULT_START_HOUR, ...busyHours.map(({ hour }) => hour));
