@@ -7,6 +7,9 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { TextLink, type Action } from './TextLink';
 
+/** The most characters that a message and its link can have and still share a row. */
+const MAX_SHARED_ROW_LENGTH = 62;
+
 const defaultIcons: Record<Tone, IconName> = {
   neutral: 'information-circle-outline',
   info: 'information-circle-outline',
@@ -34,6 +37,8 @@ export function Banner({
   const { colors } = useTheme();
   const { foreground, background } = tones[tone];
   const link = action && <TextLink small color={foreground} {...action} />;
+  const isLinkBelow =
+    Boolean(title) || message.length + (action?.label.length ?? 0) > MAX_SHARED_ROW_LENGTH;
   const isAlert = tone === 'danger';
   useAnnouncement(isAlert ? [title, message].filter(Boolean).join('. ') : undefined);
   return (
@@ -54,10 +59,9 @@ export function Banner({
             {message}
           </Text>
         </View>
-        {/* A banner with a title has too much text to share its row with the link. */}
-        {title && link ? <View style={styles.linkBelow}>{link}</View> : null}
+        {isLinkBelow && link ? <View style={styles.linkBelow}>{link}</View> : null}
       </View>
-      {title ? null : link}
+      {isLinkBelow ? null : link}
     </View>
   );
 }

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { useServices } from '../context/ServicesContext';
 import { useFormatter } from '../hooks/useFormatter';
+import { useIsNarrowWindow } from '../hooks/useIsNarrowWindow';
 import { createThemedStyles, FIXED_BOX_FONT_SCALE, radii, sizes, spacing } from '../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -18,6 +19,7 @@ export function DateButton({ value, onChange }: DateButtonProps): ReactElement {
   const styles = useStyles();
   const { DateTimePicker } = useServices().views;
   const { getToday, formatRelativeDate } = useFormatter();
+  const isNarrowWindow = useIsNarrowWindow();
   return (
     <DateTimePicker
       mode="date"
@@ -27,7 +29,7 @@ export function DateButton({ value, onChange }: DateButtonProps): ReactElement {
       maximumDate={getToday()}
     >
       <View style={styles.button}>
-        <Icon name="calendar-outline" size={18} color="info" />
+        {!isNarrowWindow && <Icon name="calendar-outline" size={18} color="info" />}
         <Text variant="captionStrong" maxFontSizeMultiplier={FIXED_BOX_FONT_SCALE}>
           {value ? formatRelativeDate(value) : 'Date'}
         </Text>

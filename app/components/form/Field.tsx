@@ -1,12 +1,15 @@
 import type { ReactElement, ReactNode } from 'react';
 import type { Control, FieldPath, FieldValues } from 'react-hook-form';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { createThemedStyles, radii, sizes, spacing } from '../../theme';
 import { Icon, type IconName } from '../Icon';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
+
+/** Fits "Wed, 28 May" and the field's icon at the default text size. */
+const MIN_FIELD_WIDTH = 140;
 
 /** The props that bind a field to a react-hook-form value. */
 export interface FieldProps<Values extends FieldValues, Output> {
@@ -30,9 +33,10 @@ interface FieldFrameProps {
 /** The label above a control, and its error or hint below. */
 export function FieldFrame({ label, hint, error, fill, children }: FieldFrameProps): ReactElement {
   const styles = useStyles();
+  const flexBasis = MIN_FIELD_WIDTH * useWindowDimensions().fontScale;
   useAnnouncement(error);
   return (
-    <View style={[styles.frame, fill && styles.fill]}>
+    <View style={[styles.frame, fill && [styles.fill, { flexBasis }]]}>
       {label ? <Text variant="captionStrong">{label}</Text> : null}
       {children}
       {error ? (
@@ -49,7 +53,7 @@ export function FieldFrame({ label, hint, error, fill, children }: FieldFramePro
   );
 }
 
-/** Puts fields that have `fill` side by side. */
+/** Puts fields that have `fill` side by side, or stacks them where their values would wrap. */
 export function FieldRow({ children }: { children: ReactNode }): ReactElement {
   return <View style={useStyles().row}>{children}</View>;
 }
@@ -129,8 +133,8 @@ export function FieldButton({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   frame: { gap: 6 },
-  fill: { flex: 1 },
-  row: { flexDirection: 'row', gap: spacing.md },
+  fill: { flexGrow: 1, flexShrink: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
   box: {
     minHeight: sizes.field,
     flexDirection: 'row',
