@@ -42,6 +42,17 @@ it('lists uses and denials', async () => {
   }
 });
 
+it('loads the card and its history with one retry', async () => {
+  const api = createApi().setNetworkError(getCard).setNetworkError(listCardScans);
+  await renderCard(api);
+  await screen.findByText('You’re offline');
+  api.setResponse(getCard, buildCard()).setResponse(listCardScans, { items: [buildCardScan()] });
+
+  await pressButton('Retry');
+
+  expect(await screen.findByText('Verified')).toBeOnTheScreen();
+});
+
 it('says what each revocation reason does', async () => {
   await renderCard(createApi());
 

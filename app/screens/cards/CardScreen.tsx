@@ -40,9 +40,11 @@ export function CardScreen({ route }: ScreenProps<'Card'>): ReactElement {
   const card = cardQuery.data;
 
   if (!card) {
+    const refetch = (): Promise<unknown> =>
+      Promise.all([cardQuery.refetch(), scansQuery.refetch()]);
     return (
       <Screen title="Card">
-        <QueryFallback query={cardQuery} skeleton={skeleton} />
+        <QueryFallback query={{ ...cardQuery, refetch }} skeleton={skeleton} />
       </Screen>
     );
   }
@@ -50,6 +52,7 @@ export function CardScreen({ route }: ScreenProps<'Card'>): ReactElement {
     <Screen title="Card" scrollable={false} footer={card.userActive && <CardActions card={card} />}>
       <PagedList
         query={scansQuery}
+        onRefresh={cardQuery.refetch}
         getKey={(scan: CardScan) => scan.id}
         renderItem={(scan) => <CardScanRow scan={scan} />}
         header={
