@@ -10,6 +10,7 @@ import {
   IconCircle,
   ListCard,
   ListRow,
+  ListSkeleton,
   QueryFallback,
   Screen,
   StaleDataBanner,
@@ -57,6 +58,8 @@ export function AttendanceScreen({ route, navigation }: ScreenProps<'Attendance'
       }
     >
       <StaleDataBanner query={query} />
+      {/* Under the empty calendar, a failure would be out of view on a small phone. */}
+      {!month && query.isError && <QueryFallback query={query} />}
       <MonthCard
         monthStart={monthStart}
         today={today}
@@ -73,11 +76,10 @@ export function AttendanceScreen({ route, navigation }: ScreenProps<'Attendance'
           />
         </ListCard>
       )}
-      {month ? (
+      {month && (
         <DayList days={month.items.filter(({ date }) => date <= today)} onOpenDay={openDay} />
-      ) : (
-        <QueryFallback query={query} />
       )}
+      {!month && !query.isError && <ListSkeleton />}
     </Screen>
   );
 }
