@@ -24,3 +24,9 @@ function findSupportedName(name: string): string {
 function isSupportedName(name: string): boolean {
   return !Number.isNaN(getTimezoneOffset(name));
 }
+
+/** Returns "Kolkata, India" for Asia/Kolkata, and `name` itself for an alias or UTC. */
+export function formatTimeZone(name: string): string {
+  const zone = timeZones.find((candidate) => candidate.name === name);
+  return zone ? `${name.replace(/.*\//, '').replaceAll('_', ' ')}, ${zone.countryName}` : name;
+}

@@ -15,6 +15,7 @@ import {
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { formatCount } from '../../utils/format';
 import { roleLabels } from '../../utils/roles';
+import { formatTimeZone } from '../../utils/timeZone';
 
 export function ProfileScreen(): ReactElement {
   const { user, organization, isAdmin } = useCurrentUser();
@@ -44,7 +45,7 @@ export function ProfileScreen(): ReactElement {
       <ListCard>
         <KeyValueRow label="Organization" value={organization.name} />
         <KeyValueRow label="Requests go to" value={user.reportingHeadName ?? 'The admins'} />
-        <KeyValueRow label="Time zone" value={organization.timezone.replaceAll('_', ' ')} />
+        <KeyValueRow label="Time zone" value={formatTimeZone(organization.timezone)} />
         <KeyValueRow
           label="Auto punch-out"
           value={`After ${formatCount(organization.autoPunchOutHours, 'hour')}`}

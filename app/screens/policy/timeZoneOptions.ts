@@ -3,12 +3,13 @@ import timeZones from '@vvo/tzdb/raw-time-zones.json';
 
 import type { Option } from '../../components';
 import { joinDetails } from '../../utils/format';
+import { formatTimeZone } from '../../utils/timeZone';
 
 /** Lists UTC and the IANA zones by city, after `currentTimeZone`, which may be an alias. */
 export function listTimeZoneOptions(currentTimeZone: string): Option[] {
-  const options: Option[] = timeZones.map(({ name, countryName, mainCities }) => ({
+  const options: Option[] = timeZones.map(({ name, mainCities }) => ({
     value: name,
-    label: `${name.replace(/.*\//, '').replaceAll('_', ' ')}, ${countryName}`,
+    label: formatTimeZone(name),
     description: joinDetails(name, mainCities.join(', ')),
   }));
   options.push({ value: 'UTC', label: 'UTC', description: 'Coordinated Universal Time' });
