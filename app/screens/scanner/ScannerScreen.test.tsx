@@ -56,6 +56,15 @@ describe('gate', () => {
 
     expect(await screen.findByText(/Ask your admin to assign you/)).toBeOnTheScreen();
   });
+
+  it('can be set up by an admin who has none', async () => {
+    const api = createApiWithGates();
+    const { navigations } = await renderScanner({ api, user: { roles: ['admin'] } });
+
+    await pressButton('Set up a gate');
+
+    expect(navigations).toEqual([{ name: 'Sites' }]);
+  });
 });
 
 describe('direction selector', () => {
