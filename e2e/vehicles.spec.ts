@@ -51,7 +51,7 @@ test('a registered plate fills the form, enters at once and leaves with one tap'
   await pressButton(page, 'Add a vehicle');
   await fillField(page, 'Number plate', 'HH AB 4410');
   await fillField(page, 'Usual driver (optional)', 'Elif Demir');
-  await pressButton(page, 'Save');
+  await pressButton(page, 'Save vehicle');
   await expect(page.getByRole('button', { name: /^HH AB 4410/ })).toBeVisible();
   await pressButton(page, 'Back');
 

@@ -97,7 +97,7 @@ test('a person’s leave, with long names', async ({ workplace, openPhone, captu
   await pressButton(page, 'Back');
   await pressButton(page, 'Adjust balance');
   await fillField(page, 'Days', '1.5');
-  await page.getByText('The balance is now 10.5 days').waitFor();
+  await page.getByText('The current balance is 10.5 days').waitFor();
   await captureScene(page, 'adjustment-form');
 });
 

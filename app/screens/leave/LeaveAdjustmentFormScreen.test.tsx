@@ -26,7 +26,7 @@ async function renderForm() {
 it('shows the current balance', async () => {
   await renderForm();
 
-  expect(await screen.findByText('The balance is now 19.5 days.')).toBeOnTheScreen();
+  expect(await screen.findByText('The current balance is 19.5 days.')).toBeOnTheScreen();
 });
 
 it('sends a removal as negative days', async () => {

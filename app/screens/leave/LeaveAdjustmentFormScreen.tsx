@@ -110,7 +110,9 @@ function AdjustmentForm({ typeOptions, params }: AdjustmentFormProps): ReactElem
           name="days"
           label="Days"
           hint={
-            balance ? `The balance is now ${formatCount(balance.availableDays, 'day')}.` : undefined
+            balance
+              ? `The current balance is ${formatCount(balance.availableDays, 'day')}.`
+              : undefined
           }
         />
         <TextField

@@ -37,7 +37,7 @@ it('sends the type, dates and reason', async () => {
   const api = await renderFilledForm();
 
   await fillField('Leave type', 'Sick');
-  await fillField('Reason', ' Surgery ');
+  await fillField('Reason (optional)', ' Surgery ');
 
   expect(await sendRequest(api)).toEqual({
     id: expect.any(String),
@@ -106,11 +106,11 @@ it('keeps the input when the server refuses', async () => {
   const api = await renderFilledForm();
   api.setProblem(createLeaveRequest, insufficientBalance);
 
-  await fillField('Reason', 'Wedding');
+  await fillField('Reason (optional)', 'Wedding');
   await pressButton('Send request');
 
   await screen.findByText('Insufficient balance');
-  expect(screen.getByLabelText('Reason')).toHaveDisplayValue('Wedding');
+  expect(screen.getByLabelText('Reason (optional)')).toHaveDisplayValue('Wedding');
 });
 
 it('retries with the same ID after a network error', async () => {

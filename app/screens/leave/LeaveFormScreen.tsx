@@ -108,8 +108,8 @@ function LeaveForm({ typeOptions }: { typeOptions: Option[] }): ReactElement {
           multiline
           control={control}
           name="reason"
-          label="Reason"
-          hint="Optional. Your approver and admins see it."
+          label="Reason (optional)"
+          hint="Your approver and admins see it."
         />
       </Card>
     </FormScreen>

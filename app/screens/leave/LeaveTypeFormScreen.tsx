@@ -40,7 +40,7 @@ export function LeaveTypeFormScreen({
 
   return (
     <FormScreen
-      title={leaveType ? 'Edit leave type' : 'New leave type'}
+      title={leaveType ? 'Edit leave type' : 'Add a leave type'}
       form={form}
       submitLabel="Save leave type"
       onSubmit={saveType}

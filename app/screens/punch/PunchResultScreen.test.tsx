@@ -59,7 +59,7 @@ it('leads from an out without an in to a prefilled correction', async () => {
   const event = buildAccessEvent({ direction: 'out', at: '2027-01-20T17:05:00Z', missingIn: true });
   const { navigations } = await renderResult({ status: 'accepted', event });
 
-  await pressButton('Request a correction');
+  await pressButton('Request correction');
 
   expect(navigations).toEqual([
     { name: 'CorrectionForm', params: { date: '2027-01-20', outTime: '17:05' } },
@@ -79,7 +79,7 @@ it('prefills both times for the late exit of an automatically closed shift', asy
   const { navigations } = await renderScreen(PunchResultScreen, { api, params });
   await screen.findByText('Your shift was already closed automatically');
 
-  await pressButton('Request a correction');
+  await pressButton('Request correction');
 
   expect(navigations[0]?.params).toEqual({ date: '2027-01-20', inTime: '09:02', outTime: '21:40' });
 });

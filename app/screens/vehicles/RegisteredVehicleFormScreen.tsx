@@ -71,7 +71,7 @@ export function RegisteredVehicleFormScreen({
     <FormScreen
       title={vehicle ? 'Edit vehicle' : 'Add a vehicle'}
       form={form}
-      submitLabel="Save"
+      submitLabel="Save vehicle"
       onSubmit={saveVehicle}
     >
       {vehicle?.linkedUser?.active === false && (

@@ -61,7 +61,7 @@ describe('the form', () => {
 
     await fillField('Number plate', ' KA 52 C 1184 ');
     await fillField('Type', 'Truck');
-    await pressButton('Save');
+    await pressButton('Save vehicle');
 
     await waitFor(() => expect(isClosed()).toBe(true));
     expect(api.getRequests(createRegisteredVehicle)).toMatchObject([
@@ -74,7 +74,7 @@ describe('the form', () => {
     api.setProblem(createRegisteredVehicle, { field: 'plate', userMessage: 'Already known.' });
 
     await fillField('Number plate', 'ka01ab4410');
-    await pressButton('Save');
+    await pressButton('Save vehicle');
 
     expect(await screen.findByText('Already known.')).toBeOnTheScreen();
     expect(screen.getByLabelText('Number plate')).toHaveDisplayValue('ka01ab4410');
@@ -84,7 +84,7 @@ describe('the form', () => {
     const { api, isClosed } = await renderForm({ vehicle });
 
     await fillField('Usual driver (optional)', 'Ivy Chen');
-    await pressButton('Save');
+    await pressButton('Save vehicle');
 
     await waitFor(() => expect(isClosed()).toBe(true));
     expect(api.getRequests(updateRegisteredVehicle)).toMatchObject([
@@ -96,7 +96,7 @@ describe('the form', () => {
     const linkedUser = { id: 'user-paul', fullName: 'Paul Weiss', active: false };
     const { api } = await renderForm({ vehicle: { ...vehicle, linkedUser } });
 
-    await pressButton('Save');
+    await pressButton('Save vehicle');
 
     await waitFor(() =>
       expect(api.getRequests(updateRegisteredVehicle)[0]?.body.linkedUserId).toBe('user-paul'),

@@ -53,6 +53,7 @@ export function VehiclesScreen({ route, navigation }: ScreenProps<'Vehicles'>): 
       }
       headerBottom={
         <>
+          <SearchField placeholder="Search by plate or driver" onSearch={setSearch} />
           <SegmentedControl
             label="Vehicles to show"
             options={[
@@ -63,7 +64,6 @@ export function VehiclesScreen({ route, navigation }: ScreenProps<'Vehicles'>): 
             value={view}
             onChange={(nextView) => navigation.setParams({ view: nextView })}
           />
-          <SearchField placeholder="Search by plate or driver" onSearch={setSearch} />
         </>
       }
       footer={

@@ -39,7 +39,7 @@ export function StoredPunchResult({ event, isDuplicate }: StoredPunchResultProps
       };
 
   const correctionAction = {
-    label: 'Request a correction',
+    label: 'Request correction',
     onPress: () =>
       navigation.replace('CorrectionForm', {
         date: event.workDate,
@@ -54,7 +54,7 @@ export function StoredPunchResult({ event, isDuplicate }: StoredPunchResultProps
         <Banner
           tone="warning"
           title="Your shift was already closed automatically"
-          message="Request a correction, so that the time since then counts too."
+          message="Request correction, so that the time since then counts too."
         />
       )}
       {event.missingIn && !autoClosedIn && (
