@@ -46,7 +46,7 @@ func (s *Service) evaluateRequest(
 	ctx context.Context, queries *postgres.Queries, caller identity.Caller, workWeek []int16, typeID uuid.UUID, period Period,
 ) (Preview, error) {
 	if violation := period.validate(s.getCurrentYear(caller)); violation != nil {
-		return Preview{Violation: violation}, nil
+		return Preview{Violation: violation}, nil //nolint:nilerr // The violation is part of the result.
 	}
 	holidays, err := loadHolidays(ctx, queries, caller, period.StartDate, period.EndDate)
 	if err != nil {
@@ -64,7 +64,7 @@ func (s *Service) evaluateRequest(
 		preview.Costs = append(preview.Costs, cost)
 	}
 	if preview.Violation = validateCosts(preview.Costs); preview.Violation != nil {
-		return preview, nil
+		return preview, nil //nolint:nilerr // The violation is part of the result.
 	}
 	preview.Violation, err = findOverlap(ctx, queries, caller, preview.dates, period.Half)
 	return preview, err
