@@ -1,7 +1,9 @@
-import { notifyManager, timeoutManager } from '@tanstack/react-query';
-import { act, configure } from '@testing-library/react-native';
+import { timeoutManager } from '@tanstack/react-query';
+import { configure } from '@testing-library/react-native';
 import { millisecondsInHour } from 'date-fns/constants';
 import { VirtualizedList } from 'react-native';
+
+import { setActEnvironment } from './setActEnvironment';
 
 jest.mock(
   'react-native-safe-area-context',
@@ -11,8 +13,7 @@ jest.mock(
 // The default of 1 s is too short for a full screen on a busy CI machine.
 configure({ asyncUtilTimeout: 10_000 });
 
-// TanStack Query notifies components from a timer, which is outside any act() scope of the test.
-notifyManager.setNotifyFunction((notify) => act(notify));
+beforeEach(() => setActEnvironment(true));
 
 // TanStack Query's five-minute garbage collection timers must not keep the Jest process alive.
 timeoutManager.setTimeoutProvider<NodeJS.Timeout>({
@@ -23,7 +24,7 @@ timeoutManager.setTimeoutProvider<NodeJS.Timeout>({
   clearInterval: (timer) => clearInterval(timer),
 });
 
-// A list recomputes its rendered range from a timer, also outside act(). Jest has no layout, so the
+// A list recomputes its rendered range from a timer, outside act(). Jest has no layout, so the
 // range never changes, and this period keeps the timer pending until the list unmounts.
 Object.assign(VirtualizedList, {
   defaultProps: { updateCellsBatchingPeriod: millisecondsInHour },
