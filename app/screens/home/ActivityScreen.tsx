@@ -30,14 +30,13 @@ const emptyMessages: Record<KindFilter, string> = {
 };
 
 export function ActivityScreen({ route }: ScreenProps<'Activity'>): ReactElement {
-  const { isAdmin, isGuard, canApprove } = useCurrentUser();
+  const { isAdmin, canReadVehicles } = useCurrentUser();
   const { formatRelativeDate, formatTime, getDate } = useFormatter();
   const [kind, setKind] = useState<KindFilter>('all');
   const [siteId, setSiteId] = useState(route.params?.siteId);
   const query = usePagedQuery(
     listActivityInfiniteOptions({ query: { kind: kind === 'all' ? undefined : kind, siteId } }),
   );
-  const canReadVehicles = canApprove || isGuard;
 
   return (
     <Screen
