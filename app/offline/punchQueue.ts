@@ -18,7 +18,7 @@ const MAX_BATCH_SIZE = 200;
 // a new version and migrates the old entries; an older release leaves the newer ones untouched.
 const ENTRY_PREFIX = 'punch.v1.';
 
-// An online punch takes the server's time. One that is held up longer than this, for example by
+// An online punch takes the server's time. One that is delayed longer than this, for example by
 // the system suspending the app, goes through sync instead, which keeps its own time.
 const MAX_ONLINE_DELAY_MS = 30_000;
 
@@ -173,7 +173,7 @@ export class PunchQueue {
     this.options.onEventsStored(verdicts.flatMap(({ event }) => event ?? []));
     for (const punch of batch) {
       const verdict = verdicts.find(({ id }) => id === punch.input.id);
-      if (!verdict) throw new Error(`sync response has no item for punch ${punch.input.id}`);
+      if (!verdict) throw new Error(`The sync response has no item for punch ${punch.input.id}`);
 
       if (verdict.problem) await this.markRejected(punch, verdict.problem.userMessage);
       else await this.removePunch(punch.input.id);

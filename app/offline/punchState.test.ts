@@ -75,7 +75,7 @@ describe('deriveLocalPunchState', () => {
     expect(actual).toMatchObject({ isPunchedIn: true, lastPunch: { at: toInstant('19:00') } });
   });
 
-  it('requires a direction after the limit, without word from the server', () => {
+  it('requires a direction after the limit, without a server update', () => {
     expect(deriveState('18:00', punchedInState)).toMatchObject({
       isPunchedIn: false,
       isDirectionRequired: true,

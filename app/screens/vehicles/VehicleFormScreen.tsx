@@ -130,7 +130,7 @@ function VehicleForm(): ReactElement {
   );
 }
 
-/** Is always present, so the fields below it stay still while the guard types. */
+/** Always rendered, so that the layout does not shift while the guard types. */
 function PlateStatusBanner({ lookup }: { lookup: PlateLookup | undefined }): ReactElement {
   if (!lookup) return <Banner tone="neutral" message="A known plate fills in the rest." />;
   if (!needsApproval(lookup)) {

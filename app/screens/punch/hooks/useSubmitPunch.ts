@@ -24,7 +24,7 @@ const NOT_SAVED: Refusal = {
 
 type SubmitPunch = (direction: Direction, proof: GateProof) => Promise<PunchOutcome>;
 
-/** Returns a function that records a punch at the current time and place. It never rejects. */
+/** Returns a function that records a punch at the current time and position. It never rejects. */
 export function useSubmitPunch(
   sites: readonly PunchSite[],
   location: PunchLocationState,

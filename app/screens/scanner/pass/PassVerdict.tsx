@@ -23,7 +23,7 @@ export function PassVerdict({ scan, onScanNext }: VerdictProps): ReactElement {
     error,
   } = useMutation({
     mutationFn: sendScan,
-    onSuccess: () => void invalidateTags('visitors', 'dashboard', 'activity'),
+    onSuccess: () => invalidateTags('visitors', 'dashboard', 'activity'),
   });
   useEffect(() => mutate(scan), [mutate, scan]);
 
