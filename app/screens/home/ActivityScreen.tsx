@@ -2,9 +2,15 @@ import { useState, type ReactElement } from 'react';
 
 import type { ActivityKind } from '../../api/generated';
 import { listActivityInfiniteOptions } from '../../api/generated/@tanstack/react-query.gen';
-import { EmptyState, FilterChips, PagedList, Screen, type Segment } from '../../components';
-import { LiveIndicator } from '../../components/LiveIndicator';
-import { SiteFilterHeader } from '../../components/SiteFilterHeader';
+import {
+  EmptyState,
+  FilterChips,
+  LiveIndicator,
+  PagedList,
+  Screen,
+  SiteFilterHeader,
+  type Segment,
+} from '../../components';
 import type { ScreenProps } from '../../hooks/navigation';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useFormatter } from '../../hooks/useFormatter';

@@ -10,14 +10,14 @@ import {
   Button,
   EmptyState,
   NoMatchesState,
+  NotLiveBanner,
   PagedList,
   Screen,
   SearchField,
   SegmentedControl,
+  SiteFilterHeader,
   TextLink,
 } from '../../components';
-import { NotLiveBanner } from '../../components/NotLiveBanner';
-import { SiteFilterHeader } from '../../components/SiteFilterHeader';
 import type { ScreenProps } from '../../hooks/navigation';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useFormatter } from '../../hooks/useFormatter';

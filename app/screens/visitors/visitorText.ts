@@ -1,6 +1,5 @@
 import type { Visitor, VisitorView } from '../../api/generated';
-import type { StatusAppearance } from '../../components';
-import { visitorStatusAppearances } from '../../components/visitorStatusAppearances';
+import { visitorStatusAppearances, type StatusAppearance } from '../../components';
 import { formatDate, type Formatter } from '../../utils/format';
 
 export function getStatusAppearance({ status, overstay }: Visitor): StatusAppearance {

@@ -11,8 +11,8 @@ import {
   Screen,
   SearchField,
   SegmentedControl,
+  SiteFilterHeader,
 } from '../../../components';
-import { SiteFilterHeader } from '../../../components/SiteFilterHeader';
 import { useAppNavigation } from '../../../hooks/navigation';
 import { useCurrentUser } from '../../../hooks/useCurrentUser';
 import { useFormatter } from '../../../hooks/useFormatter';
