@@ -63,21 +63,3 @@ func GetReadableUser(
 	}
 	return user, nil
 }
-
-// toNullable returns nil for the zero value, which is stored as NULL.
-func toNullable[T comparable](value T) *T {
-	var zero T
-	if value == zero {
-		return nil
-	}
-	return &value
-}
-
-// fromNullable returns the zero value for nil.
-func fromNullable[T any](value *T) T {
-	var result T
-	if value != nil {
-		result = *value
-	}
-	return result
-}

@@ -11,6 +11,7 @@ import (
 	"lintel/internal/approval"
 	"lintel/internal/attendance/workday"
 	"lintel/internal/identity"
+	"lintel/internal/optional"
 	"lintel/internal/postgres"
 	"lintel/internal/problem"
 )
@@ -86,7 +87,7 @@ func (s *Service) submitEdit(ctx context.Context, tx *postgres.Tx, caller identi
 	}
 	err = tx.InsertAttendanceRequest(ctx, postgres.InsertAttendanceRequestParams{
 		ID: edit.ID, OrganizationID: w.organizationID, UserID: w.userID, AuthorID: caller.UserID,
-		Kind: string(edit.Kind), Date: edit.Date, InAt: toNullable(interval.Start), OutAt: toNullable(interval.End),
+		Kind: string(edit.Kind), Date: edit.Date, InAt: optional.OmitZero(interval.Start), OutAt: optional.OmitZero(interval.End),
 		RequestedMinutes: &minutes, ReasonEncrypted: s.keyring.EncryptString(strings.TrimSpace(edit.Reason)), CreatedAt: tx.Now,
 	})
 	if err != nil {

@@ -10,6 +10,7 @@ import (
 	"lintel/internal/attendance/workday"
 	"lintel/internal/calendar"
 	"lintel/internal/identity"
+	"lintel/internal/optional"
 	"lintel/internal/postgres"
 	"lintel/internal/problem"
 )
@@ -63,7 +64,7 @@ func (e Edit) resolveInterval(location *time.Location) (workday.Interval, error)
 	if e.InTime == nil && e.OutTime == nil {
 		return interval, nil
 	}
-	inText, outText := fromNullable(e.InTime), fromNullable(e.OutTime)
+	inText, outText := optional.GetOrZero(e.InTime), optional.GetOrZero(e.OutTime)
 	inTime, inErr := time.Parse(WallClockLayout, inText)
 	outTime, outErr := time.Parse(WallClockLayout, outText)
 	if errors.Join(inErr, outErr) != nil {

@@ -9,6 +9,7 @@ import (
 	"lintel/internal/attendance/workday"
 	"lintel/internal/calendar"
 	"lintel/internal/identity"
+	"lintel/internal/optional"
 	"lintel/internal/postgres"
 	"lintel/internal/problem"
 )
@@ -118,7 +119,7 @@ func (s *Service) validateAndRecord(
 	return s.recordPunch(ctx, tx, organization, w, Event{
 		AccessEvent: postgres.AccessEvent{
 			ID: input.ID, GateID: gate.ID, SiteID: gate.SiteID, At: origin.at, Method: string(input.Proof.Method),
-			RequestedDirection: toNullable(string(input.Direction)), OfflineQueued: origin.isQueued,
+			RequestedDirection: optional.OmitZero(string(input.Direction)), OfflineQueued: origin.isQueued,
 			LocationStatus: new(string(status)), ReviewReasons: reviewReasons,
 		},
 		GateName: gate.Name, SiteName: gate.SiteName, Position: position,

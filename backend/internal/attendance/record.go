@@ -11,6 +11,7 @@ import (
 	"lintel/internal/attendance/workday"
 	"lintel/internal/calendar"
 	"lintel/internal/identity"
+	"lintel/internal/optional"
 	"lintel/internal/postgres"
 	"lintel/internal/problem"
 )
@@ -36,7 +37,7 @@ func (s *Service) RecordScan(ctx context.Context, tx *postgres.Tx, organization 
 	punch := Event{
 		AccessEvent: postgres.AccessEvent{
 			ID: scan.ID, GateID: scan.Gate.Gate.ID, SiteID: scan.Gate.Site.ID, Method: scan.Method,
-			RequestedDirection: toNullable(string(scan.Direction)), CardScan: true, ReviewReasons: []string{},
+			RequestedDirection: optional.OmitZero(string(scan.Direction)), CardScan: true, ReviewReasons: []string{},
 		},
 		GateName: scan.Gate.Gate.Name, SiteName: scan.Gate.Site.Name,
 	}

@@ -8,6 +8,7 @@ import (
 
 	"lintel/internal/approval"
 	"lintel/internal/identity"
+	"lintel/internal/optional"
 	"lintel/internal/pagination"
 	"lintel/internal/postgres"
 	"lintel/internal/problem"
@@ -114,7 +115,7 @@ func (s *Service) buildRequest(caller identity.Caller, row postgres.ListAttendan
 	if err != nil {
 		return Request{}, fmt.Errorf("decrypt reason of attendance request id=%s: %w", request.ID, err)
 	}
-	request.Reason = toNullable(reason)
+	request.Reason = optional.OmitZero(reason)
 	if request.InAt != nil {
 		request.InTime = new(request.InAt.In(caller.Organization.Location).Format(WallClockLayout))
 		request.OutTime = new(request.OutAt.In(caller.Organization.Location).Format(WallClockLayout))

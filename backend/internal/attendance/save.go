@@ -11,6 +11,7 @@ import (
 	"github.com/google/uuid"
 
 	"lintel/internal/attendance/workday"
+	"lintel/internal/optional"
 	"lintel/internal/postgres"
 	"lintel/internal/realtime"
 )
@@ -122,7 +123,7 @@ func getLatestSiteID(days []postgres.AttendanceDay) uuid.UUID {
 			latest = day
 		}
 	}
-	return fromNullable(latest.SiteID)
+	return optional.GetOrZero(latest.SiteID)
 }
 
 func (w *window) resolveEvents(result workday.Result) {
@@ -162,13 +163,13 @@ func (w *window) buildDayRows(result workday.Result) []postgres.AttendanceDay {
 			Date:           day.Date,
 			Status:         string(day.Status),
 			Source:         string(day.Source),
-			FirstIn:        toNullable(day.FirstIn),
-			LastOut:        toNullable(day.LastOut),
+			FirstIn:        optional.OmitZero(day.FirstIn),
+			LastOut:        optional.OmitZero(day.LastOut),
 			WorkedMinutes:  day.WorkedMinutes,
-			OpenSince:      toNullable(day.OpenSince),
-			AutoOutAt:      toNullable(day.AutoOutAt),
-			SiteID:         toNullable(day.SiteID),
-			EditorID:       toNullable(day.EditorID),
+			OpenSince:      optional.OmitZero(day.OpenSince),
+			AutoOutAt:      optional.OmitZero(day.AutoOutAt),
+			SiteID:         optional.OmitZero(day.SiteID),
+			EditorID:       optional.OmitZero(day.EditorID),
 			HasUnrecordedAutoOut: slices.ContainsFunc(unrecordedAutoOuts, func(interval workday.Interval) bool {
 				return interval.Date.Equal(day.Date)
 			}),

@@ -8,6 +8,7 @@ import (
 
 	"lintel/internal/approval"
 	"lintel/internal/attendance/workday"
+	"lintel/internal/optional"
 	"lintel/internal/postgres"
 )
 
@@ -35,12 +36,12 @@ func (w *window) derive(now time.Time) workday.Result {
 		}
 		input.Punches = append(input.Punches, workday.Punch{
 			ID: event.ID, At: event.At, LocalDate: event.LocalDate, SiteID: event.SiteID,
-			Direction: workday.Direction(fromNullable(event.RequestedDirection)),
+			Direction: workday.Direction(optional.GetOrZero(event.RequestedDirection)),
 			Limit:     time.Duration(event.LimitHours) * time.Hour,
 		})
 	}
 	for _, edit := range w.stored.Edits {
-		start, end := fromNullable(edit.InAt), fromNullable(edit.OutAt)
+		start, end := optional.GetOrZero(edit.InAt), optional.GetOrZero(edit.OutAt)
 		if RequestKind(edit.Kind) == KindSupervisorMark {
 			input.Marks = append(input.Marks, workday.Mark{
 				Date: edit.Date, Start: start, End: end, Minutes: *edit.RequestedMinutes, EditorID: edit.AuthorID,
@@ -104,5 +105,5 @@ func IsVoided(event postgres.AccessEvent) bool {
 }
 
 func getReviewStatus(event postgres.AccessEvent) approval.Status {
-	return approval.Status(fromNullable(event.ReviewStatus))
+	return approval.Status(optional.GetOrZero(event.ReviewStatus))
 }

@@ -12,6 +12,7 @@ import (
 
 	"lintel/internal/attendance/workday"
 	"lintel/internal/calendar"
+	"lintel/internal/optional"
 	"lintel/internal/postgres"
 )
 
@@ -127,7 +128,7 @@ func drawPunches(t *rapid.T) []record {
 		records = append(records, record{readyAt: at, punch: &postgres.AccessEvent{
 			ID: uuid.UUID{rapid.Byte().Draw(t, "idPrefix"), byte(index + 1)}, At: at,
 			LocalDate: calendar.GetDate(at, time.UTC), LimitHours: limitHours,
-			RequestedDirection: toNullable(rapid.SampledFrom([]string{"", "in", "out"}).Draw(t, "direction")),
+			RequestedDirection: optional.OmitZero(rapid.SampledFrom([]string{"", "in", "out"}).Draw(t, "direction")),
 		}})
 	}
 	return records

@@ -7,6 +7,7 @@ import (
 
 	"github.com/google/uuid"
 
+	"lintel/internal/optional"
 	"lintel/internal/postgres"
 )
 
@@ -50,21 +51,14 @@ func Record(ctx context.Context, tx *postgres.Tx, entry Entry) error {
 		ID:             uuid.Must(uuid.NewV7()),
 		OrganizationID: entry.OrganizationID,
 		At:             tx.Now,
-		ActorID:        toNullableID(entry.ActorID),
+		ActorID:        optional.OmitZero(entry.ActorID),
 		Category:       string(entry.Category),
 		Action:         entry.Action,
-		SubjectID:      toNullableID(entry.SubjectID),
+		SubjectID:      optional.OmitZero(entry.SubjectID),
 		Summary:        entry.Summary,
 	})
 	if err != nil {
 		return fmt.Errorf("insert audit entry for action %s: %w", entry.Action, err)
 	}
 	return nil
-}
-
-func toNullableID(id uuid.UUID) *uuid.UUID {
-	if id == uuid.Nil {
-		return nil
-	}
-	return &id
 }

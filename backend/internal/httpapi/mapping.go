@@ -5,6 +5,8 @@ import (
 
 	"github.com/oapi-codegen/nullable"
 	"github.com/oapi-codegen/runtime/types"
+
+	"lintel/internal/optional"
 )
 
 // mapItems converts every item. The result is never nil, so an empty list is encoded as [].
@@ -17,28 +19,21 @@ func mapItems[T, R any](items []T, convert func(T) R) []R {
 }
 
 // mapOptional converts an optional value, and keeps nil.
-func mapOptional[T, R any](optional *T, convert func(T) R) *R {
-	if optional == nil {
+func mapOptional[T, R any](value *T, convert func(T) R) *R {
+	if value == nil {
 		return nil
 	}
-	return new(convert(*optional))
+	return new(convert(*value))
 }
 
 // getOrZero returns the value of an optional field, or its type's zero value.
-func getOrZero[T any](optional *T) (value T) {
-	if optional != nil {
-		value = *optional
-	}
-	return value
+func getOrZero[T any](field *T) T {
+	return optional.GetOrZero(field)
 }
 
 // omitZero returns nil for a zero value, which leaves an optional field out of the response.
 func omitZero[T comparable](value T) *T {
-	var zero T
-	if value == zero {
-		return nil
-	}
-	return &value
+	return optional.OmitZero(value)
 }
 
 // toNullable returns an explicit null for nil.
