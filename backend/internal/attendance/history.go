@@ -93,12 +93,9 @@ func (s *Service) readDayInputs(
 	ctx context.Context, organization identity.Organization, user postgres.User, from, to time.Time,
 ) (DayInputs, map[time.Time]*string, error) {
 	inputs := DayInputs{
-		UserID: user.ID, From: from, To: to, WorkWeek: organization.WorkWeek,
+		UserID: user.ID, From: from, To: to, WorkWeek: organization.ResolveWorkWeek(user.WorkWeek),
 		LastDate:       GetLastDate(user.DeactivatedAt, organization.Location),
 		AbsenceEndDate: GetAbsenceEndDate(s.db.Now(), user.DeactivatedAt, organization.Location),
-	}
-	if user.WorkWeek != nil {
-		inputs.WorkWeek = user.WorkWeek
 	}
 
 	scope := postgres.ListAttendanceDaysParams{OrganizationID: organization.ID, UserID: user.ID, FromDate: from, ToDate: to}

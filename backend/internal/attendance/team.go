@@ -81,11 +81,8 @@ func (s *Service) CountTeam(ctx context.Context, caller identity.Caller, scope T
 func (s *Service) resolveTeamScope(caller identity.Caller, scope TeamScope) postgres.CountTeamMembersParams {
 	now := s.db.Now()
 	today := calendar.GetDate(now, caller.Organization.Location)
-	params := postgres.CountTeamMembersParams{
-		OrganizationID: caller.Organization.ID, SiteID: scope.SiteID, Date: *cmp.Or(scope.Date, &today), Today: today, Now: now,
+	return postgres.CountTeamMembersParams{
+		OrganizationID: caller.Organization.ID, HeadID: caller.GetReportingHeadFilter(), SiteID: scope.SiteID,
+		Date: *cmp.Or(scope.Date, &today), Today: today, Now: now,
 	}
-	if !caller.IsAdmin() {
-		params.HeadID = &caller.UserID
-	}
-	return params
 }

@@ -40,6 +40,14 @@ type Organization struct {
 	WorkWeek []int16
 }
 
+// ResolveWorkWeek returns a user's own work week, or the organization's when userWorkWeek is nil.
+func (o Organization) ResolveWorkWeek(userWorkWeek []int16) []int16 {
+	if userWorkWeek != nil {
+		return userWorkWeek
+	}
+	return o.WorkWeek
+}
+
 // Caller is an active user, as read from the database for the current request.
 type Caller struct {
 	UserID          uuid.UUID
@@ -72,6 +80,14 @@ func (c Caller) CanGuardSite(siteID uuid.UUID) bool {
 // reportingHeadID: an admin oversees everyone, a supervisor their direct reports.
 func (c Caller) CanSupervise(reportingHeadID *uuid.UUID) bool {
 	return c.IsAdmin() || (c.HasRole(RoleSupervisor) && c.IsUser(reportingHeadID))
+}
+
+// GetReportingHeadFilter is CanSupervise as a query parameter. It is nil for an admin.
+func (c Caller) GetReportingHeadFilter() *uuid.UUID {
+	if c.IsAdmin() {
+		return nil
+	}
+	return &c.UserID
 }
 
 // IsUser reports whether userID, which may be nil, identifies the caller.

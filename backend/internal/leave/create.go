@@ -35,7 +35,7 @@ func (s *Service) Create(ctx context.Context, caller identity.Caller, input Crea
 		if !problem.HasKind(err, problem.NotFound) {
 			return stored, err
 		}
-		if err := s.insertRequest(ctx, tx, caller, getWorkWeek(caller, user), input); err != nil {
+		if err := s.insertRequest(ctx, tx, caller, caller.Organization.ResolveWorkWeek(user.WorkWeek), input); err != nil {
 			return Request{}, err
 		}
 		return s.loadRequest(ctx, tx, caller, input.ID)

@@ -32,14 +32,7 @@ func (s *Service) Preview(ctx context.Context, caller identity.Caller, typeID uu
 	if _, err := loadActiveType(ctx, s.db.Queries, caller, typeID); err != nil {
 		return Preview{}, err
 	}
-	return s.evaluateRequest(ctx, s.db.Queries, caller, getWorkWeek(caller, user), typeID, period)
-}
-
-func getWorkWeek(caller identity.Caller, user postgres.User) []int16 {
-	if user.WorkWeek != nil {
-		return user.WorkWeek
-	}
-	return caller.Organization.WorkWeek
+	return s.evaluateRequest(ctx, s.db.Queries, caller, caller.Organization.ResolveWorkWeek(user.WorkWeek), typeID, period)
 }
 
 func (s *Service) evaluateRequest(

@@ -43,13 +43,10 @@ func (s *Service) loadTimesheets(
 			StoredDays:     records.storedDays[user.ID],
 			LeaveDays:      records.leaveDays[user.ID],
 			Holidays:       records.holidays,
-			WorkWeek:       organization.WorkWeek,
+			WorkWeek:       organization.ResolveWorkWeek(user.WorkWeek),
 			FirstDate:      user.FirstDate,
 			LastDate:       attendance.GetLastDate(user.DeactivatedAt, organization.Location),
 			AbsenceEndDate: attendance.GetAbsenceEndDate(now, user.DeactivatedAt, organization.Location),
-		}
-		if user.WorkWeek != nil {
-			inputs.WorkWeek = user.WorkWeek
 		}
 		days := attendance.BuildDays(inputs)
 		timesheets[index] = Timesheet{

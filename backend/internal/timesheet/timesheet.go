@@ -7,8 +7,6 @@ import (
 	"fmt"
 	"time"
 
-	"github.com/google/uuid"
-
 	"lintel/internal/attendance"
 	"lintel/internal/calendar"
 	"lintel/internal/identity"
@@ -53,7 +51,7 @@ func (s *Service) List(
 	}
 	users, err := s.db.WithCustomPlans().ListTimesheetUsers(ctx, postgres.ListTimesheetUsersParams{
 		OrganizationID:  caller.Organization.ID,
-		ReportingHeadID: getReportingHeadFilter(caller),
+		ReportingHeadID: caller.GetReportingHeadFilter(),
 		PeriodStart:     calendar.GetStartOfDay(period.From, caller.Organization.Location),
 		NamePattern:     postgres.BuildSearchPattern(search),
 		AfterName:       after.Name,
@@ -79,7 +77,7 @@ func (s *Service) GetSummary(ctx context.Context, caller identity.Caller, period
 	}
 	summary, err := s.db.WithCustomPlans().SumTimesheets(ctx, postgres.SumTimesheetsParams{
 		OrganizationID:  caller.Organization.ID,
-		ReportingHeadID: getReportingHeadFilter(caller),
+		ReportingHeadID: caller.GetReportingHeadFilter(),
 		PeriodStart:     calendar.GetStartOfDay(period.From, caller.Organization.Location),
 		FromDate:        period.From,
 		ToDate:          period.To,
@@ -88,12 +86,4 @@ func (s *Service) GetSummary(ctx context.Context, caller identity.Caller, period
 		return summary, fmt.Errorf("sum timesheets: %w", err)
 	}
 	return summary, nil
-}
-
-// getReportingHeadFilter returns nil for a caller who may read everyone.
-func getReportingHeadFilter(caller identity.Caller) *uuid.UUID {
-	if caller.IsAdmin() {
-		return nil
-	}
-	return &caller.UserID
 }
