@@ -4,7 +4,6 @@ import (
 	"bytes"
 	"cmp"
 	"context"
-	"fmt"
 	"slices"
 	"time"
 
@@ -54,18 +53,11 @@ type ActivityFilter struct {
 	Page   pagination.Request
 }
 
-// readScope says whose records and which sites a caller who is not an admin may read.
-type readScope struct {
+type feedQuery struct {
+	postgres.ReadScope
 	caller identity.Caller
-	// userIDs holds the caller and, for a supervisor, their direct reports.
-	userIDs        []uuid.UUID
-	guardedSiteIDs []uuid.UUID
 	// siteID is the caller's own filter.
 	siteID *uuid.UUID
-}
-
-type feedQuery struct {
-	readScope
 	kind   ActivityKind
 	cursor pagination.TimeKey
 	limit  int
@@ -81,34 +73,19 @@ func (s *Service) ListActivity(ctx context.Context, caller identity.Caller, filt
 	if err != nil {
 		return pagination.Page[Activity]{}, err
 	}
-	scope, err := s.getReadScope(ctx, caller, filter.SiteID)
+	scope, err := s.db.LoadReadScope(ctx, caller)
 	if err != nil {
 		return pagination.Page[Activity]{}, err
 	}
-	items, err := s.mergeSources(ctx, feedQuery{readScope: scope, kind: filter.Kind, cursor: cursor, limit: filter.Page.GetQueryLimit()})
+	items, err := s.mergeSources(ctx, feedQuery{
+		ReadScope: scope, caller: caller, siteID: filter.SiteID, kind: filter.Kind, cursor: cursor, limit: filter.Page.GetQueryLimit(),
+	})
 	if err != nil {
 		return pagination.Page[Activity]{}, err
 	}
 	return pagination.NewPage(filter.Page, items, func(item Activity) pagination.TimeKey {
 		return pagination.TimeKey{At: item.At, ID: item.ID}
 	})
-}
-
-func (s *Service) getReadScope(ctx context.Context, caller identity.Caller, siteID *uuid.UUID) (scope readScope, err error) {
-	scope = readScope{caller: caller, userIDs: []uuid.UUID{caller.UserID}, siteID: siteID}
-	if caller.HasRole(identity.RoleGuard) {
-		scope.guardedSiteIDs = caller.SiteIDs
-	}
-	if !caller.HasRole(identity.RoleSupervisor) {
-		return scope, nil
-	}
-	scope.userIDs, err = s.db.ListSelfAndDirectReportIDs(ctx, postgres.ListSelfAndDirectReportIDsParams{
-		OrganizationID: caller.Organization.ID, UserID: caller.UserID,
-	})
-	if err != nil {
-		return scope, fmt.Errorf("list direct reports of userId=%s: %w", caller.UserID, err)
-	}
-	return scope, nil
 }
 
 // mergeSources takes up to q.limit items after the cursor from each table, and keeps the newest.

@@ -6,7 +6,6 @@ import (
 
 	"github.com/google/uuid"
 
-	"lintel/internal/identity"
 	"lintel/internal/postgres"
 )
 
@@ -36,7 +35,7 @@ func (s *Service) listPunchIDs(ctx context.Context, q feedQuery) ([]uuid.UUID, e
 		})
 	}
 	return s.db.WithCustomPlans().ListUserPunchIDs(ctx, postgres.ListUserPunchIDsParams{
-		UserIDs: q.userIDs, SiteID: q.siteID, CursorAt: q.cursor.At, CursorID: q.cursor.ID, RowLimit: q.limit,
+		UserIDs: q.UserIDs, SiteID: q.siteID, CursorAt: q.cursor.At, CursorID: q.cursor.ID, RowLimit: q.limit,
 	})
 }
 
@@ -54,7 +53,7 @@ func (s *Service) listVisitorEvents(ctx context.Context, q feedQuery) ([]Activit
 	}
 	rows, err := s.db.WithCustomPlans().ListVisitorActivity(ctx, postgres.ListVisitorActivityParams{
 		OrganizationID: q.caller.Organization.ID, UserID: q.caller.UserID, IsAdmin: q.caller.IsAdmin(),
-		UserIDs: q.userIDs, SiteIDs: q.guardedSiteIDs, SiteID: q.siteID, Outcomes: outcomes,
+		UserIDs: q.UserIDs, SiteIDs: q.GuardedSiteIDs, SiteID: q.siteID, Outcomes: outcomes,
 		CursorAt: q.cursor.At, CursorID: q.cursor.ID, RowLimit: q.limit,
 	})
 	if err != nil {
@@ -79,9 +78,7 @@ func (s *Service) listVehicleLogs(ctx context.Context, q feedQuery) ([]Activity,
 	}
 	params := postgres.ListVehicleActivityParams(q.buildScopedParams())
 	// Only a supervisor reads vehicle logs through the person responsible for them.
-	if !q.caller.HasRole(identity.RoleSupervisor) {
-		params.UserIDs = nil
-	}
+	params.UserIDs = q.TeamUserIDs
 	rows, err := s.db.WithCustomPlans().ListVehicleActivity(ctx, params)
 	if err != nil {
 		return nil, fmt.Errorf("list vehicle activity: %w", err)
@@ -114,7 +111,7 @@ func (s *Service) listCardDenials(ctx context.Context, q feedQuery) ([]Activity,
 func (q feedQuery) buildScopedParams() postgres.ListCardDenialActivityParams {
 	return postgres.ListCardDenialActivityParams{
 		OrganizationID: q.caller.Organization.ID, IsAdmin: q.caller.IsAdmin(),
-		UserIDs: q.userIDs, SiteIDs: q.guardedSiteIDs, SiteID: q.siteID,
+		UserIDs: q.UserIDs, SiteIDs: q.GuardedSiteIDs, SiteID: q.siteID,
 		CursorAt: q.cursor.At, CursorID: q.cursor.ID, RowLimit: q.limit,
 	}
 }

@@ -59,14 +59,14 @@ func (s *Service) loadTeamSection(ctx context.Context, q query) (*TeamSection, e
 }
 
 func (s *Service) loadGateSection(ctx context.Context, q query) (*GateSection, error) {
-	scope, err := s.getReadScope(ctx, q.caller, q.siteID)
+	scope, err := s.db.LoadReadScope(ctx, q.caller)
 	if err != nil {
 		return nil, err
 	}
 	section := &GateSection{}
 	section.VisitorsInsideCount, err = s.db.CountVisitorsInside(ctx, postgres.CountVisitorsInsideParams{
 		OrganizationID: q.caller.Organization.ID, UserID: q.caller.UserID, IsAdmin: q.caller.IsAdmin(),
-		UserIDs: scope.userIDs, SiteIDs: scope.guardedSiteIDs, SiteID: q.siteID,
+		UserIDs: scope.UserIDs, SiteIDs: scope.GuardedSiteIDs, SiteID: q.siteID,
 	})
 	if err != nil {
 		return nil, fmt.Errorf("count visitors inside: %w", err)
@@ -74,13 +74,15 @@ func (s *Service) loadGateSection(ctx context.Context, q query) (*GateSection, e
 	if section.Vehicles, err = s.features.Vehicles.CountLogs(ctx, q.caller, q.siteID); err != nil {
 		return nil, err
 	}
-	section.RecentActivity, err = s.mergeSources(ctx, feedQuery{readScope: scope, cursor: pagination.MaxTimeKey, limit: previewLength})
+	section.RecentActivity, err = s.mergeSources(ctx, feedQuery{
+		ReadScope: scope, caller: q.caller, siteID: q.siteID, cursor: pagination.MaxTimeKey, limit: previewLength,
+	})
 	if err != nil || !q.caller.HasRole(identity.RoleGuard) {
 		return section, err
 	}
 
 	section.ExpectedVisitors, err = s.db.ListExpectedVisitors(ctx, postgres.ListExpectedVisitorsParams{
-		OrganizationID: q.caller.Organization.ID, IsAdmin: q.caller.IsAdmin(), SiteIDs: scope.guardedSiteIDs, SiteID: q.siteID,
+		OrganizationID: q.caller.Organization.ID, IsAdmin: q.caller.IsAdmin(), SiteIDs: scope.GuardedSiteIDs, SiteID: q.siteID,
 		Now: q.now, EndOfToday: q.getEndOfToday(), RowLimit: previewLength,
 	})
 	if err != nil {

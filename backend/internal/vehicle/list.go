@@ -32,32 +32,9 @@ type Filter struct {
 	Page   pagination.Request
 }
 
-// readScope holds the sites and the responsible users whose logs a caller may read.
-type readScope struct {
-	siteIDs []uuid.UUID
-	userIDs []uuid.UUID
-}
-
-func (s *Service) getReadScope(ctx context.Context, caller identity.Caller) (readScope, error) {
-	var scope readScope
-	if caller.HasRole(identity.RoleGuard) {
-		scope.siteIDs = caller.SiteIDs
-	}
-	if caller.HasRole(identity.RoleSupervisor) {
-		userIDs, err := s.db.ListSelfAndDirectReportIDs(ctx, postgres.ListSelfAndDirectReportIDsParams{
-			OrganizationID: caller.Organization.ID, UserID: caller.UserID,
-		})
-		if err != nil {
-			return readScope{}, fmt.Errorf("list direct reports: %w", err)
-		}
-		scope.userIDs = userIDs
-	}
-	return scope, nil
-}
-
 // GetLog returns a log that the caller may read.
 func (s *Service) GetLog(ctx context.Context, caller identity.Caller, id uuid.UUID) (Log, error) {
-	scope, err := s.getReadScope(ctx, caller)
+	scope, err := s.db.LoadReadScope(ctx, caller)
 	if err != nil {
 		return Log{}, err
 	}
@@ -69,7 +46,7 @@ func (s *Service) GetLog(ctx context.Context, caller identity.Caller, id uuid.UU
 		if err != nil {
 			return Log{}, fmt.Errorf("get vehicle log id=%s: %w", id, err)
 		}
-		if !caller.IsAdmin() && !slices.Contains(scope.siteIDs, row.SiteID) && !slices.Contains(scope.userIDs, row.ResponsibleUserID) {
+		if !caller.IsAdmin() && !slices.Contains(scope.GuardedSiteIDs, row.SiteID) && !slices.Contains(scope.TeamUserIDs, row.ResponsibleUserID) {
 			return Log{}, problem.NewForbidden("vehicle log id=%s is outside the sites and team of userId=%s", id, caller.UserID)
 		}
 		return s.buildLog(ctx, tx, row)
@@ -85,7 +62,7 @@ func (s *Service) ListLogs(ctx context.Context, caller identity.Caller, filter F
 	if err != nil {
 		return pagination.Page[Log]{}, err
 	}
-	scope, err := s.getReadScope(ctx, caller)
+	scope, err := s.db.LoadReadScope(ctx, caller)
 	if err != nil {
 		return pagination.Page[Log]{}, err
 	}
@@ -93,8 +70,8 @@ func (s *Service) ListLogs(ctx context.Context, caller identity.Caller, filter F
 	rows, err := s.db.WithCustomPlans().ListVehicleLogs(ctx, postgres.ListVehicleLogsParams{
 		OrganizationID:       caller.Organization.ID,
 		IsAdmin:              caller.IsAdmin(),
-		SiteIDs:              scope.siteIDs,
-		UserIDs:              scope.userIDs,
+		SiteIDs:              scope.GuardedSiteIDs,
+		UserIDs:              scope.TeamUserIDs,
 		SiteID:               filter.SiteID,
 		InsideOnly:           filter.View == ViewInside,
 		PendingOnly:          filter.View == ViewPending,
@@ -117,15 +94,15 @@ func (s *Service) ListLogs(ctx context.Context, caller identity.Caller, filter F
 
 // CountLogs returns the lengths of the caller's inside and pending views. siteID may be nil.
 func (s *Service) CountLogs(ctx context.Context, caller identity.Caller, siteID *uuid.UUID) (postgres.CountVehicleLogsRow, error) {
-	scope, err := s.getReadScope(ctx, caller)
+	scope, err := s.db.LoadReadScope(ctx, caller)
 	if err != nil {
 		return postgres.CountVehicleLogsRow{}, err
 	}
 	return s.db.CountVehicleLogs(ctx, postgres.CountVehicleLogsParams{
 		OrganizationID: caller.Organization.ID,
 		IsAdmin:        caller.IsAdmin(),
-		SiteIDs:        scope.siteIDs,
-		UserIDs:        scope.userIDs,
+		SiteIDs:        scope.GuardedSiteIDs,
+		UserIDs:        scope.TeamUserIDs,
 		SiteID:         siteID,
 	})
 }

@@ -59,7 +59,7 @@ func (s *Service) listVisitIDs(ctx context.Context, caller identity.Caller, filt
 		}
 		return queries.ListPastVisitorIDs(ctx, postgres.ListPastVisitorIDsParams{
 			OrganizationID: caller.Organization.ID, UserID: caller.UserID, IsAdmin: caller.IsAdmin(),
-			ReadableHosts: scope.readableHostIDs, SiteIDs: scope.guardedSiteIDs,
+			ReadableHosts: scope.UserIDs, SiteIDs: scope.GuardedSiteIDs,
 			SiteID: filter.SiteID, Pattern: scope.pattern, MatchingHosts: scope.matchingHostIDs,
 			StartOfToday: getStartOfDay(caller, now, 0),
 			CursorAt:     cursor.At, CursorID: cursor.ID, RowLimit: filter.Page.GetQueryLimit(),
@@ -71,35 +71,26 @@ func (s *Service) listVisitIDs(ctx context.Context, caller identity.Caller, filt
 	}
 	return queries.ListCurrentVisitorIDs(ctx, postgres.ListCurrentVisitorIDsParams{
 		OrganizationID: caller.Organization.ID, UserID: caller.UserID, IsAdmin: caller.IsAdmin(),
-		ReadableHosts: scope.readableHostIDs, SiteIDs: scope.guardedSiteIDs,
+		ReadableHosts: scope.UserIDs, SiteIDs: scope.GuardedSiteIDs,
 		SiteID: filter.SiteID, Pattern: scope.pattern, MatchingHosts: scope.matchingHostIDs,
 		ViewName: filter.View, StartOfToday: getStartOfDay(caller, now, 0), EndOfToday: getStartOfDay(caller, now, 1),
 		CursorRank: cursor.Rank, CursorAt: cursor.At, CursorID: cursor.ID, RowLimit: filter.Page.GetQueryLimit(),
 	})
 }
 
-// listScope holds IDs in place of subqueries, whose selectivity PostgreSQL cannot estimate. With
-// those it scanned an organization's whole history for a user who had few visits.
+// listScope narrows what the caller may read by a search.
 type listScope struct {
-	readableHostIDs []uuid.UUID
-	guardedSiteIDs  []uuid.UUID
+	postgres.ReadScope
 	pattern         string
 	matchingHostIDs []uuid.UUID
 }
 
-func loadListScope(ctx context.Context, queries *postgres.Queries, caller identity.Caller, search string) (_ listScope, err error) {
-	scope := listScope{readableHostIDs: []uuid.UUID{caller.UserID}, pattern: postgres.BuildSearchPattern(search)}
-	if caller.HasRole(identity.RoleGuard) {
-		scope.guardedSiteIDs = caller.SiteIDs
+func loadListScope(ctx context.Context, queries *postgres.Queries, caller identity.Caller, search string) (listScope, error) {
+	readScope, err := queries.LoadReadScope(ctx, caller)
+	if err != nil {
+		return listScope{}, err
 	}
-	if caller.HasRole(identity.RoleSupervisor) {
-		scope.readableHostIDs, err = queries.ListSelfAndDirectReportIDs(ctx, postgres.ListSelfAndDirectReportIDsParams{
-			OrganizationID: caller.Organization.ID, UserID: caller.UserID,
-		})
-		if err != nil {
-			return listScope{}, err
-		}
-	}
+	scope := listScope{ReadScope: readScope, pattern: postgres.BuildSearchPattern(search)}
 	if search != "" {
 		scope.matchingHostIDs, err = queries.ListMatchingHostIDs(ctx, postgres.ListMatchingHostIDsParams{
 			OrganizationID: caller.Organization.ID, Pattern: scope.pattern,
