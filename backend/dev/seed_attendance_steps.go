@@ -103,8 +103,8 @@ func (s *seeder) buildMarkStep(planned shift, reason string) timedStep {
 func (s *seeder) buildCorrectionStep(planned shift, event incident) timedStep {
 	edit := attendance.Edit{
 		ID: uuid.New(), Kind: attendance.KindCorrection, Date: planned.date, Reason: event.correctionReason,
-		InTime:  new(planned.inAt.In(s.organization.Location).Format(attendance.WallClockLayout)),
-		OutTime: new(planned.outAt.In(s.organization.Location).Truncate(5 * time.Minute).Format(attendance.WallClockLayout)),
+		InTime:  new(calendar.FormatWallClock(planned.inAt, s.organization.Location)),
+		OutTime: new(calendar.FormatWallClock(planned.outAt.Truncate(5*time.Minute), s.organization.Location)),
 	}
 	return timedStep{s.getAutoOutTime(planned).Add(s.pickMinutes(10, 90)), func(ctx context.Context) error {
 		if _, err := s.app.Attendance.CreateEdit(ctx, planned.person, edit); err != nil || event.decision == "" {

@@ -8,6 +8,7 @@ import (
 	"github.com/google/uuid"
 
 	"lintel/internal/audit"
+	"lintel/internal/calendar"
 	"lintel/internal/identity"
 	"lintel/internal/notification"
 	"lintel/internal/postgres"
@@ -38,7 +39,7 @@ func (s *Service) announceEdit(ctx context.Context, tx *postgres.Tx, caller iden
 	if err != nil {
 		return err
 	}
-	date := request.Date.Format(messageDateLayout)
+	date := request.Date.Format(calendar.WeekdayDateLayout)
 	err = audit.Record(ctx, tx, audit.Entry{
 		OrganizationID: request.OrganizationID,
 		ActorID:        caller.UserID,

@@ -20,12 +20,6 @@ import (
 	"lintel/internal/realtime"
 )
 
-// WallClockLayout is the layout of a wall-clock time in the API.
-const WallClockLayout = "15:04"
-
-// messageDateLayout is the layout of a date in text that users read.
-const messageDateLayout = "Mon, 2 Jan"
-
 // Service implements the attendance operations.
 type Service struct {
 	db            *postgres.DB

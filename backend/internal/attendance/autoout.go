@@ -88,11 +88,11 @@ func (w *window) buildAutoOutMessage(interval workday.Interval, location *time.L
 		Kind:           notification.KindAlert,
 		Title:          "Punched out automatically",
 		Body: fmt.Sprintf("You didn't punch out on %s. Request a correction with the time you left.",
-			interval.Date.Format(messageDateLayout)),
+			interval.Date.Format(calendar.WeekdayDateLayout)),
 		Subject: notification.Subject{
 			Type:   notification.SubjectCorrection,
 			Date:   interval.Date.Format(time.DateOnly),
-			InTime: interval.Start.In(location).Format(WallClockLayout),
+			InTime: calendar.FormatWallClock(interval.Start, location),
 		},
 	}
 }

@@ -10,6 +10,7 @@ import (
 
 	"lintel/internal/approval"
 	"lintel/internal/attendance/workday"
+	"lintel/internal/calendar"
 	"lintel/internal/identity"
 	"lintel/internal/optional"
 	"lintel/internal/postgres"
@@ -98,7 +99,7 @@ func (s *Service) submitEdit(ctx context.Context, tx *postgres.Tx, caller identi
 		s.publishChange(tx, w.organizationID, w.userID)
 		return s.approvals.Open(ctx, tx, approval.Request{
 			ID: edit.ID, OrganizationID: w.organizationID, Kind: approval.KindAttendance,
-			RequesterID: w.userID, RoutingUserID: w.userID, Summary: "Correction for " + edit.Date.Format(messageDateLayout),
+			RequesterID: w.userID, RoutingUserID: w.userID, Summary: "Correction for " + edit.Date.Format(calendar.WeekdayDateLayout),
 		})
 	}
 	if err := s.ApplyDecision(ctx, tx, caller, edit.ID, approval.StatusApproved); err != nil {

@@ -65,8 +65,8 @@ func (e Edit) resolveInterval(location *time.Location) (workday.Interval, error)
 		return interval, nil
 	}
 	inText, outText := optional.GetOrZero(e.InTime), optional.GetOrZero(e.OutTime)
-	inTime, inErr := time.Parse(WallClockLayout, inText)
-	outTime, outErr := time.Parse(WallClockLayout, outText)
+	inTime, inErr := time.Parse(calendar.WallClockLayout, inText)
+	outTime, outErr := time.Parse(calendar.WallClockLayout, outText)
 	if errors.Join(inErr, outErr) != nil {
 		return interval, problem.New(problem.Invalid, "incompleteTimes", "Give both an in time and an out time.",
 			"inTime=%q and outTime=%q are not both HH:MM", inText, outText).WithField("outTime")
@@ -125,7 +125,7 @@ func checkOverlap(requested workday.Interval, intervals []workday.Interval) erro
 				field = "inTime"
 			}
 			return problem.New(problem.Invalid, "overlapsOtherDay",
-				"These times overlap the hours of "+interval.Date.Format(messageDateLayout)+".",
+				"These times overlap the hours of "+interval.Date.Format(calendar.WeekdayDateLayout)+".",
 				"inTime to outTime overlaps an interval of date=%s", interval.Date.Format(time.DateOnly)).WithField(field)
 		}
 	}

@@ -7,6 +7,7 @@ import (
 	"github.com/google/uuid"
 
 	"lintel/internal/approval"
+	"lintel/internal/calendar"
 	"lintel/internal/identity"
 	"lintel/internal/optional"
 	"lintel/internal/pagination"
@@ -117,8 +118,8 @@ func (s *Service) buildRequest(caller identity.Caller, row postgres.ListAttendan
 	}
 	request.Reason = optional.OmitZero(reason)
 	if request.InAt != nil {
-		request.InTime = new(request.InAt.In(caller.Organization.Location).Format(WallClockLayout))
-		request.OutTime = new(request.OutAt.In(caller.Organization.Location).Format(WallClockLayout))
+		request.InTime = new(calendar.FormatWallClock(*request.InAt, caller.Organization.Location))
+		request.OutTime = new(calendar.FormatWallClock(*request.OutAt, caller.Organization.Location))
 	}
 
 	status := approval.Status(request.Status)

@@ -9,6 +9,7 @@ import (
 
 	"lintel/internal/approval"
 	"lintel/internal/attendance/workday"
+	"lintel/internal/calendar"
 	"lintel/internal/postgres"
 )
 
@@ -45,7 +46,7 @@ func (s *Service) openReviews(ctx context.Context, tx *postgres.Tx, events []pos
 		err = s.approvals.Open(ctx, tx, approval.Request{
 			ID: reviewID, OrganizationID: event.OrganizationID, Kind: approval.KindAttendance,
 			RequesterID: event.UserID, RoutingUserID: event.UserID,
-			Summary: "Punch review for " + event.WorkDate.Format(messageDateLayout),
+			Summary: "Punch review for " + event.WorkDate.Format(calendar.WeekdayDateLayout),
 		})
 		if err != nil {
 			return err

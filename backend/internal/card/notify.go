@@ -4,6 +4,7 @@ import (
 	"context"
 	"time"
 
+	"lintel/internal/calendar"
 	"lintel/internal/notification"
 	"lintel/internal/postgres"
 	"lintel/internal/realtime"
@@ -20,5 +21,5 @@ func (s *Service) notifyHolders(ctx context.Context, tx *postgres.Tx, message no
 }
 
 func formatExpiryDate(expiresAt time.Time, location *time.Location) string {
-	return expiresAt.In(location).Format("2 Jan 2006")
+	return expiresAt.In(location).Format(calendar.FullDateLayout)
 }

@@ -116,9 +116,9 @@ func buildMissedPunchItems(events []postgres.AccessEvent, location *time.Locatio
 		item := &items[len(items)-1]
 		if workday.Source(event.Source) == workday.SourceAuto {
 			inAt := event.At.Add(-time.Duration(event.LimitHours) * time.Hour)
-			item.Kind, item.InTime = AttentionAutoOut, new(inAt.In(location).Format(attendance.WallClockLayout))
+			item.Kind, item.InTime = AttentionAutoOut, new(calendar.FormatWallClock(inAt, location))
 		} else {
-			item.OutTime = new(event.At.In(location).Format(attendance.WallClockLayout))
+			item.OutTime = new(calendar.FormatWallClock(event.At, location))
 		}
 	}
 	return items

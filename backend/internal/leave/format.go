@@ -3,6 +3,8 @@ package leave
 import (
 	"fmt"
 	"time"
+
+	"lintel/internal/calendar"
 )
 
 func formatDays(days float64) string {
@@ -19,7 +21,7 @@ func formatDateRange(startDate, endDate time.Time) string {
 	case startDate.Equal(endDate):
 		return startDate.Format(startLayout)
 	case startDate.Year() != endDate.Year():
-		startLayout, endLayout = "2 Jan 2006", "2 Jan 2006"
+		startLayout, endLayout = calendar.FullDateLayout, calendar.FullDateLayout
 	case startDate.Month() == endDate.Month():
 		startLayout = "2"
 	}
