@@ -51,8 +51,7 @@ func (s *Service) saveWindow(ctx context.Context, tx *postgres.Tx, w *window) er
 }
 
 func (s *Service) publishChange(tx *postgres.Tx, organizationID, userID uuid.UUID) {
-	userIDs := []uuid.UUID{userID}
-	audience := realtime.Audience{OrganizationID: organizationID, UserIDs: userIDs, ReportingHeadsOf: userIDs, Admins: true}
+	audience := realtime.NewUserAudience(organizationID, userID)
 	s.hub.Publish(tx, audience, realtime.TopicAttendance, realtime.TopicDashboard, realtime.TopicActivity)
 }
 

@@ -52,8 +52,7 @@ func (s *Service) getCurrentYear(caller identity.Caller) int {
 }
 
 func (s *Service) publishUserChange(tx *postgres.Tx, caller identity.Caller, userID uuid.UUID) {
-	userIDs := []uuid.UUID{userID}
-	audience := realtime.Audience{OrganizationID: caller.Organization.ID, UserIDs: userIDs, ReportingHeadsOf: userIDs, Admins: true}
+	audience := realtime.NewUserAudience(caller.Organization.ID, userID)
 	s.hub.Publish(tx, audience, realtime.TopicLeave, realtime.TopicActivity, realtime.TopicApprovals)
 }
 

@@ -21,18 +21,25 @@ type Audience struct {
 	Everyone      bool
 }
 
+// NewUserAudience selects those who may read a user's records: the user, their reporting head and
+// the admins.
+func NewUserAudience(organizationID, userID uuid.UUID) Audience {
+	userIDs := []uuid.UUID{userID}
+	return Audience{OrganizationID: organizationID, UserIDs: userIDs, ReportingHeadsOf: userIDs, Admins: true}
+}
+
 // channel names a set of clients, such as the guards of one site.
 type channel string
 
-func userChannel(userID uuid.UUID) channel { return channel("user:" + userID.String()) }
+func getUserChannel(userID uuid.UUID) channel { return channel("user:" + userID.String()) }
 
-func guardsChannel(siteID uuid.UUID) channel { return channel("guards:" + siteID.String()) }
+func getGuardsChannel(siteID uuid.UUID) channel { return channel("guards:" + siteID.String()) }
 
-func adminsChannel(organizationID uuid.UUID) channel {
+func getAdminsChannel(organizationID uuid.UUID) channel {
 	return channel("admins:" + organizationID.String())
 }
 
-func organizationChannel(organizationID uuid.UUID) channel {
+func getOrganizationChannel(organizationID uuid.UUID) channel {
 	return channel("organization:" + organizationID.String())
 }
 
@@ -40,16 +47,16 @@ func organizationChannel(organizationID uuid.UUID) channel {
 func (a Audience) listChannels() []channel {
 	var channels []channel
 	for _, userID := range a.UserIDs {
-		channels = append(channels, userChannel(userID))
+		channels = append(channels, getUserChannel(userID))
 	}
 	for _, siteID := range a.GuardsOfSites {
-		channels = append(channels, guardsChannel(siteID))
+		channels = append(channels, getGuardsChannel(siteID))
 	}
 	if a.Admins {
-		channels = append(channels, adminsChannel(a.OrganizationID))
+		channels = append(channels, getAdminsChannel(a.OrganizationID))
 	}
 	if a.Everyone {
-		channels = append(channels, organizationChannel(a.OrganizationID))
+		channels = append(channels, getOrganizationChannel(a.OrganizationID))
 	}
 	return channels
 }

@@ -116,7 +116,7 @@ func (c *connection) subscribe(ctx context.Context, token string) (*subscription
 	if err != nil {
 		return nil, err
 	}
-	c.hub.subscribers.closeOldestMembers(userChannel(caller.UserID), MaxUserConnections)
+	c.hub.subscribers.closeOldestMembers(getUserChannel(caller.UserID), MaxUserConnections)
 	return member, nil
 }
 

@@ -47,7 +47,7 @@ func (h *Hub) Disconnect(tx *postgres.Tx, userID uuid.UUID) {
 	tx.AfterCommit(func() {
 		h.mutex.Lock()
 		defer h.mutex.Unlock()
-		h.pending.addEvent(event{Channel: userChannel(userID), Disconnect: true})
+		h.pending.addEvent(event{Channel: getUserChannel(userID), Disconnect: true})
 	})
 }
 

@@ -56,7 +56,7 @@ func (h *Hub) sendBatch(ctx context.Context, taken batch) error {
 		}
 		for _, line := range lines {
 			taken.addEvent(event{
-				Channel: userChannel(line.ReportingHeadID),
+				Channel: getUserChannel(line.ReportingHeadID),
 				Topics:  taken.reportingHeadTopics[line.UserID],
 			})
 		}

@@ -60,10 +60,7 @@ func loadProfile(ctx context.Context, queries *postgres.Queries, caller identity
 func (s *Service) recordChange(
 	ctx context.Context, tx *postgres.Tx, caller identity.Caller, userID uuid.UUID, action, summary string,
 ) error {
-	userIDs := []uuid.UUID{userID}
-	s.publishTeamChange(tx, realtime.Audience{
-		OrganizationID: caller.Organization.ID, Admins: true, UserIDs: userIDs, ReportingHeadsOf: userIDs,
-	})
+	s.publishTeamChange(tx, realtime.NewUserAudience(caller.Organization.ID, userID))
 	return audit.Record(ctx, tx, audit.Entry{
 		OrganizationID: caller.Organization.ID,
 		ActorID:        caller.UserID,
