@@ -46,7 +46,7 @@ var unknownGateMessages = map[Method]string{
 	MethodBLE: "This beacon doesn't belong to any of your gates.",
 }
 
-func newUnknownGateProblem(method Method) error {
+func newUnknownGateError(method Method) error {
 	return problem.New(problem.Invalid, "unknownGate", unknownGateMessages[method],
 		"the proof of method=%s matches no active gate of the organization", method)
 }
@@ -79,7 +79,7 @@ func (p Proof) buildGateQuery(organizationID uuid.UUID) (postgres.FindGateByProo
 // verifyProof returns the gate that proof identifies, given the rows of its gate query.
 func (s *Service) verifyProof(proof Proof, gates []postgres.FindGateByProofRow) (postgres.FindGateByProofRow, error) {
 	if len(gates) == 0 {
-		return postgres.FindGateByProofRow{}, newUnknownGateProblem(proof.Method)
+		return postgres.FindGateByProofRow{}, newUnknownGateError(proof.Method)
 	}
 	gate := gates[0]
 	if proof.Method != MethodQR {
@@ -90,7 +90,7 @@ func (s *Service) verifyProof(proof Proof, gates []postgres.FindGateByProofRow) 
 		return gate, fmt.Errorf("decrypt QR secret of gate id=%s: %w", gate.ID, err)
 	}
 	if !gateproof.VerifyQRPayload(*proof.QRPayload, secret) {
-		return gate, newUnknownGateProblem(proof.Method)
+		return gate, newUnknownGateError(proof.Method)
 	}
 	return gate, nil
 }

@@ -126,7 +126,7 @@ func buildMissedPunchItems(events []postgres.AccessEvent, location *time.Locatio
 
 func (s *Service) addCard(ctx context.Context, q query, section *PersonalSection) error {
 	own, err := s.features.Cards.GetOwn(ctx, q.caller)
-	if refusal, ok := problem.From(err); ok && refusal.Kind == problem.NotFound {
+	if problem.HasKind(err, problem.NotFound) {
 		return nil
 	}
 	if err != nil {

@@ -90,7 +90,7 @@ func requireAllowance(ctx context.Context, tx *postgres.Tx, caller identity.Call
 	}
 	for _, cost := range costsByID[request.ID] {
 		if availableDays := cost.balance.GetAvailableDays() + cost.balance.PendingDays; cost.days > availableDays {
-			return newInsufficientBalance(cost.balance.Year, cost.days, availableDays)
+			return newInsufficientBalanceError(cost.balance.Year, cost.days, availableDays)
 		}
 	}
 	return nil

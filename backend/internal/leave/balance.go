@@ -67,7 +67,7 @@ func findBalance(balances []Balance, userID, typeID uuid.UUID, year int) Balance
 	return Balance{}
 }
 
-func newInsufficientBalance(year int, days, availableDays float64) *problem.Error {
+func newInsufficientBalanceError(year int, days, availableDays float64) *problem.Error {
 	return problem.New(problem.Invalid, "insufficientBalance", "Insufficient balance",
 		"days=%g exceeds availableDays=%g in year=%d", days, availableDays, year)
 }

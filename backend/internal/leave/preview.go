@@ -70,7 +70,7 @@ func validateCosts(costs []YearCost) *problem.Error {
 	}
 	for _, cost := range costs {
 		if cost.RemainingDays < 0 {
-			return newInsufficientBalance(cost.Year, cost.Days, cost.RemainingDays+cost.Days)
+			return newInsufficientBalanceError(cost.Year, cost.Days, cost.RemainingDays+cost.Days)
 		}
 	}
 	return nil

@@ -151,7 +151,7 @@ func (c *connection) writeMessage(message Message) error {
 }
 
 func getCloseCode(err error) int {
-	if coded, ok := problem.From(err); ok && coded.Kind == problem.Unauthenticated {
+	if problem.HasKind(err, problem.Unauthenticated) {
 		return CloseUnauthorized
 	}
 	return websocket.CloseTryAgainLater

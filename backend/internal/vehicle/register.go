@@ -60,7 +60,7 @@ func (s *Service) AddToRegister(ctx context.Context, caller identity.Caller, id 
 		case err != nil:
 			return RegisteredVehicle{}, err
 		case stored != nil && stored.ID != id:
-			return RegisteredVehicle{}, newPlateRegisteredProblem(details.Plate)
+			return RegisteredVehicle{}, newPlateRegisteredError(details.Plate)
 		case stored == nil || stored.CreatedBy != caller.UserID:
 			return RegisteredVehicle{}, problem.NewIDConflict(id)
 		default:
@@ -132,7 +132,7 @@ func (s *Service) updateDetails(ctx context.Context, tx *postgres.Tx, caller ide
 	})
 	switch {
 	case postgres.IsConstraintViolation(err, "registered_vehicles_plate_key"):
-		return newPlateRegisteredProblem(details.Plate)
+		return newPlateRegisteredError(details.Plate)
 	case err != nil:
 		return fmt.Errorf("update registered vehicle id=%s: %w", id, err)
 	case rowCount == 0:
@@ -163,7 +163,7 @@ func (s *Service) recordRegisterChange(ctx context.Context, tx *postgres.Tx, cal
 	})
 }
 
-func newPlateRegisteredProblem(plate string) error {
+func newPlateRegisteredError(plate string) error {
 	return problem.New(problem.Conflict, "plateAlreadyRegistered", "This plate is already a known vehicle.",
 		"plate=%q is already in the register", plate).WithField("plate")
 }
