@@ -185,7 +185,7 @@ func TestDeactivationCancelsPendingRequests(t *testing.T) {
 	f := newFixture(t)
 	f.employee.CreateCorrection(buildFridayCorrection())
 
-	f.org.Admin.Patch("/users/"+f.employee.ID.String(), servertest.JSON{"active": false}).RequireSuccess()
+	f.org.DeactivateUser(f.employee)
 
 	assert.Equal(t, generated.ApprovalStatusCancelled, listRequests(f.org.Admin, "?userId="+f.employee.ID.String()).Items[0].Status)
 	assert.Empty(t, f.supervisor.ListApprovals())

@@ -113,7 +113,7 @@ func TestIntervalPastItsLimitIsNotOnSiteBeforeTheJobRuns(t *testing.T) {
 
 func TestTeamAbsenceAgreesWithHistory(t *testing.T) {
 	f := newFixture(t)
-	f.org.Admin.Patch("/users/"+f.employee.ID.String(), servertest.JSON{"workWeek": []int{2, 3, 4, 6}}).RequireSuccess()
+	f.org.UpdateUser(f.employee, servertest.JSON{"workWeek": []int{2, 3, 4, 6}})
 	f.supervisor.CreateMark(servertest.BuildMark(f.employee, getMarchDate(3)))
 
 	var actual []string

@@ -129,7 +129,7 @@ func TestDeactivationClosesTheConnectionOnEveryServer(t *testing.T) {
 	localConnection := employee.OpenLiveConnection()
 	remoteConnection := server.StartReplica().SignIn(employee.Email).OpenLiveConnection()
 
-	org.Admin.Patch("/users/"+employee.ID.String(), servertest.JSON{"active": false}).RequireSuccess()
+	org.DeactivateUser(employee)
 
 	localConnection.ReadCloseCode()
 	remoteConnection.ReadCloseCode()
@@ -151,7 +151,7 @@ func TestDemotedAdminMustReconnectAndLosesAdminEvents(t *testing.T) {
 	demoted := org.AddUser(identity.RoleAdmin)
 	connection := demoted.OpenLiveConnection()
 
-	org.Admin.Patch("/users/"+demoted.ID.String(), servertest.JSON{"roles": []string{"employee"}}).RequireSuccess()
+	org.UpdateUser(demoted, servertest.JSON{"roles": []string{"employee"}})
 
 	require.Equal(t, websocket.CloseTryAgainLater, connection.ReadCloseCode())
 	connection = demoted.OpenLiveConnection()

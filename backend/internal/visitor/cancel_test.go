@@ -8,7 +8,6 @@ import (
 	"github.com/stretchr/testify/assert"
 
 	"lintel/internal/httpapi/generated"
-	"lintel/internal/servertest"
 )
 
 func TestCancelledPassIsDenied(t *testing.T) {
@@ -71,7 +70,7 @@ func TestDeactivatingHostCancelsFutureVisitsAndKeepsVisitorInside(t *testing.T) 
 	f := newFixture(t)
 	pending, approved, inside := f.createWalkIn(), f.createApprovedVisit(), f.createCheckedInVisit()
 
-	f.org.Admin.Patch("/users/"+f.host.ID.String(), servertest.JSON{"active": false}).RequireSuccess()
+	f.org.DeactivateUser(f.host)
 
 	assert.Equal(t, generated.VisitorStatusCancelled, f.guard.GetVisit(pending.ID).Status)
 	assert.Equal(t, generated.VisitorStatusCancelled, f.guard.GetVisit(approved.ID).Status)
@@ -81,7 +80,7 @@ func TestDeactivatingHostCancelsFutureVisitsAndKeepsVisitorInside(t *testing.T) 
 func TestVisitorOfADeactivatedHostCannotReenter(t *testing.T) {
 	f := newFixture(t)
 	visit := f.createCheckedInVisit()
-	f.org.Admin.Patch("/users/"+f.host.ID.String(), servertest.JSON{"active": false}).RequireSuccess()
+	f.org.DeactivateUser(f.host)
 	recordEvent(f.guard, visit, "out").RequireSuccess()
 	f.server.Clock.Advance(5 * time.Minute)
 
