@@ -179,6 +179,16 @@ describe('direction', () => {
   });
 });
 
+it('offers Retry when the sites cannot be loaded', async () => {
+  const api = new FakePunchServer().api.setNetworkError(getPunchStatus);
+  await renderPunchScreen({ api });
+  api.setResponse(getPunchStatus, buildPunchOverview());
+
+  await pressButton('Retry');
+
+  expect(await screen.findByLabelText('Map of Riverside Plant')).toBeOnTheScreen();
+});
+
 it('queues the punch when the server does not answer', async () => {
   const { api, navigations } = await renderPunchScreen();
   api.setNetworkError(createPunch);

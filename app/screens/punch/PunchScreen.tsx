@@ -58,7 +58,7 @@ function GatePunchScreen({ status }: { status: OwnPunchStatus }): ReactElement {
       {attempt.step.name === 'scanningCode' ? (
         <GateCodeScanner onScan={(code) => void attempt.submitProof(createQrProof(code))} />
       ) : (
-        <PunchMap sites={status.sites} lastSiteId={status.lastPunch?.siteId} location={location} />
+        <PunchMap status={status} location={location} />
       )}
       <View style={styles.panel}>
         <ScrollView bounces={false} contentContainerStyle={styles.panelContent}>

@@ -1,25 +1,24 @@
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { PunchSite } from '../../../api/generated';
-import { Column, IconButton, PunchQueueBanner } from '../../../components';
+import { Banner, Column, IconButton, PunchQueueBanner } from '../../../components';
 import { useServices } from '../../../context/ServicesContext';
+import type { OwnPunchStatus } from '../../../hooks/usePunchStatus';
 import { radii, spacing } from '../../../theme';
 import type { PunchLocationState } from '../hooks/usePunchLocation';
 import { findNearestSite } from '../utils/geofence';
 import { LocationStatus } from './LocationStatus';
 
 interface PunchMapProps {
-  sites: readonly PunchSite[];
-  /** The site to show while there is no fix. */
-  lastSiteId: string | undefined;
+  status: OwnPunchStatus;
   location: PunchLocationState;
 }
 
-export function PunchMap({ sites, lastSiteId, location }: PunchMapProps): ReactElement {
+export function PunchMap({ status, location }: PunchMapProps): ReactElement {
+  const { sites, lastPunch, query } = status;
   const { SiteMap } = useServices().views;
   const nearest = location.fix ? findNearestSite(sites, location.fix) : undefined;
-  const site = nearest?.site ?? sites.find(({ id }) => id === lastSiteId) ?? sites[0];
+  const site = nearest?.site ?? sites.find(({ id }) => id === lastPunch?.siteId) ?? sites[0];
   const shownSites = useMemo(() => (site ? [site] : []), [site]);
 
   return (
@@ -32,6 +31,13 @@ export function PunchMap({ sites, lastSiteId, location }: PunchMapProps): ReactE
         style={styles.map}
       />
       <Column gap="sm" style={styles.notices}>
+        {!query.data && (
+          <Banner
+            tone="warning"
+            message="Couldn’t load your sites. You can still punch."
+            action={{ label: 'Retry', onPress: () => void query.refetch() }}
+          />
+        )}
         <LocationStatus location={location} nearest={nearest} />
         <PunchQueueBanner />
       </Column>
