@@ -3,6 +3,7 @@ package main
 import (
 	"net"
 	"net/http"
+	"strings"
 
 	"lintel/internal/httpserver"
 )
@@ -12,11 +13,12 @@ func allowOrigin(origin string, next http.Handler) http.Handler {
 	return http.HandlerFunc(func(w http.ResponseWriter, r *http.Request) {
 		header := w.Header()
 		header.Add("Vary", "Origin")
-		if origin == "" || r.Header.Get("Origin") != origin {
+		requestOrigin := r.Header.Get("Origin")
+		if !matchesOrigin(requestOrigin, origin) {
 			next.ServeHTTP(w, r)
 			return
 		}
-		header.Set("Access-Control-Allow-Origin", origin)
+		header.Set("Access-Control-Allow-Origin", requestOrigin)
 		header.Set("Access-Control-Expose-Headers", "Date, Retry-After")
 		if r.Method != http.MethodOptions {
 			next.ServeHTTP(w, r)
@@ -35,10 +37,15 @@ func requireOrigin(origin string, next http.Handler) http.Handler {
 	return allowOrigin(origin, http.HandlerFunc(func(w http.ResponseWriter, r *http.Request) {
 		host, _, _ := net.SplitHostPort(r.Host)
 		requestOrigin := r.Header.Get("Origin")
-		if !httpserver.IsLoopbackHost(host) || (requestOrigin != "" && requestOrigin != origin) {
+		if !httpserver.IsLoopbackHost(host) || (requestOrigin != "" && !matchesOrigin(requestOrigin, origin)) {
 			http.Error(w, "Host must be a loopback address, and Origin must match --preview-origin", http.StatusForbidden)
 			return
 		}
 		next.ServeHTTP(w, r)
 	}))
+}
+
+// matchesOrigin also accepts a preview on localhost that was opened by its IP address.
+func matchesOrigin(requestOrigin, origin string) bool {
+	return origin != "" && (requestOrigin == origin || requestOrigin == strings.Replace(origin, "//localhost:", "//127.0.0.1:", 1))
 }

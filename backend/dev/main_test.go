@@ -65,6 +65,7 @@ func TestDevRoutesAcceptOnlyLocalToolsAndThePreview(t *testing.T) {
 	}{
 		{"127.0.0.1:8090", "", http.StatusOK},
 		{"localhost:8090", previewOrigin, http.StatusOK},
+		{"localhost:8090", "http://127.0.0.1:8082", http.StatusOK},
 		{"localhost:8090", "https://example.com", http.StatusForbidden},
 		{"example.com:8090", "", http.StatusForbidden},
 	}
