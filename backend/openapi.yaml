@@ -3324,9 +3324,10 @@ components:
 
     Site:
       type: object
-      required: [id, name, lat, lng, radiusM, archived, gates]
+      required: [id, orgId, name, lat, lng, radiusM, archived, gates]
       properties:
         id: { type: string, format: uuid }
+        orgId: { type: string, format: uuid }
         name: { type: string }
         lat: { type: number, format: double }
         lng: { type: number, format: double }
@@ -3462,9 +3463,11 @@ components:
       items: { type: string, format: uuid }
     User:
       type: object
-      required: [id, fullName, email, roles, reportingHeadId, siteIds, active, status, createdAt]
+      required:
+        [id, orgId, fullName, email, roles, reportingHeadId, siteIds, active, status, createdAt]
       properties:
         id: { type: string, format: uuid }
+        orgId: { type: string, format: uuid }
         fullName: { type: string }
         email: { type: string }
         roles: { $ref: '#/components/schemas/Roles' }

@@ -85,9 +85,10 @@ components:
   schemas:
     Site:
       type: object
-      required: [id, name, lat, lng, radiusM, archived, gates]
+      required: [id, orgId, name, lat, lng, radiusM, archived, gates]
       properties:
         id: { type: string, format: uuid }
+        orgId: { type: string, format: uuid }
         name: { type: string }
         lat: { type: number, format: double }
         lng: { type: number, format: double }

@@ -151,9 +151,11 @@ components:
       items: { type: string, format: uuid }
     User:
       type: object
-      required: [id, fullName, email, roles, reportingHeadId, siteIds, active, status, createdAt]
+      required:
+        [id, orgId, fullName, email, roles, reportingHeadId, siteIds, active, status, createdAt]
       properties:
         id: { type: string, format: uuid }
+        orgId: { type: string, format: uuid }
         fullName: { type: string }
         email: { type: string }
         roles: { $ref: '#/components/schemas/Roles' }

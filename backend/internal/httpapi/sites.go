@@ -72,6 +72,7 @@ func (s *Server) ArchiveSite(
 func toAPISite(source site.Site) generated.Site {
 	return generated.Site{
 		ID:       source.ID,
+		OrgID:    source.OrganizationID,
 		Name:     source.Name,
 		Lat:      source.Lat,
 		Lng:      source.Lng,

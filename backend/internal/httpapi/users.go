@@ -116,6 +116,7 @@ func (s *Server) ListDirectory(
 func toAPIUser(profile user.Profile) generated.User {
 	result := generated.User{
 		ID:                profile.ID,
+		OrgID:             profile.OrganizationID,
 		FullName:          profile.FullName,
 		Email:             profile.Email,
 		Roles:             profile.Roles,
