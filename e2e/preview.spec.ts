@@ -22,3 +22,15 @@ test('the session survives a reload of the preview', async ({ page }) => {
 
   await expect(moreTab).toBeVisible();
 });
+
+test("the control panel shows a test login's card to the scanner", async ({ page }) => {
+  const app = page.frameLocator('iframe');
+  await page.getByRole('button', { name: /^Omar Haddad/ }).click();
+  await app.getByText('Scan card or pass').click();
+  await app.getByRole('radio', { name: /Main gate/ }).click();
+  await app.getByText('Verify only').click();
+
+  await page.getByRole('button', { name: 'Card of Ravi Menon' }).click();
+
+  await expect(app.getByText('Access granted')).toBeVisible();
+});

@@ -1,9 +1,10 @@
 import { createStore } from 'zustand';
 
-import { getMe } from '../../app/api/generated';
+import { getMe, getMyCard } from '../../app/api/generated';
 import { SchematicSiteMap } from '../../app/components/SchematicSiteMap';
 import type { Services } from '../../app/services';
 import { SESSION_TOKEN_KEY } from '../../app/store/sessionStore';
+import { encodeCardPayload, generateTotpCode } from '../../app/utils/cardCode';
 import { createFakeServices } from '../../test/createFakeServices';
 import { DevApi, type PhysicalGate } from '../DevApi';
 import { BrowserNetwork } from './BrowserNetwork';
@@ -101,6 +102,14 @@ export class PreviewDevice {
   presentCode(code: string): void {
     this.fakes.camera.emitCode(code);
     this.fakes.nfc.finishRead({ status: 'read', value: code });
+  }
+
+  /** Presents the code that My card shows now on the phone of the user with `email`. */
+  async presentCard(email: string): Promise<void> {
+    const { data: card } = await getMyCard({ auth: await this.devApi.createSession(email) });
+    if (!card.totpSecret) throw new Error(`the card of ${email} has status ${card.status}`);
+    const totpCode = generateTotpCode(card.totpSecret, Date.now());
+    this.presentCode(encodeCardPayload({ cardNumber: card.cardNumber, totpCode }));
   }
 
   private async loadGates(email: string): Promise<void> {

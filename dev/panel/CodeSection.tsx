@@ -1,28 +1,18 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
-import { getMyCard } from '../../app/api/generated';
-import { encodeCardPayload, generateTotpCode } from '../../app/utils/cardCode';
-import type { TestLogin } from '../DevApi';
 import type { PreviewDevice } from '../device/PreviewDevice';
 
 export function CodeSection({ device }: { device: PreviewDevice }): ReactElement {
   const logins = useQuery({ queryKey: ['logins'], queryFn: () => device.devApi.listLogins() });
-  const presentCard = useMutation({
-    mutationFn: async ({ email, fullName }: TestLogin) => {
-      const { data } = await getMyCard({ auth: await device.devApi.createSession(email) });
-      if (!data?.totpSecret) throw new Error(`${fullName} has no active card`);
-      const totpCode = generateTotpCode(data.totpSecret, Date.now());
-      device.presentCode(encodeCardPayload({ cardNumber: data.cardNumber, totpCode }));
-    },
-  });
+  const presentCard = useMutation({ mutationFn: (email: string) => device.presentCard(email) });
 
   return (
     <section>
       <h2>Show to the open scanner</h2>
       <div className="logins">
         {logins.data?.map((login) => (
-          <button key={login.email} onClick={() => presentCard.mutate(login)}>
+          <button key={login.email} onClick={() => presentCard.mutate(login.email)}>
             Card of {login.fullName}
           </button>
         ))}
