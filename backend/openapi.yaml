@@ -3,8 +3,7 @@ info:
   title: Lintel API
   version: 1.0.0
   description: |
-    Workplace access, attendance, leave, visitors and vehicles. `npm run generate` joins this
-    document from backend/openapi/*.yaml.
+    Workplace access, attendance, leave, visitors and vehicles.
 
     Dates are `YYYY-MM-DD` and wall-clock times `HH:MM`, both in the organization's time zone.
     Instants are RFC 3339. Every create carries a client-generated UUID `id`: its creator's retry
