@@ -15,7 +15,7 @@ interface SectionHeaderProps {
 
 export function SectionHeader({ title, action, small = false }: SectionHeaderProps): ReactElement {
   return (
-    <Row style={styles.header}>
+    <Row style={[styles.header, small && styles.smallHeader]}>
       <Text
         role="heading"
         variant={small ? 'captionStrong' : 'heading'}
@@ -31,6 +31,7 @@ export function SectionHeader({ title, action, small = false }: SectionHeaderPro
 
 const styles = StyleSheet.create({
   header: { marginTop: spacing.xs },
+  smallHeader: { marginBottom: -spacing.xs },
   title: { flex: 1 },
-  small: { marginLeft: spacing.xs, marginBottom: -spacing.xs, textTransform: 'uppercase' },
+  small: { marginLeft: spacing.xs, textTransform: 'uppercase' },
 });

@@ -9,7 +9,7 @@ import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 
 /** Fits "Wed, 28 May" and the field's icon at the default text size. */
-const MIN_FIELD_WIDTH = 140;
+const MIN_FIELD_WIDTH = 138;
 
 /** The props that bind a field to a react-hook-form value. */
 export interface FieldProps<Values extends FieldValues, Output> {

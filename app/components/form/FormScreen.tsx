@@ -56,7 +56,7 @@ export function FormScreen<Values extends FieldValues, Output, Result>({
           {/* An invalid field can be scrolled out of view. */}
           {Object.keys(errors).length > 0 && (
             <Text variant="caption" color="danger" align="center">
-              Check the marked fields above
+              Check the marked fields
             </Text>
           )}
           <Button label={submitLabel} loading={isSubmitting} onPress={submitForm} />

@@ -5,7 +5,6 @@ import { listRegisteredVehiclesInfiniteOptions } from '../../api/generated/@tans
 import {
   Button,
   EmptyState,
-  Icon,
   NoMatchesState,
   PagedList,
   Screen,
@@ -53,10 +52,8 @@ export function VehicleRegisterScreen({
               vehicle.linkedUser?.fullName ?? vehicle.driver,
             )}
             trailing={
-              vehicle.linkedUser?.active === false ? (
+              vehicle.linkedUser?.active === false && (
                 <StatusPill label="Owner left" tone="warning" />
-              ) : (
-                <Icon name="chevron-forward" size={18} />
               )
             }
             onPress={() => navigation.navigate('RegisteredVehicleForm', { vehicle })}

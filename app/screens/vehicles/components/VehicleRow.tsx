@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import type { VehicleLog, VehicleType } from '../../../api/generated';
 import {
   Column,
+  Icon,
   IconCircle,
   PlateBadge,
   Row,
@@ -46,6 +47,7 @@ export function VehicleRow({
             {subtitle}
           </Text>
         </Column>
+        {!trailing && <Icon name="chevron-forward" size={18} />}
       </Touchable>
       {trailing}
     </Row>
