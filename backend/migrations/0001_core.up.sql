@@ -44,6 +44,7 @@ CREATE TABLE users (
 CREATE INDEX users_name_idx ON users (organization_id, full_name, id);
 CREATE INDEX users_reporting_head_idx ON users (reporting_head_id, full_name, id);
 CREATE INDEX users_search_idx ON users USING gin (search_name gin_trgm_ops, email gin_trgm_ops);
+CREATE INDEX users_approver_idx ON users (id) WHERE active AND roles && '{supervisor,admin}';
 CREATE INDEX users_admin_idx ON users (organization_id) WHERE active AND 'admin' = ANY (roles);
 
 CREATE TABLE sites (
