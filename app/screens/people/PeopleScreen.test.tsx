@@ -48,3 +48,15 @@ it('says when a search has no matches', async () => {
 
   expect(await screen.findByText(/Nothing matches “zed”/)).toBeOnTheScreen();
 });
+
+it('renders only a window of 10,000 people', async () => {
+  const items = Array.from({ length: 10_000 }, (_, index) =>
+    buildUser({ id: `user-${index}`, fullName: `Person ${index}` }),
+  );
+  const api = new FakeApi().setResponse(listUsers, { items });
+
+  await renderScreen(PeopleScreen, { api, user: { roles: ['admin'] } });
+
+  const renderedNames = await screen.findAllByText(/^Person \d+$/);
+  expect(renderedNames.length).toBeLessThan(50);
+});
