@@ -23,7 +23,7 @@ func TestSiteAtZeroCoordinatesGetsDefaultRadius(t *testing.T) {
 
 	actual := servertest.Decode[generated.Site](org.Admin.Post("/sites", request))
 
-	expected := generated.Site{ID: request.ID, Name: "Null Island", RadiusM: 150, Gates: []generated.SiteGate{}}
+	expected := generated.Site{ID: request.ID, OrgID: org.ID, Name: "Null Island", RadiusM: 150, Gates: []generated.SiteGate{}}
 	assert.Equal(t, expected, actual)
 }
 
