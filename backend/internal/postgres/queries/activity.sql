@@ -21,7 +21,7 @@ FROM unnest(@user_ids::uuid[]) AS readable_id, LATERAL (
     WHERE candidates.user_id = readable_id AND candidates.at <= @cursor_at::timestamptz
         AND (candidates.at < @cursor_at::timestamptz OR candidates.id < @cursor_id::uuid)
         AND candidates.outcome IN ('counted', 'missingIn')
-        AND candidates.site_id = coalesce(sqlc.narg(site_id)::uuid, candidates.site_id)
+        AND (sqlc.narg(site_id)::uuid IS NULL OR candidates.site_id = sqlc.narg(site_id))
     ORDER BY candidates.at DESC, candidates.id DESC
     LIMIT @row_limit::int
 ) AS events
