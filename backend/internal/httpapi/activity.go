@@ -7,6 +7,7 @@ import (
 
 	"lintel/internal/dashboard"
 	"lintel/internal/httpapi/generated"
+	"lintel/internal/optional"
 	"lintel/internal/pagination"
 	"lintel/internal/postgres"
 )
@@ -17,7 +18,7 @@ func (s *Server) ListActivity(
 ) (generated.ListActivityResponseObject, error) {
 	params := request.Params
 	page, err := s.Dashboard.ListActivity(ctx, getCaller(ctx), dashboard.ActivityFilter{
-		Kind:   dashboard.ActivityKind(getOrZero(params.Kind)),
+		Kind:   dashboard.ActivityKind(optional.GetOrZero(params.Kind)),
 		SiteID: params.SiteID,
 		Page:   pagination.Request{Cursor: params.Cursor, Limit: params.Limit},
 	})

@@ -6,6 +6,7 @@ import (
 	"lintel/internal/approval"
 	"lintel/internal/decision"
 	"lintel/internal/httpapi/generated"
+	"lintel/internal/optional"
 	"lintel/internal/pagination"
 	"lintel/internal/problem"
 )
@@ -14,8 +15,8 @@ import (
 func (s *Server) ListApprovals(ctx context.Context, request generated.ListApprovalsRequestObject) (generated.ListApprovalsResponseObject, error) {
 	params := request.Params
 	page, err := s.Decisions.ListItems(ctx, getCaller(ctx), approval.Filter{
-		Kind:      approval.Kind(getOrZero(params.Kind)),
-		IsDecided: getOrZero(params.View) == generated.ApprovalViewDecided,
+		Kind:      approval.Kind(optional.GetOrZero(params.Kind)),
+		IsDecided: optional.GetOrZero(params.View) == generated.ApprovalViewDecided,
 		Page:      pagination.Request{Cursor: params.Cursor, Limit: params.Limit},
 	})
 	if err != nil {
@@ -44,9 +45,9 @@ func (s *Server) DecideApproval(ctx context.Context, request generated.DecideApp
 	body := request.Body
 	item, err := s.Decisions.Decide(ctx, getCaller(ctx), decision.Input{
 		Decision: approval.Decision{
-			ID: request.ID, Kind: approval.Kind(body.Kind), Status: approval.Status(body.Decision), Comment: getOrZero(body.Comment),
+			ID: request.ID, Kind: approval.Kind(body.Kind), Status: approval.Status(body.Decision), Comment: optional.GetOrZero(body.Comment),
 		},
-		AddToRegister: getOrZero(body.AddToRegister),
+		AddToRegister: optional.GetOrZero(body.AddToRegister),
 	})
 	if err != nil {
 		return nil, err
@@ -61,7 +62,7 @@ func (s *Server) DecideApprovals(ctx context.Context, request generated.DecideAp
 	results := make([]generated.DecisionResult, len(body.IDs))
 	for index, id := range body.IDs {
 		item, err := s.Decisions.Decide(ctx, getCaller(ctx), decision.Input{Decision: approval.Decision{
-			ID: id, Kind: approval.Kind(body.Kind), Status: approval.Status(body.Decision), Comment: getOrZero(body.Comment),
+			ID: id, Kind: approval.Kind(body.Kind), Status: approval.Status(body.Decision), Comment: optional.GetOrZero(body.Comment),
 		}})
 		switch refusal, isRefused := problem.From(err); {
 		case isRefused:
@@ -100,8 +101,8 @@ func toAPIApprovalProgress(progress *approval.Progress) *generated.ApprovalProgr
 		Status:       generated.ApprovalStatus(progress.Status),
 		WaitingOn:    append([]string{}, progress.WaitingOn...),
 		ApproverID:   progress.ApproverID,
-		ApproverName: omitZero(progress.ApproverName),
+		ApproverName: optional.OmitZero(progress.ApproverName),
 		DecidedAt:    progress.DecidedAt,
-		Comment:      omitZero(progress.Comment),
+		Comment:      optional.OmitZero(progress.Comment),
 	}
 }

@@ -8,6 +8,7 @@ import (
 
 	"lintel/internal/attendance"
 	"lintel/internal/httpapi/generated"
+	"lintel/internal/optional"
 	"lintel/internal/pagination"
 	"lintel/internal/postgres"
 )
@@ -61,7 +62,7 @@ func (s *Server) ListTeamAttendance(
 	page, err := s.Attendance.ListTeam(ctx, getCaller(ctx), attendance.TeamQuery{
 		TeamScope: scope,
 		Filter:    (*attendance.TeamFilter)(params.Status),
-		Search:    getOrZero(params.Search),
+		Search:    optional.GetOrZero(params.Search),
 		Page:      pagination.Request{Cursor: params.Cursor, Limit: params.Limit},
 	})
 	if err != nil {
@@ -70,7 +71,7 @@ func (s *Server) ListTeamAttendance(
 	response := generated.ListTeamAttendance200JSONResponse{
 		Date: types.Date{Time: page.Date}, Items: mapItems(page.Items, toAPITeamMember), NextCursor: page.NextCursor,
 	}
-	if getOrZero(params.Cursor) == "" {
+	if optional.GetOrZero(params.Cursor) == "" {
 		counts, err := s.Attendance.CountTeam(ctx, getCaller(ctx), scope)
 		if err != nil {
 			return nil, err
@@ -92,13 +93,13 @@ func toAPIAttendanceDay(day attendance.HistoryDay) generated.AttendanceDay {
 		UserID:             day.UserID,
 		Date:               types.Date{Time: day.Date},
 		Status:             generated.AttendanceStatus(day.Status),
-		Source:             omitZero(generated.AttendanceSource(day.Source)),
+		Source:             optional.OmitZero(generated.AttendanceSource(day.Source)),
 		FirstIn:            toNullable(day.FirstIn),
 		LastOut:            toNullable(day.LastOut),
 		OpenSince:          day.OpenSince,
 		WorkedMinutes:      day.WorkedMinutes,
 		LeaveDays:          day.LeaveDays,
-		LeaveTypeName:      omitZero(day.LeaveTypeName),
+		LeaveTypeName:      optional.OmitZero(day.LeaveTypeName),
 		EditorName:         day.EditorName,
 		PendingRequestKind: (*generated.AttendanceRequestKind)(day.PendingRequestKind),
 	}

@@ -7,6 +7,7 @@ import (
 
 	"lintel/internal/attendance"
 	"lintel/internal/httpapi/generated"
+	"lintel/internal/optional"
 	"lintel/internal/pagination"
 )
 
@@ -90,7 +91,7 @@ func fromAPIMark(mark generated.MarkInput) attendance.Edit {
 }
 
 func toAPIAttendanceRequest(request attendance.Request) generated.AttendanceRequest {
-	progress := getOrZero(request.Progress)
+	progress := optional.GetOrZero(request.Progress)
 	return generated.AttendanceRequest{
 		ID:               request.ID,
 		Kind:             generated.AttendanceRequestKind(request.Kind),
@@ -107,7 +108,7 @@ func toAPIAttendanceRequest(request attendance.Request) generated.AttendanceRequ
 		Recorded:         toAPIRecordedDay(request),
 		Status:           generated.ApprovalStatus(request.Status),
 		ApproverID:       progress.ApproverID,
-		Comment:          omitZero(progress.Comment),
+		Comment:          optional.OmitZero(progress.Comment),
 		Approval:         toAPIApprovalProgress(request.Progress),
 		CanWithdraw:      request.CanWithdraw,
 		CreatedAt:        request.CreatedAt,

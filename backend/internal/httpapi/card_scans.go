@@ -6,6 +6,7 @@ import (
 	"lintel/internal/attendance/workday"
 	"lintel/internal/card"
 	"lintel/internal/httpapi/generated"
+	"lintel/internal/optional"
 	"lintel/internal/pagination"
 	"lintel/internal/postgres"
 )
@@ -19,8 +20,8 @@ func (s *Server) ScanCard(ctx context.Context, request generated.ScanCardRequest
 		TOTPCode:   body.TotpCode,
 		GateID:     body.GateID,
 		Method:     string(body.Method),
-		Direction:  workday.Direction(getOrZero(body.Direction)),
-		VerifyOnly: getOrZero(body.VerifyOnly),
+		Direction:  workday.Direction(optional.GetOrZero(body.Direction)),
+		VerifyOnly: optional.GetOrZero(body.VerifyOnly),
 	})
 	if err != nil {
 		return nil, err

@@ -5,6 +5,7 @@ import (
 
 	"lintel/internal/card"
 	"lintel/internal/httpapi/generated"
+	"lintel/internal/optional"
 	"lintel/internal/pagination"
 	"lintel/internal/postgres"
 )
@@ -32,7 +33,7 @@ func (s *Server) ListCards(
 	ctx context.Context, request generated.ListCardsRequestObject,
 ) (generated.ListCardsResponseObject, error) {
 	params := request.Params
-	filter := card.Filter{Status: (*string)(params.Status), UserID: params.UserID, Search: getOrZero(params.Search)}
+	filter := card.Filter{Status: (*string)(params.Status), UserID: params.UserID, Search: optional.GetOrZero(params.Search)}
 	page, err := s.Cards.List(ctx, getCaller(ctx), filter, pagination.Request{Cursor: params.Cursor, Limit: params.Limit})
 	if err != nil {
 		return nil, err
@@ -75,7 +76,7 @@ func (s *Server) ListUsersWithoutCard(
 	ctx context.Context, request generated.ListUsersWithoutCardRequestObject,
 ) (generated.ListUsersWithoutCardResponseObject, error) {
 	params := request.Params
-	page, err := s.Cards.ListUsersWithoutCard(ctx, getCaller(ctx), getOrZero(params.Search),
+	page, err := s.Cards.ListUsersWithoutCard(ctx, getCaller(ctx), optional.GetOrZero(params.Search),
 		pagination.Request{Cursor: params.Cursor, Limit: params.Limit})
 	if err != nil {
 		return nil, err

@@ -8,6 +8,7 @@ import (
 
 	"lintel/internal/httpapi/generated"
 	"lintel/internal/leave"
+	"lintel/internal/optional"
 	"lintel/internal/pagination"
 	"lintel/internal/postgres"
 )
@@ -30,11 +31,11 @@ func (s *Server) CreateLeaveRequest(
 ) (generated.CreateLeaveRequestResponseObject, error) {
 	body := request.Body
 	period := leave.Period{StartDate: body.StartDate.Time, EndDate: body.EndDate.Time}
-	if getOrZero(body.HalfDay) {
-		period.Half = new(string(cmp.Or(getOrZero(body.Half), generated.DayHalfFirst)))
+	if optional.GetOrZero(body.HalfDay) {
+		period.Half = new(string(cmp.Or(optional.GetOrZero(body.Half), generated.DayHalfFirst)))
 	}
 	created, err := s.Leave.Create(ctx, getCaller(ctx), leave.CreateInput{
-		ID: body.ID, TypeID: body.TypeID, Period: period, Reason: getOrZero(body.Reason),
+		ID: body.ID, TypeID: body.TypeID, Period: period, Reason: optional.GetOrZero(body.Reason),
 	})
 	if err != nil {
 		return nil, err
@@ -76,8 +77,8 @@ func (s *Server) GetLeaveRequest(
 func (s *Server) CancelLeaveRequest(
 	ctx context.Context, request generated.CancelLeaveRequestRequestObject,
 ) (generated.CancelLeaveRequestResponseObject, error) {
-	body := getOrZero(request.Body)
-	cancelled, err := s.Leave.Cancel(ctx, getCaller(ctx), request.ID, getOrZero(body.Reason))
+	body := optional.GetOrZero(request.Body)
+	cancelled, err := s.Leave.Cancel(ctx, getCaller(ctx), request.ID, optional.GetOrZero(body.Reason))
 	if err != nil {
 		return nil, err
 	}
@@ -96,14 +97,14 @@ func toAPILeaveRequest(source leave.Request) generated.LeaveRequest {
 		HalfDay:            source.Half != nil,
 		Half:               (*generated.DayHalf)(source.Half),
 		Days:               source.Days,
-		Reason:             omitZero(source.Reason),
+		Reason:             optional.OmitZero(source.Reason),
 		Status:             generated.ApprovalStatus(source.Status),
 		CreatedAt:          source.CreatedAt,
 		Approval:           *toAPIApprovalProgress(&source.Approval),
 		ApproverID:         source.Approval.ApproverID,
-		Comment:            omitZero(source.Approval.Comment),
+		Comment:            optional.OmitZero(source.Approval.Comment),
 		CancelledByName:    source.CancelledByName,
-		CancellationReason: omitZero(source.CancellationReason),
+		CancellationReason: optional.OmitZero(source.CancellationReason),
 	}
 }
 

@@ -5,8 +5,6 @@ import (
 
 	"github.com/oapi-codegen/nullable"
 	"github.com/oapi-codegen/runtime/types"
-
-	"lintel/internal/optional"
 )
 
 // mapItems converts every item. The result is never nil, so an empty list is encoded as [].
@@ -24,16 +22,6 @@ func mapOptional[T, R any](value *T, convert func(T) R) *R {
 		return nil
 	}
 	return new(convert(*value))
-}
-
-// getOrZero returns the value of an optional field, or its type's zero value.
-func getOrZero[T any](field *T) T {
-	return optional.GetOrZero(field)
-}
-
-// omitZero returns nil for a zero value, which leaves an optional field out of the response.
-func omitZero[T comparable](value T) *T {
-	return optional.OmitZero(value)
 }
 
 // toNullable returns an explicit null for nil.

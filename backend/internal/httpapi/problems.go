@@ -10,6 +10,7 @@ import (
 	"strings"
 
 	"lintel/internal/httpapi/generated"
+	"lintel/internal/optional"
 	"lintel/internal/postgres"
 	"lintel/internal/problem"
 	"lintel/internal/webpage"
@@ -108,6 +109,6 @@ func toAPIProblem(failure *problem.Error) generated.Problem {
 		ErrorCode:   failure.Code,
 		Detail:      failure.Detail,
 		UserMessage: failure.UserMessage,
-		Field:       omitZero(failure.Field),
+		Field:       optional.OmitZero(failure.Field),
 	}
 }

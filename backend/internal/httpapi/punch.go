@@ -9,6 +9,7 @@ import (
 	"lintel/internal/attendance"
 	"lintel/internal/attendance/workday"
 	"lintel/internal/httpapi/generated"
+	"lintel/internal/optional"
 	"lintel/internal/postgres"
 )
 
@@ -55,16 +56,16 @@ func fromAPIPunch(punch generated.PunchInput) attendance.PunchInput {
 	input := attendance.PunchInput{
 		ID:        punch.ID,
 		Proof:     attendance.Proof{Method: attendance.Method(punch.Method), NFCTagID: punch.NfcTagID, QRPayload: punch.QrPayload},
-		Direction: workday.Direction(getOrZero(punch.Direction)),
+		Direction: workday.Direction(optional.GetOrZero(punch.Direction)),
 	}
 	if beacon := punch.Beacon; beacon != nil {
 		input.Proof.Beacon = &attendance.Beacon{UUID: beacon.UUID, Major: beacon.Major, Minor: beacon.Minor, RSSI: beacon.Rssi}
 	}
 	if location, err := punch.Location.Get(); err == nil {
 		input.Fix = &attendance.Fix{
-			Position: attendance.Position{Lat: location.Lat, Lng: location.Lng, AccuracyM: getOrZero(location.AccuracyM)},
-			IsMocked: getOrZero(location.Mocked),
-			Age:      time.Duration(getOrZero(location.AgeSeconds)) * time.Second,
+			Position: attendance.Position{Lat: location.Lat, Lng: location.Lng, AccuracyM: optional.GetOrZero(location.AccuracyM)},
+			IsMocked: optional.GetOrZero(location.Mocked),
+			Age:      time.Duration(optional.GetOrZero(location.AgeSeconds)) * time.Second,
 		}
 	}
 	return input
@@ -90,7 +91,7 @@ func toAPIPunchSyncItem(result attendance.SyncResult) generated.PunchSyncItem {
 func toAPIAccessEvent(event attendance.Event) generated.AccessEvent {
 	var lat, lng, accuracyM *float64
 	if position := event.Position; position != nil {
-		lat, lng, accuracyM = &position.Lat, &position.Lng, omitZero(position.AccuracyM)
+		lat, lng, accuracyM = &position.Lat, &position.Lng, optional.OmitZero(position.AccuracyM)
 	}
 	return generated.AccessEvent{
 		ID:             event.ID,

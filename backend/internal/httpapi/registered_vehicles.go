@@ -4,6 +4,7 @@ import (
 	"context"
 
 	"lintel/internal/httpapi/generated"
+	"lintel/internal/optional"
 	"lintel/internal/pagination"
 	"lintel/internal/vehicle"
 )
@@ -13,7 +14,7 @@ func (s *Server) ListRegisteredVehicles(
 	ctx context.Context, request generated.ListRegisteredVehiclesRequestObject,
 ) (generated.ListRegisteredVehiclesResponseObject, error) {
 	params := request.Params
-	page, err := s.Vehicles.ListRegister(ctx, getCaller(ctx), getOrZero(params.Search),
+	page, err := s.Vehicles.ListRegister(ctx, getCaller(ctx), optional.GetOrZero(params.Search),
 		pagination.Request{Cursor: params.Cursor, Limit: params.Limit})
 	if err != nil {
 		return nil, err

@@ -8,6 +8,7 @@ import (
 	"lintel/internal/auth"
 	"lintel/internal/httpapi/generated"
 	"lintel/internal/identity"
+	"lintel/internal/optional"
 	"lintel/internal/pagination"
 	"lintel/internal/timesheet"
 )
@@ -23,7 +24,7 @@ func (s *Server) ListTimesheets(
 ) (generated.ListTimesheetsResponseObject, error) {
 	params := request.Params
 	page, err := s.Timesheets.List(ctx, getCaller(ctx), timesheet.Period{From: params.From.Time, To: params.To.Time},
-		getOrZero(params.Search), pagination.Request{Cursor: params.Cursor, Limit: params.Limit})
+		optional.GetOrZero(params.Search), pagination.Request{Cursor: params.Cursor, Limit: params.Limit})
 	if err != nil {
 		return nil, err
 	}

@@ -6,6 +6,7 @@ import (
 	"io"
 
 	"lintel/internal/httpapi/generated"
+	"lintel/internal/optional"
 	"lintel/internal/peoplecsv"
 	"lintel/internal/user"
 )
@@ -18,7 +19,7 @@ func (s *Server) ImportUsers(
 	if err != nil {
 		return nil, fmt.Errorf("read body: %w", err)
 	}
-	report, err := s.Users.ImportUsers(ctx, getCaller(ctx), content, getOrZero(request.Params.DryRun))
+	report, err := s.Users.ImportUsers(ctx, getCaller(ctx), content, optional.GetOrZero(request.Params.DryRun))
 	if err != nil {
 		return nil, err
 	}
@@ -41,7 +42,7 @@ func toAPIImportRow(row *user.ImportRow) generated.UserImportRow {
 		result.ErrorCode, result.UserMessage = &row.Fault.Code, &row.Fault.Message
 	case user.ImportNew:
 		result.Roles = &row.Roles
-		result.ReportingHeadName = omitZero(row.ReportingHeadName)
+		result.ReportingHeadName = optional.OmitZero(row.ReportingHeadName)
 		result.SiteNames = new(mapItems(row.Sites, func(site peoplecsv.Entry) string { return site.Name }))
 		result.Balances = new(mapItems(row.Balances, func(balance peoplecsv.Balance) generated.UserImportBalance {
 			return generated.UserImportBalance{LeaveTypeName: balance.LeaveType.Name, Days: balance.Days}

@@ -4,6 +4,7 @@ import (
 	"context"
 
 	"lintel/internal/httpapi/generated"
+	"lintel/internal/optional"
 	"lintel/internal/pagination"
 	"lintel/internal/patch"
 	"lintel/internal/user"
@@ -15,7 +16,7 @@ func (s *Server) ListUsers(
 ) (generated.ListUsersResponseObject, error) {
 	params := request.Params
 	filter := user.Filter{
-		Search: getOrZero(params.Search), Roles: getOrZero(params.Roles), Status: string(getOrZero(params.Status)),
+		Search: optional.GetOrZero(params.Search), Roles: optional.GetOrZero(params.Roles), Status: string(optional.GetOrZero(params.Status)),
 	}
 	page, err := s.Users.List(ctx, getCaller(ctx), filter, pagination.Request{Cursor: params.Cursor, Limit: params.Limit})
 	if err != nil {
@@ -35,8 +36,8 @@ func (s *Server) CreateUser(
 		Email:           body.Email,
 		Roles:           body.Roles,
 		ReportingHeadID: patch.ToPointer(body.ReportingHeadID),
-		SiteIDs:         getOrZero(body.SiteIDs),
-		WorkWeek:        getOrZero(body.WorkWeek),
+		SiteIDs:         optional.GetOrZero(body.SiteIDs),
+		WorkWeek:        optional.GetOrZero(body.WorkWeek),
 	})
 	if err != nil {
 		return nil, err
@@ -102,7 +103,7 @@ func (s *Server) ListDirectory(
 	ctx context.Context, request generated.ListDirectoryRequestObject,
 ) (generated.ListDirectoryResponseObject, error) {
 	params := request.Params
-	page, err := s.Users.ListDirectory(ctx, getCaller(ctx), getOrZero(params.Search),
+	page, err := s.Users.ListDirectory(ctx, getCaller(ctx), optional.GetOrZero(params.Search),
 		pagination.Request{Cursor: params.Cursor, Limit: params.Limit})
 	if err != nil {
 		return nil, err

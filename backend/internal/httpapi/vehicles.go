@@ -4,6 +4,7 @@ import (
 	"context"
 
 	"lintel/internal/httpapi/generated"
+	"lintel/internal/optional"
 	"lintel/internal/pagination"
 	"lintel/internal/vehicle"
 )
@@ -12,9 +13,9 @@ import (
 func (s *Server) ListVehicleLogs(ctx context.Context, request generated.ListVehicleLogsRequestObject) (generated.ListVehicleLogsResponseObject, error) {
 	params := request.Params
 	page, err := s.Vehicles.ListLogs(ctx, getCaller(ctx), vehicle.Filter{
-		View:   vehicle.View(getOrZero(params.View)),
+		View:   vehicle.View(optional.GetOrZero(params.View)),
 		SiteID: params.SiteID,
-		Search: getOrZero(params.Search),
+		Search: optional.GetOrZero(params.Search),
 		Page:   pagination.Request{Cursor: params.Cursor, Limit: params.Limit},
 	})
 	if err != nil {
@@ -87,7 +88,7 @@ func toAPIVehicleLog(log vehicle.Log) generated.VehicleLog {
 		LinkedUserID:    log.LinkedUserID,
 		LinkedVisitorID: log.LinkedVisitorID,
 		LinkedName:      log.LinkedName,
-		ApproverID:      getOrZero(log.Approval).ApproverID,
+		ApproverID:      optional.GetOrZero(log.Approval).ApproverID,
 		Approval:        toAPIApprovalProgress(log.Approval),
 	}
 }

@@ -4,6 +4,7 @@ import (
 	"context"
 
 	"lintel/internal/httpapi/generated"
+	"lintel/internal/optional"
 	"lintel/internal/visitor"
 )
 
@@ -13,7 +14,7 @@ func (s *Server) ScanVisitorPass(
 ) (generated.ScanVisitorPassResponseObject, error) {
 	body := request.Body
 	scan := visitor.Scan{ID: body.ID, PassCode: body.PassCode, GateID: body.GateID, Mode: visitor.ScanAuto}
-	if getOrZero(body.VerifyOnly) {
+	if optional.GetOrZero(body.VerifyOnly) {
 		scan.Mode = visitor.ScanVerify
 	} else if body.Direction != nil {
 		scan.Mode = visitor.ScanMode(*body.Direction)

@@ -6,6 +6,7 @@ import (
 
 	"lintel/internal/approval"
 	"lintel/internal/httpapi/generated"
+	"lintel/internal/optional"
 	"lintel/internal/pagination"
 	"lintel/internal/visitor"
 )
@@ -16,8 +17,8 @@ func (s *Server) ListVisitors(
 ) (generated.ListVisitorsResponseObject, error) {
 	params := request.Params
 	page, err := s.Visitors.ListVisits(ctx, getCaller(ctx), visitor.Filter{
-		View:   string(getOrZero(params.View)),
-		Search: getOrZero(params.Search),
+		View:   string(optional.GetOrZero(params.View)),
+		Search: optional.GetOrZero(params.Search),
 		SiteID: params.SiteID,
 		Page:   pagination.Request{Cursor: params.Cursor, Limit: params.Limit},
 	})
@@ -35,15 +36,15 @@ func (s *Server) CreateVisitor(
 	visit, err := s.Visitors.CreateVisit(ctx, caller, visitor.Input{
 		ID:          body.ID,
 		Name:        body.Name,
-		Phone:       getOrZero(body.Phone),
-		Company:     getOrZero(body.Company),
-		Purpose:     getOrZero(body.Purpose),
+		Phone:       optional.GetOrZero(body.Phone),
+		Company:     optional.GetOrZero(body.Company),
+		Purpose:     optional.GetOrZero(body.Purpose),
 		HostID:      *cmp.Or(body.HostID, &caller.UserID),
 		SiteID:      body.SiteID,
 		WindowStart: body.WindowStart,
 		WindowEnd:   body.WindowEnd,
 		PhotoID:     body.PhotoID,
-		Approve:     getOrZero(body.Approve),
+		Approve:     optional.GetOrZero(body.Approve),
 	})
 	if err != nil {
 		return nil, err
@@ -67,7 +68,7 @@ func (s *Server) DecideVisitor(
 	ctx context.Context, request generated.DecideVisitorRequestObject,
 ) (generated.DecideVisitorResponseObject, error) {
 	body := request.Body
-	visit, err := s.Visitors.DecideVisit(ctx, getCaller(ctx), request.ID, approval.Status(body.Decision), getOrZero(body.Comment))
+	visit, err := s.Visitors.DecideVisit(ctx, getCaller(ctx), request.ID, approval.Status(body.Decision), optional.GetOrZero(body.Comment))
 	if err != nil {
 		return nil, err
 	}
