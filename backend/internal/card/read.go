@@ -71,8 +71,8 @@ func (s *Service) List(
 		UserID:         filter.UserID,
 		NamePattern:    postgres.BuildSearchPattern(filter.Search),
 		NumberPattern:  buildNumberPattern(filter.Search),
-		AfterName:      after.Name,
-		AfterID:        after.ID,
+		CursorName:     after.Name,
+		CursorID:       after.ID,
 		RowLimit:       page.GetQueryLimit(),
 	})
 	if err != nil {
@@ -94,8 +94,8 @@ func (s *Service) ListUsersWithoutCard(
 	users, err := s.db.WithCustomPlans().ListUsersWithoutCard(ctx, postgres.ListUsersWithoutCardParams{
 		OrganizationID: caller.Organization.ID,
 		NamePattern:    postgres.BuildSearchPattern(search),
-		AfterName:      after.Name,
-		AfterID:        after.ID,
+		CursorName:     after.Name,
+		CursorID:       after.ID,
 		RowLimit:       page.GetQueryLimit(),
 	})
 	if err != nil {
@@ -129,8 +129,8 @@ func (s *Service) ListScans(
 	scans, err := s.db.ListCardScans(ctx, postgres.ListCardScansParams{
 		OrganizationID: caller.Organization.ID,
 		CardID:         cardID,
-		BeforeAt:       before.At,
-		BeforeID:       before.ID,
+		CursorAt:       before.At,
+		CursorID:       before.ID,
 		RowLimit:       page.GetQueryLimit(),
 	})
 	if err != nil {

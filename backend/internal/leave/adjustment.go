@@ -133,7 +133,7 @@ func (s *Service) ListAdjustments(
 	}
 	rows, err := s.db.ListLeaveAdjustments(ctx, postgres.ListLeaveAdjustmentsParams{
 		OrganizationID: caller.Organization.ID, UserID: user.ID,
-		BeforeTime: before.At, BeforeID: before.ID, RowLimit: page.GetQueryLimit(),
+		CursorAt: before.At, CursorID: before.ID, RowLimit: page.GetQueryLimit(),
 	})
 	if err != nil {
 		return result, fmt.Errorf("list leave adjustments of userId=%s: %w", user.ID, err)

@@ -55,7 +55,7 @@ func (s *Service) List(
 		}
 		ids, err := tx.ListLeaveRequestIDs(ctx, postgres.ListLeaveRequestIDsParams{
 			OrganizationID: caller.Organization.ID, UserID: user.ID,
-			BeforeDate: before.At, BeforeID: before.ID, RowLimit: page.GetQueryLimit(),
+			CursorDate: before.At, CursorID: before.ID, RowLimit: page.GetQueryLimit(),
 		})
 		if err != nil {
 			return nil, fmt.Errorf("list leave requests of userId=%s: %w", user.ID, err)

@@ -50,8 +50,8 @@ func (s *Service) ListAuditEntries(
 		ActorID:        filter.ActorID,
 		SubjectID:      filter.SubjectID,
 		EarliestAt:     earliestAt,
-		BeforeAt:       before.At,
-		BeforeID:       before.ID,
+		CursorAt:       before.At,
+		CursorID:       before.ID,
 		RowLimit:       page.GetQueryLimit(),
 	})
 	if err != nil {

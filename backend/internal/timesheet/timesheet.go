@@ -54,8 +54,8 @@ func (s *Service) List(
 		ReportingHeadID: caller.GetReportingHeadFilter(),
 		PeriodStart:     calendar.GetStartOfDay(period.From, caller.Organization.Location),
 		NamePattern:     postgres.BuildSearchPattern(search),
-		AfterName:       after.Name,
-		AfterID:         after.ID,
+		CursorName:      after.Name,
+		CursorID:        after.ID,
 		RowLimit:        page.GetQueryLimit(),
 	})
 	if err != nil {

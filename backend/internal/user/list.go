@@ -49,8 +49,8 @@ func (s *Service) List(
 		AnyRole:        len(filter.Roles) == 0,
 		Roles:          filter.Roles,
 		SearchPattern:  postgres.BuildSearchPattern(filter.Search),
-		AfterName:      after.Name,
-		AfterID:        after.ID,
+		CursorName:     after.Name,
+		CursorID:       after.ID,
 		RowLimit:       page.GetQueryLimit(),
 	})
 	if err != nil {
@@ -72,8 +72,8 @@ func (s *Service) ListDirectory(
 	entries, err := s.db.WithCustomPlans().ListDirectoryEntries(ctx, postgres.ListDirectoryEntriesParams{
 		OrganizationID: caller.Organization.ID,
 		SearchPattern:  postgres.BuildSearchPattern(search),
-		AfterName:      after.Name,
-		AfterID:        after.ID,
+		CursorName:     after.Name,
+		CursorID:       after.ID,
 		RowLimit:       page.GetQueryLimit(),
 	})
 	if err != nil {

@@ -7,6 +7,6 @@ WHERE entries.organization_id = @organization_id
     AND (sqlc.narg(actor_id)::uuid IS NULL OR entries.actor_id = sqlc.narg(actor_id))
     AND (sqlc.narg(subject_id)::uuid IS NULL OR entries.subject_id = sqlc.narg(subject_id))
     AND entries.at >= @earliest_at
-    AND (entries.at, entries.id) < (sqlc.arg(before_at)::timestamptz, sqlc.arg(before_id)::uuid)
+    AND (entries.at, entries.id) < (sqlc.arg(cursor_at)::timestamptz, sqlc.arg(cursor_id)::uuid)
 ORDER BY entries.at DESC, entries.id DESC
 LIMIT sqlc.arg(row_limit)::int;

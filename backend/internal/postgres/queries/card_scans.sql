@@ -37,6 +37,6 @@ FROM card_scans
 JOIN gates ON gates.id = card_scans.gate_id
 JOIN users AS guards ON guards.id = card_scans.guard_id
 WHERE card_scans.organization_id = @organization_id AND card_id = @card_id::uuid
-    AND (at, card_scans.id) < (@before_at::timestamptz, @before_id::uuid)
+    AND (at, card_scans.id) < (@cursor_at::timestamptz, @cursor_id::uuid)
 ORDER BY at DESC, card_scans.id DESC
 LIMIT @row_limit::int;

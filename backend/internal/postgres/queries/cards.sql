@@ -14,8 +14,8 @@ WHERE organization_id = @organization_id
     AND (sqlc.narg(user_id)::uuid IS NULL OR user_id = sqlc.narg(user_id))
     AND (user_search_name LIKE fold_text(@name_pattern) OR card_number LIKE @number_pattern)
     -- The name and the id are in different tables, so only this comparison can use an index.
-    AND user_name >= @after_name::text
-    AND (user_name, id) > (@after_name::text, @after_id::uuid)
+    AND user_name >= @cursor_name::text
+    AND (user_name, id) > (@cursor_name::text, @cursor_id::uuid)
 ORDER BY user_name, id
 LIMIT @row_limit::int;
 
@@ -37,7 +37,7 @@ SELECT users.id, full_name, email FROM users
 WHERE users.organization_id = @organization_id AND active
     AND NOT EXISTS (SELECT FROM cards WHERE cards.user_id = users.id AND cards.status = 'active')
     AND search_name LIKE fold_text(@name_pattern)
-    AND (full_name, users.id) > (@after_name::text, @after_id::uuid)
+    AND (full_name, users.id) > (@cursor_name::text, @cursor_id::uuid)
 ORDER BY full_name, users.id
 LIMIT @row_limit::int;
 

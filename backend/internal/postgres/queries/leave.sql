@@ -28,7 +28,7 @@ SELECT id FROM leave_requests WHERE organization_id = @organization_id AND user_
 -- name: ListLeaveRequestIDs :many
 SELECT id FROM leave_requests
 WHERE organization_id = @organization_id AND user_id = @user_id
-    AND (start_date, id) < (sqlc.arg(before_date)::date, sqlc.arg(before_id)::uuid)
+    AND (start_date, id) < (sqlc.arg(cursor_date)::date, sqlc.arg(cursor_id)::uuid)
 ORDER BY start_date DESC, id DESC
 LIMIT sqlc.arg(row_limit)::int;
 
@@ -110,7 +110,7 @@ SELECT * FROM leave_adjustment_details WHERE organization_id = @organization_id 
 -- name: ListLeaveAdjustments :many
 SELECT * FROM leave_adjustment_details
 WHERE organization_id = @organization_id AND user_id = @user_id
-    AND (created_at, id) < (sqlc.arg(before_time)::timestamptz, sqlc.arg(before_id)::uuid)
+    AND (created_at, id) < (sqlc.arg(cursor_at)::timestamptz, sqlc.arg(cursor_id)::uuid)
 ORDER BY created_at DESC, id DESC
 LIMIT sqlc.arg(row_limit)::int;
 

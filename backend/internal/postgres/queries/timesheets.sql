@@ -7,7 +7,7 @@ WHERE users.organization_id = @organization_id
     AND (sqlc.narg(reporting_head_id)::uuid IS NULL OR reporting_head_id = sqlc.narg(reporting_head_id))
     AND (active OR deactivated_at >= @period_start::timestamptz)
     AND search_name LIKE fold_text(@name_pattern)
-    AND (full_name, users.id) > (@after_name::text, @after_id::uuid)
+    AND (full_name, users.id) > (@cursor_name::text, @cursor_id::uuid)
 ORDER BY full_name, users.id
 LIMIT @row_limit::int;
 

@@ -14,7 +14,7 @@ WHERE organization_id = @organization_id
     AND (CASE WHEN sqlc.arg(status)::text = '' THEN active ELSE status = sqlc.arg(status) END)
     AND (sqlc.arg(any_role)::boolean OR roles && sqlc.arg(roles))
     AND (search_name LIKE fold_text(@search_pattern) OR email LIKE lower(@search_pattern))
-    AND (full_name, id) > (sqlc.arg(after_name)::text, sqlc.arg(after_id)::uuid)
+    AND (full_name, id) > (sqlc.arg(cursor_name)::text, sqlc.arg(cursor_id)::uuid)
 ORDER BY full_name, id
 LIMIT sqlc.arg(row_limit)::int;
 
@@ -22,7 +22,7 @@ LIMIT sqlc.arg(row_limit)::int;
 SELECT id, full_name FROM users
 WHERE organization_id = @organization_id AND active
     AND search_name LIKE fold_text(@search_pattern)
-    AND (full_name, id) > (sqlc.arg(after_name)::text, sqlc.arg(after_id)::uuid)
+    AND (full_name, id) > (sqlc.arg(cursor_name)::text, sqlc.arg(cursor_id)::uuid)
 ORDER BY full_name, id
 LIMIT sqlc.arg(row_limit)::int;
 
