@@ -1,15 +1,31 @@
 import { fillField, pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
+import { runLintel } from './support/runLintel';
 import { requestMailedCode } from './support/signIn';
-import { createOrganization, createUniqueEmail } from './support/Workplace';
+import { createUniqueEmail, getAfternoonTimeZone } from './support/Workplace';
 
-test('a new organization goes from the set-up guide to an employee’s first punch', async ({
+test('a new organization goes from create-organization to an employee’s first punch', async ({
   devApi,
   openPhone,
 }) => {
-  const admin = await createOrganization(devApi);
+  const adminEmail = createUniqueEmail();
   const employeeEmail = createUniqueEmail();
-  const { page } = await openPhone({ email: admin.email });
+  const { page } = await openPhone();
+
+  await test.step('create the organization on the command line', async () => {
+    const output = await runLintel([
+      'create-organization',
+      '--organization-name=Harbor Foods',
+      `--timezone=${getAfternoonTimeZone()}`,
+      '--admin-name=Grace Adeyemi',
+      `--admin-email=${adminEmail}`,
+    ]);
+    expect(output).toContain(`Sign in to the app as ${adminEmail}.`);
+  });
+
+  await test.step('sign in as the admin', async () => {
+    await fillField(page, 'Six-digit code', await requestMailedCode(page, devApi, adminEmail));
+  });
 
   await test.step('add a site', async () => {
     await pressButton(page, /^Add a site/);
@@ -43,7 +59,7 @@ test('a new organization goes from the set-up guide to an employee’s first pun
   });
 
   await test.step('sign in and punch as the employee', async () => {
-    const [gate] = await devApi.listGates(admin.email);
+    const [gate] = await devApi.listGates(adminEmail);
     const { page: employeePage } = await openPhone({ gate });
     const code = await requestMailedCode(employeePage, devApi, employeeEmail);
     await fillField(employeePage, 'Six-digit code', code);

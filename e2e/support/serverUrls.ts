@@ -2,6 +2,7 @@ export interface ServerUrls {
   previewUrl: string;
   apiUrl: string;
   devApiUrl: string;
+  databaseUrl: string;
 }
 
 /** Passes `urls` to the test workers, which inherit the environment. */

@@ -13,6 +13,8 @@ import { getAfternoonTimeZone } from './Workplace';
 const PREVIEW_DIRECTORY = 'dev/.cache/preview';
 const SERVER_LOG_FILE = 'dev/.cache/server.log';
 const SERVER_START_TIMEOUT_MS = 180_000;
+// The development server's default, in backend/internal/postgres/localdb.
+const DEFAULT_DATABASE_URL = 'postgres://postgres@localhost:5432/postgres';
 
 /** Returns the `host:port` on loopback that the system chose. */
 async function listenOnFreePort(server: Server): Promise<string> {
@@ -25,6 +27,12 @@ async function findFreeAddress(): Promise<string> {
   const address = await listenOnFreePort(server);
   await once(server.close(), 'close');
   return address;
+}
+
+function getDatabaseUrl(databaseName: string): string {
+  const url = new URL(process.env.DATABASE_URL || DEFAULT_DATABASE_URL);
+  url.pathname = databaseName;
+  return url.href;
 }
 
 function exportPreview(): void {
@@ -45,10 +53,11 @@ export default async function startServers(): Promise<() => Promise<void>> {
   const binaryPath = buildDevServer();
   const [apiAddress, devApiAddress] = await Promise.all([findFreeAddress(), findFreeAddress()]);
   const apiUrl = `http://${apiAddress}`;
+  const databaseName = `lintel_e2e_${process.pid}`;
   const serverArguments = [
     '--seed-file=dev/seed.json',
     `--seed-timezone=${getAfternoonTimeZone()}`,
-    `--database-name=lintel_e2e_${process.pid}`,
+    `--database-name=${databaseName}`,
     '--drop-database-on-exit',
     `--listen-address=${apiAddress}`,
     `--dev-listen-address=${devApiAddress}`,
@@ -68,7 +77,12 @@ export default async function startServers(): Promise<() => Promise<void>> {
     throw new Error(`server exited with code ${server.exitCode}; see ${SERVER_LOG_FILE}`);
   }
 
-  setServerUrls({ previewUrl, apiUrl, devApiUrl: `http://${devApiAddress}` });
+  setServerUrls({
+    previewUrl,
+    apiUrl,
+    devApiUrl: `http://${devApiAddress}`,
+    databaseUrl: getDatabaseUrl(databaseName),
+  });
   return async () => {
     preview.close();
     server.kill();
