@@ -1,4 +1,5 @@
 import * as Location from 'expo-location';
+import { Platform } from 'react-native';
 
 import { location } from './location';
 
@@ -38,10 +39,23 @@ describe('permission', () => {
 
 describe('getFix', () => {
   it('returns the reading with its mock flag', async () => {
-    library.getCurrentPositionAsync.mockResolvedValue({ coords, timestamp: 1000, mocked: true });
+    const timestamp = Date.now();
+    library.getCurrentPositionAsync.mockResolvedValue({ coords, timestamp, mocked: true });
 
-    const expected = { lat: 0, lng: 13.4, accuracyM: 8, timestampMs: 1000, isMocked: true };
+    const expected = { lat: 0, lng: 13.4, accuracyM: 8, timestampMs: timestamp, isMocked: true };
     expect(await location.getFix()).toEqual(expected);
+  });
+
+  it.each([
+    ['android', 0],
+    ['ios', 300_000],
+  ] as const)('on %s, ages a fix stamped 5 minutes ago by %i ms', async (platform, expected) => {
+    jest.replaceProperty(Platform, 'OS', platform);
+    library.getCurrentPositionAsync.mockResolvedValue({ coords, timestamp: Date.now() - 300_000 });
+
+    const fix = await location.getFix();
+
+    expect(Date.now() - fix!.timestampMs).toBe(expected);
   });
 
   it('discards a reading without an accuracy', async () => {

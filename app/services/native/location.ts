@@ -1,4 +1,5 @@
 import * as Location from 'expo-location';
+import { Platform } from 'react-native';
 
 import type { LocationFix, LocationPermission, LocationService } from '../location';
 import { getPermissionStatus } from './permissions';
@@ -16,6 +17,15 @@ function getLocationPermission(response: Location.LocationPermissionResponse): L
   return isApproximate ? 'approximate' : 'precise';
 }
 
+/**
+ * Android reports the provider's time, which can be GPS time, so a wrong device clock would make
+ * every fix look stale. At `Accuracy.High` expo-location accepts no cached fix older than 2 s there,
+ * so the time of receipt replaces it. iOS sets no such limit, and keeps the reported time.
+ */
+function getDeviceTimestampMs(reportedTimestampMs: number): number {
+  return Platform.OS === 'android' ? Date.now() : reportedTimestampMs;
+}
+
 /** Returns null for a reading without a valid accuracy, which the geofence formula needs. */
 function createFix({ coords, timestamp, mocked }: Location.LocationObject): LocationFix | null {
   if (coords.accuracy === null || coords.accuracy < 0) {
@@ -25,7 +35,7 @@ function createFix({ coords, timestamp, mocked }: Location.LocationObject): Loca
     lat: coords.latitude,
     lng: coords.longitude,
     accuracyM: coords.accuracy,
-    timestampMs: timestamp,
+    timestampMs: getDeviceTimestampMs(timestamp),
     isMocked: mocked ?? false,
   };
 }
