@@ -1,4 +1,11 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import {
   Animated,
   KeyboardAvoidingView,
@@ -10,6 +17,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsScreenFocused } from '../hooks/useIsScreenFocused';
 import { createThemedStyles, radii, spacing } from '../theme';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
@@ -17,6 +25,8 @@ import { Text } from './Text';
 
 const SLIDE_DISTANCE = 64;
 const SLIDE_DURATION_MS = 200;
+
+const SetHasNestedSheetContext = createContext<((hasNestedSheet: boolean) => void) | null>(null);
 
 interface SheetProps {
   visible: boolean;
@@ -31,8 +41,16 @@ interface SheetProps {
   scrollable?: boolean;
 }
 
-/** A modal bottom sheet. Its children are mounted only while it is shown. */
+/**
+ * A modal bottom sheet. Its children are mounted only while it is shown. It hides while its screen
+ * is unfocused, since a Modal would otherwise cover the screen that a notification opens.
+ */
 export function Sheet({ visible, ...props }: SheetProps): ReactElement {
+  const isScreenFocused = useIsScreenFocused();
+  // Asked to dismiss a modal that presents another, iOS dismisses only the other. A sheet therefore
+  // waits until its nested sheet, such as a date picker, is gone.
+  const [hasNestedSheet, setHasNestedSheet] = useState(false);
+
   return (
     <Modal
       transparent
@@ -40,12 +58,27 @@ export function Sheet({ visible, ...props }: SheetProps): ReactElement {
       navigationBarTranslucent
       animationType="fade"
       aria-label={props.title}
-      visible={visible}
+      visible={visible && (isScreenFocused || hasNestedSheet)}
       onRequestClose={props.onClose}
     >
-      <SheetPanel {...props} />
+      <ParentSheetRegistration />
+      <SetHasNestedSheetContext value={setHasNestedSheet}>
+        <SheetPanel {...props} />
+      </SetHasNestedSheetContext>
     </Modal>
   );
+}
+
+/** A Modal keeps its children mounted until its dismissal has finished. */
+function ParentSheetRegistration(): null {
+  const setHasNestedSheet = useContext(SetHasNestedSheetContext);
+
+  useEffect(() => {
+    setHasNestedSheet?.(true);
+    return () => setHasNestedSheet?.(false);
+  }, [setHasNestedSheet]);
+
+  return null;
 }
 
 function SheetPanel({
