@@ -1,12 +1,13 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { createPunchQueue } from '../test/createPunchQueue';
 import { emitAppState } from '../test/emitAppState';
 import { FakePunchServer } from '../test/FakePunchServer';
 import { pressOption } from '../test/fillField';
 import { createServicesAtGate, GATE_TAG_ID } from '../test/fixtures/punch';
 import { pressButton } from '../test/pressButton';
 import { openTab, renderApp } from '../test/renderApp';
-import { createPunch, syncPunches } from './api/generated';
+import { createPunch, signOut, syncPunches } from './api/generated';
 
 async function openPunchTab() {
   const server = new FakePunchServer();
@@ -100,6 +101,24 @@ it('neither shows nor sends the queue when a second user signs in', async () => 
 
   expect(await screen.findByText('Not punched in')).toBeOnTheScreen();
   expect(screen.queryByText(/waiting to sync/)).not.toBeOnTheScreen();
+  expect(api.getRequests(syncPunches)).toEqual([]);
+});
+
+it('keeps the queue unsent when an offline sign-out later reaches the server', async () => {
+  const { api, services } = await queuePunchOffline();
+  api.setResponse(signOut);
+  await pressButton('Done');
+  await openTab('More');
+  await pressButton('Sign out');
+  await pressButton('Yes, sign out');
+  await screen.findByLabelText('Work email');
+
+  act(() => services.network.setOnline(true));
+
+  await waitFor(() => expect(api.getRequests(signOut)).toHaveLength(1));
+  const queue = createPunchQueue(services);
+  await queue.loadPunches();
+  expect(queue.store.getState().punches).toHaveLength(1);
   expect(api.getRequests(syncPunches)).toEqual([]);
 });
 

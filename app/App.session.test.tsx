@@ -1,7 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { addDays } from 'date-fns';
 
-import { createFakeServices } from '../test/createFakeServices';
+import { createFakeServices, type FakeServices } from '../test/createFakeServices';
 import { FakeApi } from '../test/FakeApi';
 import { buildOrganization, buildToken, buildUser } from '../test/fixtures/account';
 import { pressButton } from '../test/pressButton';
@@ -30,6 +30,93 @@ it('revokes the token on the server at sign-out', async () => {
   await signOutFromMore();
 
   expect(api.getRequests(signOut)).toMatchObject([{ token }]);
+});
+
+describe('a sign-out that does not reach the server', () => {
+  async function signOutOffline() {
+    const { api, services } = await renderApp();
+    api.setResponse(signOut);
+    const token = services.secureStorage.items.get(SESSION_TOKEN_KEY)!;
+    await screen.findByLabelText('More');
+    act(() => services.network.setOnline(false));
+    await signOutFromMore();
+    return { api, services, token };
+  }
+
+  async function waitUntilErased({ secureStorage }: FakeServices, token: string) {
+    await waitFor(() => expect([...secureStorage.items.values()].join()).not.toContain(token));
+  }
+
+  it('is the only request when the connection returns', async () => {
+    const { api, services, token } = await signOutOffline();
+    api.requestLog.length = 0;
+
+    act(() => services.network.setOnline(true));
+
+    await waitUntilErased(services, token);
+    expect(api.requestLog).toEqual(['POST /auth/sign-out']);
+    expect(api.getRequests(signOut)).toMatchObject([{ token }]);
+  });
+
+  it('is retried after a server error', async () => {
+    const { api, services, token } = await signOutOffline();
+    api.setProblem(signOut, { status: 503 });
+    act(() => services.network.setOnline(true));
+    await waitFor(() => expect(api.getRequests(signOut)).toHaveLength(1));
+
+    api.setResponse(signOut);
+
+    await waitUntilErased(services, token);
+    expect(api.getRequests(signOut)).toMatchObject([{ token }, { token }]);
+  });
+
+  it('is sent after a restart', async () => {
+    const { api, services, token } = await signOutOffline();
+    screen.unmount();
+    services.network.setOnline(true);
+
+    await renderApp({ api, services, user: null });
+
+    await waitUntilErased(services, token);
+    expect(api.getRequests(signOut)).toMatchObject([{ token }]);
+  });
+
+  it('is sent with its own token while another user is signed in', async () => {
+    const { services, token } = await signOutOffline();
+    screen.unmount();
+    services.network.setOnline(true);
+    const api = new FakeApi().setResponse(signOut);
+
+    await renderApp({ api, services, user: { id: 'user-omar' } });
+
+    await waitUntilErased(services, token);
+    await screen.findByLabelText('More');
+    expect(api.getRequests(signOut)).toMatchObject([{ token }]);
+    expect(api.getRequests(getMe).map((request) => request.token)).not.toContain(token);
+  });
+
+  it('leaves another user signed in when the session has already ended', async () => {
+    const { services, token } = await signOutOffline();
+    screen.unmount();
+    services.network.setOnline(true);
+    const api = new FakeApi().setProblem(signOut, { status: 401 });
+
+    await renderApp({ api, services, user: { id: 'user-omar' } });
+
+    await waitUntilErased(services, token);
+    expect(await screen.findByLabelText('More')).toBeOnTheScreen();
+  });
+
+  it('is completed at the next start when the app was killed before erasing the token', async () => {
+    const { api, services, token } = await signOutOffline();
+    screen.unmount();
+    services.secureStorage.items.set(SESSION_TOKEN_KEY, token);
+
+    await renderApp({ api, services, user: null });
+
+    expect(await screen.findByLabelText('Work email')).toBeOnTheScreen();
+    expect(services.secureStorage.items.has(SESSION_TOKEN_KEY)).toBe(false);
+  });
 });
 
 it('erases the offline cache at sign-out, even without a connection', async () => {

@@ -12,8 +12,10 @@ import { AppStoresContext, useAppearance, type AppStores } from './context/AppSt
 import { ServicesProvider, useServices } from './context/ServicesContext';
 import { useLoadedValue } from './hooks/useLoadedValue';
 import { useQueryTriggers } from './hooks/useQueryTriggers';
+import { useSessionRevocation } from './hooks/useSessionRevocation';
 import type { Services } from './services';
 import { loadDevicePreferences } from './store/preferencesStore';
+import { createRevocationStore } from './store/revocationStore';
 import { createSessionStore } from './store/sessionStore';
 import { colorsByScheme, fontAssets, ThemeProvider } from './theme';
 
@@ -37,9 +39,16 @@ export function AppProviders({
     <ServicesProvider services={services}>
       <AppStoresContext value={stores}>
         <ThemedRoot>{children}</ThemedRoot>
+        <AppEffects />
       </AppStoresContext>
     </ServicesProvider>
   );
+}
+
+/** Runs the work that continues while nobody is signed in. */
+function AppEffects(): null {
+  useSessionRevocation();
+  return null;
 }
 
 function ThemedRoot({ children }: { children: ReactNode }): ReactElement {
@@ -65,7 +74,8 @@ function ThemedRoot({ children }: { children: ReactNode }): ReactElement {
 
 async function initializeApp({ services, apiUrl }: AppProps): Promise<AppStores> {
   const sessionStore = createSessionStore(services.secureStorage);
-  const { restoreSession, handleUnauthorized } = sessionStore.getState();
+  const revocationStore = createRevocationStore(services.secureStorage);
+  const { restoreSession, endSession, handleUnauthorized } = sessionStore.getState();
 
   configureApiClient({
     apiUrl,
@@ -76,6 +86,12 @@ async function initializeApp({ services, apiUrl }: AppProps): Promise<AppStores>
   const [devicePreferences] = await Promise.all([
     loadDevicePreferences(services.keyValueStorage),
     restoreSession(),
+    revocationStore.getState().restoreTokens(),
   ]);
-  return { sessionStore, devicePreferences };
+
+  // Both stores hold the token when the app was killed during a sign-out.
+  const { session } = sessionStore.getState();
+  if (session && revocationStore.getState().tokens.includes(session.token)) await endSession();
+
+  return { sessionStore, revocationStore, devicePreferences };
 }

@@ -3,12 +3,14 @@ import { useStore, type StoreApi } from 'zustand';
 
 import type { AppearanceSetting } from '../services';
 import type { DevicePreferences } from '../store/preferencesStore';
+import type { RevocationStore } from '../store/revocationStore';
 import type { SessionState, SessionStore } from '../store/sessionStore';
 import { useRequiredContext } from './useRequiredContext';
 
 /** The stores that exist whether or not a user is signed in. */
 export interface AppStores {
   sessionStore: SessionStore;
+  revocationStore: RevocationStore;
   devicePreferences: StoreApi<DevicePreferences>;
 }
 

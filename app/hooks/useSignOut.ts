@@ -1,13 +1,13 @@
-import { signOut } from '../api/generated';
-import { useSession } from '../context/AppStoresContext';
+import { useAppStores, useSession } from '../context/AppStoresContext';
 
-/** Returns a function that signs out at once, with or without a connection. */
+/** Returns a function that signs out on the phone, and queues the session's end on the server. */
 export function useSignOut(): () => Promise<void> {
+  const { revocationStore } = useAppStores();
   const { session, endSession } = useSession();
 
-  return () => {
-    // Offline, the server keeps the session until it expires, but no copy of its token remains.
-    signOut({ auth: session?.token }).catch(() => undefined);
-    return endSession();
+  return async () => {
+    // The token is queued before it is erased, so that a killed app cannot lose it.
+    if (session) await revocationStore.getState().addToken(session.token);
+    await endSession();
   };
 }
