@@ -65,11 +65,9 @@ func (s *Service) Withdraw(ctx context.Context, caller identity.Caller, id uuid.
 // CancelUserRequests cancels the pending requests of a user who is being deactivated.
 func (s *Service) CancelUserRequests(ctx context.Context, tx *postgres.Tx, caller identity.Caller, userID uuid.UUID) error {
 	organizationID := caller.Organization.ID
-	requests, err := tx.ListPendingAttendanceRequests(ctx, postgres.ListPendingAttendanceRequestsParams{
-		OrganizationID: organizationID, UserID: userID,
-	})
+	requests, err := listPendingRequests(ctx, tx, organizationID, userID)
 	if err != nil {
-		return fmt.Errorf("list pending requests of userId=%s: %w", userID, err)
+		return err
 	}
 	for _, request := range requests {
 		if err := s.cancelRequest(ctx, tx, organizationID, userID, request.ID); err != nil {
@@ -77,6 +75,18 @@ func (s *Service) CancelUserRequests(ctx context.Context, tx *postgres.Tx, calle
 		}
 	}
 	return nil
+}
+
+func listPendingRequests(
+	ctx context.Context, tx *postgres.Tx, organizationID, userID uuid.UUID,
+) ([]postgres.ListPendingAttendanceRequestsRow, error) {
+	requests, err := tx.ListPendingAttendanceRequests(ctx, postgres.ListPendingAttendanceRequestsParams{
+		OrganizationID: organizationID, UserID: userID,
+	})
+	if err != nil {
+		return nil, fmt.Errorf("list pending requests of userId=%s: %w", userID, err)
+	}
+	return requests, nil
 }
 
 // cancelRequest leaves a request that is no longer pending as it is.

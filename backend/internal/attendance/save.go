@@ -43,7 +43,7 @@ func (s *Service) saveWindow(ctx context.Context, tx *postgres.Tx, w *window) er
 	if err := writeChanges(ctx, tx.Deferred, changes); err != nil {
 		return fmt.Errorf("write attendance records of userId=%s: %w", w.userID, err)
 	}
-	if err := s.openReviews(ctx, tx, slices.Concat(changes.insertedEvents, changes.updatedEvents)); err != nil {
+	if err := s.saveReviews(ctx, tx, w); err != nil {
 		return err
 	}
 	s.publishChange(tx, w.organizationID, w.userID)

@@ -20,9 +20,7 @@ INSERT INTO attendance_requests (
 INSERT INTO attendance_requests (id, organization_id, user_id, author_id, kind, date, review_reasons, created_at)
 VALUES (@id, @organization_id, @user_id, @user_id, 'punchReview', @date, @review_reasons, @created_at)
 ON CONFLICT (user_id, date, kind) WHERE status = 'pending' AND author_id = user_id
-DO UPDATE SET review_reasons = ARRAY(
-    SELECT DISTINCT unnest(attendance_requests.review_reasons || excluded.review_reasons) ORDER BY 1
-)
+DO UPDATE SET review_reasons = excluded.review_reasons
 RETURNING id;
 
 -- name: ResolveAttendanceRequest :exec
