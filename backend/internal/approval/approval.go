@@ -29,6 +29,13 @@ const (
 	KindVehicle    Kind = "vehicle"
 )
 
+var topicsByKind = map[Kind]realtime.Topic{
+	KindAttendance: realtime.TopicAttendance,
+	KindLeave:      realtime.TopicLeave,
+	KindVisitor:    realtime.TopicVisitors,
+	KindVehicle:    realtime.TopicVehicles,
+}
+
 // Status is the state of a request. Only a pending request changes.
 type Status string
 
@@ -75,6 +82,13 @@ func listApproverIDs(ctx context.Context, tx *postgres.Tx, organizationID uuid.U
 func (s *Service) publishQueueChange(tx *postgres.Tx, organizationID uuid.UUID, approverIDs []uuid.UUID) {
 	audience := realtime.Audience{OrganizationID: organizationID, UserIDs: approverIDs}
 	s.hub.Publish(tx, audience, realtime.TopicApprovals, realtime.TopicDashboard)
+}
+
+// publishRouteChange refreshes the WaitingOn of request, which its feature's operations return.
+func (s *Service) publishRouteChange(tx *postgres.Tx, request postgres.Approval) {
+	audience := realtime.NewUserAudience(request.OrganizationID, request.RoutingUserID)
+	audience.UserIDs = []uuid.UUID{request.RoutingUserID, request.RequesterID}
+	s.hub.Publish(tx, audience, topicsByKind[Kind(request.Kind)])
 }
 
 // removeFromQueues announces that the requests are no longer pending.

@@ -102,6 +102,7 @@ func (s *Service) notifyApprovers(ctx context.Context, tx *postgres.Tx, organiza
 		return err
 	}
 	s.publishQueueChange(tx, organizationID, approverIDs)
+	s.publishRouteChange(tx, request)
 	recipientIDs := slices.DeleteFunc(slices.Clone(approverIDs), func(userID uuid.UUID) bool {
 		return slices.Contains(notifiedIDs, userID)
 	})

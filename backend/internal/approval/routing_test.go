@@ -13,6 +13,7 @@ import (
 	"lintel/internal/httpapi/generated"
 	"lintel/internal/identity"
 	"lintel/internal/postgres"
+	"lintel/internal/realtime"
 	"lintel/internal/servertest"
 )
 
@@ -151,6 +152,35 @@ func TestUrgentRequestAlsoReachesTheAdminsAfterFiveMinutes(t *testing.T) {
 	assert.Len(t, f.Admin.ListApprovals(), 1)
 	assert.Len(t, f.Admin.ListNotifications(), 1)
 	assert.Len(t, f.head.ListApprovals(), 1)
+}
+
+func TestEscalationRefreshesTheRequestersListOnce(t *testing.T) {
+	f := newFixture(t)
+	f.openRequest()
+	connection := f.requester.OpenLiveConnection()
+	f.server.Clock.Advance(5 * time.Minute)
+
+	f.server.RunJobs()
+	firstRunTopics := connection.ReadTopics()
+	f.server.RunJobs()
+
+	assert.Equal(t, []realtime.Topic{realtime.TopicVehicles}, firstRunTopics)
+	assert.Empty(t, connection.ReadTopics())
+}
+
+func TestEscalationRefreshesTheTopicOfTheRequestsKind(t *testing.T) {
+	f := newFixture(t)
+	f.requester.ApplyForLeave(f.AddLeaveType("Annual", 20), "2027-03-15", "2027-03-16").RequireSuccess()
+	f.requester.CreateCorrection(servertest.BuildCorrection(f.server.Clock.Now().AddDate(0, 0, -1), "09:00", "17:00"))
+	visit := f.BuildVisit()
+	visit.WindowEnd = visit.WindowEnd.AddDate(0, 0, 4)
+	f.requester.CreateVisit(visit)
+	connection := f.requester.OpenLiveConnection()
+	f.server.Clock.Advance(72 * time.Hour)
+
+	f.server.RunJobs()
+
+	assert.Equal(t, []realtime.Topic{realtime.TopicAttendance, realtime.TopicLeave, realtime.TopicVisitors}, connection.ReadTopics())
 }
 
 func TestEscalatedRequestIsListedOnceForAHeadWhoIsAnAdmin(t *testing.T) {
