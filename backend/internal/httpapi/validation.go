@@ -98,32 +98,35 @@ func validateBody(content openapi3.Content, contentType string, body []byte) ([]
 		return nil, newMalformedError("body is not JSON: %v", err)
 	}
 	schema := content[mediaType].Schema.Value
+	removeIgnoredProperties(schema, value)
 	if err := schema.VisitJSON(value, openapi3.VisitAsRequest()); err != nil {
 		return nil, newSchemaError(err)
 	}
 	// Decoding into a struct ignores the case of keys and merges duplicates, so "NAME" could replace
 	// a validated "name". The handler gets only what the schema has checked.
-	removeUndeclaredProperties(schema, value)
 	return json.Marshal(value)
 }
 
-func removeUndeclaredProperties(schema *openapi3.Schema, value any) {
+// removeIgnoredProperties removes the properties that schema does not declare, and those that are
+// null without being nullable, so that such a null equals an omitted property.
+func removeIgnoredProperties(schema *openapi3.Schema, value any) {
 	switch typed := value.(type) {
 	case map[string]any:
 		for name, propertyValue := range typed {
-			if property := findProperty(schema, name); property != nil {
-				removeUndeclaredProperties(property, propertyValue)
-			} else {
+			property := findProperty(schema, name)
+			if property == nil || (propertyValue == nil && !property.Nullable) {
 				delete(typed, name)
+			} else {
+				removeIgnoredProperties(property, propertyValue)
 			}
 		}
 	case []any:
 		for _, part := range schema.AllOf {
-			removeUndeclaredProperties(part.Value, typed)
+			removeIgnoredProperties(part.Value, typed)
 		}
 		if schema.Items != nil {
 			for _, item := range typed {
-				removeUndeclaredProperties(schema.Items.Value, item)
+				removeIgnoredProperties(schema.Items.Value, item)
 			}
 		}
 	}
