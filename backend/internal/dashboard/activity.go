@@ -60,7 +60,9 @@ type feedQuery struct {
 	siteID *uuid.UUID
 	kind   ActivityKind
 	cursor pagination.TimeKey
-	limit  int
+	// since is the earliest time at which an item can still enter the page.
+	since time.Time
+	limit int
 }
 
 func (q feedQuery) includesKind(kind ActivityKind) bool {
@@ -89,6 +91,8 @@ func (s *Service) ListActivity(ctx context.Context, caller identity.Caller, filt
 }
 
 // mergeSources takes up to q.limit items after the cursor from each table, and keeps the newest.
+// Once the page is full, its oldest item bounds the remaining tables. Without that bound, a team
+// with no visitors or vehicles would scan the organization's whole history of them.
 func (s *Service) mergeSources(ctx context.Context, q feedQuery) ([]Activity, error) {
 	var items []Activity
 	for _, listSource := range []func(context.Context, feedQuery) ([]Activity, error){
@@ -99,7 +103,11 @@ func (s *Service) mergeSources(ctx context.Context, q feedQuery) ([]Activity, er
 			return nil, err
 		}
 		items = append(items, sourceItems...)
+		slices.SortFunc(items, func(a, b Activity) int { return cmp.Or(b.At.Compare(a.At), bytes.Compare(b.ID[:], a.ID[:])) })
+		if len(items) >= q.limit {
+			items = items[:q.limit]
+			q.since = items[q.limit-1].At
+		}
 	}
-	slices.SortFunc(items, func(a, b Activity) int { return cmp.Or(b.At.Compare(a.At), bytes.Compare(b.ID[:], a.ID[:])) })
-	return items[:min(len(items), q.limit)], nil
+	return items, nil
 }

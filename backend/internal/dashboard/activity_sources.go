@@ -54,7 +54,7 @@ func (s *Service) listVisitorEvents(ctx context.Context, q feedQuery) ([]Activit
 	rows, err := s.db.WithCustomPlans().ListVisitorActivity(ctx, postgres.ListVisitorActivityParams{
 		OrganizationID: q.caller.Organization.ID, UserID: q.caller.UserID, IsAdmin: q.caller.IsAdmin(),
 		UserIDs: q.UserIDs, SiteIDs: q.GuardedSiteIDs, SiteID: q.siteID, Outcomes: outcomes,
-		CursorAt: q.cursor.At, CursorID: q.cursor.ID, RowLimit: q.limit,
+		CursorAt: q.cursor.At, CursorID: q.cursor.ID, Since: q.since, RowLimit: q.limit,
 	})
 	if err != nil {
 		return nil, fmt.Errorf("list visitor activity: %w", err)
@@ -112,6 +112,6 @@ func (q feedQuery) buildScopedParams() postgres.ListCardDenialActivityParams {
 	return postgres.ListCardDenialActivityParams{
 		OrganizationID: q.caller.Organization.ID, IsAdmin: q.caller.IsAdmin(),
 		UserIDs: q.UserIDs, SiteIDs: q.GuardedSiteIDs, SiteID: q.siteID,
-		CursorAt: q.cursor.At, CursorID: q.cursor.ID, RowLimit: q.limit,
+		CursorAt: q.cursor.At, CursorID: q.cursor.ID, Since: q.since, RowLimit: q.limit,
 	}
 }

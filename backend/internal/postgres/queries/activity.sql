@@ -53,7 +53,7 @@ WHERE events.organization_id = @organization_id AND events.outcome = ANY (@outco
         OR visitors.site_id = ANY (@site_ids::uuid[])
     )
     AND (sqlc.narg(site_id)::uuid IS NULL OR events.site_id = sqlc.narg(site_id))
-    AND (events.at, events.id) < (@cursor_at::timestamptz, @cursor_id::uuid)
+    AND (events.at, events.id) < (@cursor_at::timestamptz, @cursor_id::uuid) AND events.at >= @since::timestamptz
 ORDER BY events.at DESC, events.id DESC
 LIMIT @row_limit::int;
 
@@ -65,7 +65,7 @@ JOIN gates ON gates.id = logs.gate_id
 WHERE logs.organization_id = @organization_id
     AND (@is_admin::boolean OR logs.responsible_user_id = ANY (@user_ids::uuid[]) OR logs.site_id = ANY (@site_ids::uuid[]))
     AND (sqlc.narg(site_id)::uuid IS NULL OR logs.site_id = sqlc.narg(site_id))
-    AND (logs.at, logs.id) < (@cursor_at::timestamptz, @cursor_id::uuid)
+    AND (logs.at, logs.id) < (@cursor_at::timestamptz, @cursor_id::uuid) AND logs.at >= @since::timestamptz
 ORDER BY logs.at DESC, logs.id DESC
 LIMIT @row_limit::int;
 
@@ -80,6 +80,6 @@ LEFT JOIN users AS holders ON holders.id = scans.user_id
 WHERE scans.organization_id = @organization_id AND scans.denial_reason IS NOT NULL
     AND (@is_admin::boolean OR scans.user_id = ANY (@user_ids::uuid[]) OR scans.site_id = ANY (@site_ids::uuid[]))
     AND (sqlc.narg(site_id)::uuid IS NULL OR scans.site_id = sqlc.narg(site_id))
-    AND (scans.at, scans.id) < (@cursor_at::timestamptz, @cursor_id::uuid)
+    AND (scans.at, scans.id) < (@cursor_at::timestamptz, @cursor_id::uuid) AND scans.at >= @since::timestamptz
 ORDER BY scans.at DESC, scans.id DESC
 LIMIT @row_limit::int;
