@@ -40,10 +40,14 @@ CREATE FUNCTION list_team_statuses(
     LEFT JOIN latest_punch_sites ON latest_punch_sites.user_id = users.id
     CROSS JOIN LATERAL (
         SELECT users.id IN (
-            SELECT user_id FROM attendance_days
+            -- Two index ranges skip today's open intervals, which <> or OR would read. A work date
+            -- is after today when the time zone has moved west.
+            SELECT user_id FROM (
+                SELECT * FROM attendance_days WHERE date < today
+                UNION ALL
+                SELECT * FROM attendance_days WHERE date > today
+            ) AS other_days
             WHERE organization_id = for_organization_id AND for_date = today
-                -- A work date is after today when the time zone has moved west. <> would not use the index.
-                AND (date < today OR date > today)
                 AND open_since IS NOT NULL AND auto_out_at >= now
         ) AS is_open
     ) AS night_shift
