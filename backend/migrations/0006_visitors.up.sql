@@ -19,7 +19,8 @@ CREATE TABLE visitors (
     phone_encrypted bytea NOT NULL,
     company text NOT NULL,
     purpose text NOT NULL,
-    search_text text NOT NULL GENERATED ALWAYS AS (fold_text(name || ' ' || company)) STORED,
+    -- The leading space lets one pattern match the start of any word.
+    search_text text NOT NULL GENERATED ALWAYS AS (fold_text(' ' || name || ' ' || company)) STORED,
     photo_id uuid CONSTRAINT visitors_photo_key UNIQUE,
     walk_in boolean NOT NULL,
     window_start timestamptz NOT NULL,

@@ -55,7 +55,7 @@ func (s *Service) GetLog(ctx context.Context, caller identity.Caller, id uuid.UU
 
 // ListLogs returns logs, newest first.
 func (s *Service) ListLogs(ctx context.Context, caller identity.Caller, filter Filter) (pagination.Page[Log], error) {
-	if isOnlyPunctuation(filter.Search) {
+	if postgres.IsOnlyPunctuation(filter.Search) {
 		return pagination.Page[Log]{}, nil
 	}
 	cursor, err := pagination.DecodeCursor[int64](filter.Page, math.MaxInt64)

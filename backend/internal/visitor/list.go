@@ -31,6 +31,9 @@ type listKey struct {
 
 // ListVisits returns the visits that the caller may read.
 func (s *Service) ListVisits(ctx context.Context, caller identity.Caller, filter Filter) (pagination.Page[Visit], error) {
+	if postgres.IsOnlyPunctuation(filter.Search) {
+		return pagination.Page[Visit]{}, nil
+	}
 	ids, err := s.listVisitIDs(ctx, caller, filter)
 	if err != nil {
 		return pagination.Page[Visit]{}, fmt.Errorf("list visitors for view=%q: %w", filter.View, err)
@@ -60,7 +63,7 @@ func (s *Service) listVisitIDs(ctx context.Context, caller identity.Caller, filt
 		return queries.ListPastVisitorIDs(ctx, postgres.ListPastVisitorIDsParams{
 			OrganizationID: caller.Organization.ID, UserID: caller.UserID, IsAdmin: caller.IsAdmin(),
 			ReadableHosts: scope.UserIDs, SiteIDs: scope.GuardedSiteIDs,
-			SiteID: filter.SiteID, Pattern: scope.pattern, MatchingHosts: scope.matchingHostIDs,
+			SiteID: filter.SiteID, Pattern: postgres.BuildHistorySearchPattern(filter.Search), MatchingHosts: scope.matchingHostIDs,
 			StartOfToday: getStartOfDay(caller, now, 0),
 			CursorAt:     cursor.At, CursorID: cursor.ID, RowLimit: filter.Page.GetQueryLimit(),
 		})

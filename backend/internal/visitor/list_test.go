@@ -80,6 +80,24 @@ func TestFiltersMatchNameCompanyHostAndSite(t *testing.T) {
 	}
 }
 
+func TestShortSearchOfPastVisitsMatchesOnlyTheStartOfAWord(t *testing.T) {
+	f := newFixture(t)
+	f.createApprovedVisit()
+
+	f.server.Clock.Advance(24 * time.Hour)
+
+	for search, expectedCount := range map[string]int{"y": 1, "mo": 1, "de": 1, "-+yu": 1, "uki": 1, "ki": 0, "-": 0} {
+		assert.Len(t, listVisitorNames(f.guard, "view=past&search="+search), expectedCount, search)
+	}
+}
+
+func TestShortSearchOfTodaysVisitsMatchesAnyPartOfAName(t *testing.T) {
+	f := newFixture(t)
+	f.createApprovedVisit()
+
+	assert.Len(t, listVisitorNames(f.guard, "view=today&search=ki"), 1)
+}
+
 func TestVisitIsReadableByHostHeadSiteGuardAndAdmin(t *testing.T) {
 	f := newFixture(t)
 	visit := f.createApprovedVisit()
