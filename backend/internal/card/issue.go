@@ -27,7 +27,7 @@ type IssueRequest struct {
 // Issue gives a user a new card, and revokes their active one in the same transaction.
 func (s *Service) Issue(ctx context.Context, caller identity.Caller, request IssueRequest) (postgres.CardDetail, error) {
 	err := s.db.InTransaction(ctx, func(tx *postgres.Tx) error {
-		holder, err := lockHolder(ctx, tx, caller, request.UserID)
+		holder, err := tx.RequireLockedUser(ctx, caller.Organization.ID, request.UserID)
 		if err != nil {
 			return err
 		}
@@ -139,15 +139,4 @@ func (s *Service) insertCards(
 		Body: fmt.Sprintf("Show it to the guard at any gate. It works until %s.",
 			formatExpiryDate(expiresAt, caller.Organization.Location)),
 	})
-}
-
-func lockHolder(ctx context.Context, tx *postgres.Tx, caller identity.Caller, userID uuid.UUID) (postgres.User, error) {
-	holder, err := tx.LockUser(ctx, postgres.LockUserParams{OrganizationID: caller.Organization.ID, ID: userID})
-	if postgres.IsNoRows(err) {
-		return holder, problem.NewNotFound("user", userID)
-	}
-	if err != nil {
-		return holder, fmt.Errorf("lock userId=%s: %w", userID, err)
-	}
-	return holder, nil
 }

@@ -46,7 +46,7 @@ func (s *Service) Revoke(
 	if err != nil {
 		return Revocation{}, err
 	}
-	holder, err := lockHolder(ctx, tx, caller, card.UserID)
+	holder, err := tx.RequireLockedUser(ctx, caller.Organization.ID, card.UserID)
 	if err != nil {
 		return Revocation{}, err
 	}
@@ -66,7 +66,7 @@ func (s *Service) Revoke(
 
 // RevokeOnDeactivation is the deactivation hook that revokes a user's active card, if any.
 func (s *Service) RevokeOnDeactivation(ctx context.Context, tx *postgres.Tx, caller identity.Caller, userID uuid.UUID) error {
-	holder, err := lockHolder(ctx, tx, caller, userID)
+	holder, err := tx.RequireLockedUser(ctx, caller.Organization.ID, userID)
 	if err != nil {
 		return err
 	}

@@ -80,14 +80,9 @@ func (s *Service) insertGate(ctx context.Context, tx *postgres.Tx, caller identi
 }
 
 func checkSiteAcceptsGate(ctx context.Context, tx *postgres.Tx, organizationID, siteID uuid.UUID) error {
-	site, err := tx.GetSite(ctx, postgres.GetSiteParams{OrganizationID: organizationID, ID: siteID})
-	if postgres.IsNoRows(err) || site.ArchivedAt != nil {
-		return problem.NewNotFound("site", siteID).WithField("siteId")
+	if err := tx.RequireActiveSite(ctx, organizationID, siteID); err != nil {
+		return err
 	}
-	if err != nil {
-		return fmt.Errorf("get site: %w", err)
-	}
-
 	gates, err := tx.ListSiteGates(ctx, postgres.ListSiteGatesParams{
 		OrganizationID: organizationID, SiteIDs: []uuid.UUID{siteID},
 	})

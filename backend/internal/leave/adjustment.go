@@ -35,29 +35,39 @@ type AdjustmentInput struct {
 // stored adjustment.
 func (s *Service) CreateAdjustment(ctx context.Context, caller identity.Caller, input AdjustmentInput) (Adjustment, error) {
 	return postgres.InTransactionResult(ctx, s.db, func(tx *postgres.Tx) (Adjustment, error) {
-		user, err := lockActiveUser(ctx, tx, caller, input.UserID)
+		user, err := tx.RequireLockedUser(ctx, caller.Organization.ID, input.UserID)
 		if err != nil {
 			return Adjustment{}, err
 		}
-		key := postgres.GetLeaveAdjustmentParams{OrganizationID: caller.Organization.ID, ID: input.ID}
-		stored, err := tx.GetLeaveAdjustment(ctx, key)
-		if postgres.IsNoRows(err) {
-			if err := s.insertAdjustment(ctx, tx, caller, user.FullName, input); err != nil {
+		stored, err := s.loadAdjustment(ctx, tx, caller, input.ID)
+		if problem.HasKind(err, problem.NotFound) {
+			if err := s.insertAdjustment(ctx, tx, caller, user, input); err != nil {
 				return Adjustment{}, err
 			}
-			stored, err = tx.GetLeaveAdjustment(ctx, key)
+			return s.loadAdjustment(ctx, tx, caller, input.ID)
 		}
-		if err != nil {
-			return Adjustment{}, fmt.Errorf("get leave adjustment id=%s: %w", input.ID, err)
-		}
-		if stored.CreatedBy != caller.UserID {
+		if err == nil && stored.CreatedBy != caller.UserID {
 			return Adjustment{}, problem.NewIDConflict(input.ID)
 		}
-		return s.decryptAdjustment(stored)
+		return stored, err
 	})
 }
 
-func (s *Service) insertAdjustment(ctx context.Context, tx *postgres.Tx, caller identity.Caller, userName string, input AdjustmentInput) error {
+func (s *Service) loadAdjustment(ctx context.Context, tx *postgres.Tx, caller identity.Caller, id uuid.UUID) (Adjustment, error) {
+	row, err := tx.GetLeaveAdjustment(ctx, postgres.GetLeaveAdjustmentParams{OrganizationID: caller.Organization.ID, ID: id})
+	if postgres.IsNoRows(err) {
+		return Adjustment{}, problem.NewNotFound("leaveAdjustment", id)
+	}
+	if err != nil {
+		return Adjustment{}, fmt.Errorf("get leave adjustment id=%s: %w", id, err)
+	}
+	return s.decryptAdjustment(row)
+}
+
+func (s *Service) insertAdjustment(ctx context.Context, tx *postgres.Tx, caller identity.Caller, user postgres.User, input AdjustmentInput) error {
+	if err := requireActive(user); err != nil {
+		return err
+	}
 	reason, err := textinput.RequireLine(input.Reason, "reason", "Say why the balance changes.")
 	if err != nil {
 		return err
@@ -104,7 +114,7 @@ func (s *Service) insertAdjustment(ctx context.Context, tx *postgres.Tx, caller 
 	if err != nil {
 		return err
 	}
-	return recordAudit(ctx, tx, caller, input.UserID, "leaveBalanceAdjusted", fmt.Sprintf("Adjusted %s's balance: %s", userName, summary))
+	return recordAudit(ctx, tx, caller, input.UserID, "leaveBalanceAdjusted", fmt.Sprintf("Adjusted %s's balance: %s", user.FullName, summary))
 }
 
 func (input AdjustmentInput) validate(currentYear int, availableDays float64) *problem.Error {

@@ -30,6 +30,15 @@ func TestConcurrentRetriesAdjustOnce(t *testing.T) {
 	assert.Equal(t, 17.0, f.getAvailableDays(2027))
 }
 
+func TestAdjustmentRetrySucceedsAfterThePersonIsDeactivated(t *testing.T) {
+	f := newFixture(t, 20)
+	body := f.buildAdjustment(2)
+	expected := servertest.Decode[generated.LeaveAdjustment](f.Admin.Post("/leave/adjustments", body))
+	f.DeactivateUser(f.employee)
+
+	assert.Equal(t, expected, servertest.Decode[generated.LeaveAdjustment](f.Admin.Post("/leave/adjustments", body)))
+}
+
 func TestAdjustmentCannotRemoveReservedDays(t *testing.T) {
 	f := newFixture(t, 3)
 	f.createPending("2027-03-15", "2027-03-16")

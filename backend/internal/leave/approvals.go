@@ -81,7 +81,11 @@ func (s *Service) ApplyDecision(ctx context.Context, tx *postgres.Tx, caller ide
 // requireAllowance repeats the balance check, since an admin may have lowered the allowance of the
 // type. Other pending requests are left out, or two requests could block each other.
 func requireAllowance(ctx context.Context, tx *postgres.Tx, caller identity.Caller, request postgres.LeaveRequest) error {
-	if _, err := lockActiveUser(ctx, tx, caller, request.UserID); err != nil {
+	user, err := tx.RequireLockedUser(ctx, caller.Organization.ID, request.UserID)
+	if err != nil {
+		return err
+	}
+	if err := requireActive(user); err != nil {
 		return err
 	}
 	costsByID, err := loadPendingCosts(ctx, tx, caller, request.ID)

@@ -24,26 +24,29 @@ type CreateInput struct {
 // Create stores the caller's request and sends it for approval. A retry returns the stored request.
 func (s *Service) Create(ctx context.Context, caller identity.Caller, input CreateInput) (Request, error) {
 	return postgres.InTransactionResult(ctx, s.db, func(tx *postgres.Tx) (Request, error) {
-		user, err := lockActiveUser(ctx, tx, caller, caller.UserID)
+		user, err := tx.RequireLockedUser(ctx, caller.Organization.ID, caller.UserID)
 		if err != nil {
 			return Request{}, err
 		}
 		stored, err := s.loadRequest(ctx, tx, caller, input.ID)
+		if problem.HasKind(err, problem.NotFound) {
+			if err := s.insertRequest(ctx, tx, caller, user, input); err != nil {
+				return Request{}, err
+			}
+			return s.loadRequest(ctx, tx, caller, input.ID)
+		}
 		if err == nil && stored.UserID != caller.UserID {
 			return Request{}, problem.NewIDConflict(input.ID)
 		}
-		if !problem.HasKind(err, problem.NotFound) {
-			return stored, err
-		}
-		if err := s.insertRequest(ctx, tx, caller, caller.Organization.ResolveWorkWeek(user.WorkWeek), input); err != nil {
-			return Request{}, err
-		}
-		return s.loadRequest(ctx, tx, caller, input.ID)
+		return stored, err
 	})
 }
 
-func (s *Service) insertRequest(ctx context.Context, tx *postgres.Tx, caller identity.Caller, workWeek []int16, input CreateInput) error {
-	period := input.Period
+func (s *Service) insertRequest(ctx context.Context, tx *postgres.Tx, caller identity.Caller, user postgres.User, input CreateInput) error {
+	if err := requireActive(user); err != nil {
+		return err
+	}
+	period, workWeek := input.Period, caller.Organization.ResolveWorkWeek(user.WorkWeek)
 	leaveType, err := loadActiveType(ctx, tx.Queries, caller, input.TypeID)
 	if err != nil {
 		return err
@@ -88,17 +91,9 @@ func (s *Service) insertRequest(ctx context.Context, tx *postgres.Tx, caller ide
 	})
 }
 
-// lockActiveUser serializes the changes to one person's balances.
-func lockActiveUser(ctx context.Context, tx *postgres.Tx, caller identity.Caller, userID uuid.UUID) (postgres.User, error) {
-	user, err := tx.LockUser(ctx, postgres.LockUserParams{OrganizationID: caller.Organization.ID, ID: userID})
-	switch {
-	case postgres.IsNoRows(err):
-		return user, problem.NewNotFound("user", userID)
-	case err != nil:
-		return user, fmt.Errorf("lock user id=%s: %w", userID, err)
-	case !user.Active:
-		return user, problem.New(problem.Invalid, "userDeactivated", "This person is deactivated.", "userId=%s has active=false", userID)
-	default:
-		return user, nil
+func requireActive(user postgres.User) error {
+	if !user.Active {
+		return problem.New(problem.Invalid, "userDeactivated", "This person is deactivated.", "userId=%s has active=false", user.ID)
 	}
+	return nil
 }

@@ -39,17 +39,14 @@ func (s *Service) GetLog(ctx context.Context, caller identity.Caller, id uuid.UU
 		return Log{}, err
 	}
 	return postgres.InTransactionResult(ctx, s.db, func(tx *postgres.Tx) (Log, error) {
-		row, err := tx.GetVehicleLog(ctx, postgres.GetVehicleLogParams{OrganizationID: caller.Organization.ID, ID: id})
-		if postgres.IsNoRows(err) {
-			return Log{}, problem.NewNotFound("vehicleLog", id)
-		}
+		log, err := s.loadLog(ctx, tx, caller, id)
 		if err != nil {
-			return Log{}, fmt.Errorf("get vehicle log id=%s: %w", id, err)
+			return Log{}, err
 		}
-		if !caller.IsAdmin() && !slices.Contains(scope.GuardedSiteIDs, row.SiteID) && !slices.Contains(scope.TeamUserIDs, row.ResponsibleUserID) {
+		if !caller.IsAdmin() && !slices.Contains(scope.GuardedSiteIDs, log.SiteID) && !slices.Contains(scope.TeamUserIDs, log.ResponsibleUserID) {
 			return Log{}, problem.NewForbidden("vehicle log id=%s is outside the sites and team of userId=%s", id, caller.UserID)
 		}
-		return s.buildLog(ctx, tx, row)
+		return log, nil
 	})
 }
 

@@ -38,22 +38,17 @@ func (s *Service) CreateLog(ctx context.Context, caller identity.Caller, input L
 		if err := tx.LockPlate(ctx, plate); err != nil {
 			return Log{}, fmt.Errorf("lock plate: %w", err)
 		}
-
-		key := postgres.GetVehicleLogParams{OrganizationID: caller.Organization.ID, ID: input.ID}
-		row, err := tx.GetVehicleLog(ctx, key)
-		if postgres.IsNoRows(err) {
+		stored, err := s.loadLog(ctx, tx, caller, input.ID)
+		if problem.HasKind(err, problem.NotFound) {
 			if err := s.insertLog(ctx, tx, caller, input); err != nil {
 				return Log{}, err
 			}
-			row, err = tx.GetVehicleLog(ctx, key)
+			return s.loadLog(ctx, tx, caller, input.ID)
 		}
-		if err != nil {
-			return Log{}, fmt.Errorf("get vehicle log id=%s: %w", input.ID, err)
-		}
-		if row.LoggedBy != caller.UserID {
+		if err == nil && stored.LoggedBy != caller.UserID {
 			return Log{}, problem.NewIDConflict(input.ID)
 		}
-		return s.buildLog(ctx, tx, row)
+		return stored, err
 	})
 }
 

@@ -42,31 +42,49 @@ func (s *Service) ListRegister(
 	return pagination.NewPage(request, rows, func(row RegisteredVehicle) string { return row.PlateKey })
 }
 
-// AddToRegister makes a plate known.
+// AddToRegister makes a plate known. Its creator's retry returns the stored vehicle.
 func (s *Service) AddToRegister(ctx context.Context, caller identity.Caller, id uuid.UUID, input Details) (RegisteredVehicle, error) {
+	return postgres.WithOrganizationLock(ctx, s.db, caller.Organization.ID, func(tx *postgres.Tx) (RegisteredVehicle, error) {
+		stored, err := loadRegisteredVehicle(ctx, tx, caller, id)
+		if problem.HasKind(err, problem.NotFound) {
+			return s.insertVehicle(ctx, tx, caller, id, input)
+		}
+		if err == nil && stored.CreatedBy != caller.UserID {
+			return RegisteredVehicle{}, problem.NewIDConflict(id)
+		}
+		return stored, err
+	})
+}
+
+func loadRegisteredVehicle(ctx context.Context, tx *postgres.Tx, caller identity.Caller, id uuid.UUID) (RegisteredVehicle, error) {
+	vehicle, err := tx.GetRegisteredVehicle(ctx, postgres.GetRegisteredVehicleParams{OrganizationID: caller.Organization.ID, ID: id})
+	if postgres.IsNoRows(err) {
+		return RegisteredVehicle{}, problem.NewNotFound("registeredVehicle", id)
+	}
+	if err != nil {
+		return RegisteredVehicle{}, fmt.Errorf("get registered vehicle id=%s: %w", id, err)
+	}
+	return vehicle, nil
+}
+
+func (s *Service) insertVehicle(
+	ctx context.Context, tx *postgres.Tx, caller identity.Caller, id uuid.UUID, input Details,
+) (RegisteredVehicle, error) {
 	details, err := normalizeDetails(input)
 	if err != nil {
 		return RegisteredVehicle{}, err
 	}
-	return postgres.InTransactionResult(ctx, s.db, func(tx *postgres.Tx) (RegisteredVehicle, error) {
-		if err := requireActiveLinkedUser(ctx, tx, caller.Organization.ID, details.LinkedUserID); err != nil {
-			return RegisteredVehicle{}, err
-		}
-		if err := s.insertUnlessRegistered(ctx, tx, caller, id, details); err != nil {
-			return RegisteredVehicle{}, err
-		}
-		stored, err := findRegisteredVehicle(ctx, tx, caller.Organization.ID, details.Plate)
-		switch {
-		case err != nil:
-			return RegisteredVehicle{}, err
-		case stored != nil && stored.ID != id:
-			return RegisteredVehicle{}, newPlateRegisteredError(details.Plate)
-		case stored == nil || stored.CreatedBy != caller.UserID:
-			return RegisteredVehicle{}, problem.NewIDConflict(id)
-		default:
-			return *stored, nil
-		}
-	})
+	if err := requireActiveLinkedUser(ctx, tx, caller.Organization.ID, details.LinkedUserID); err != nil {
+		return RegisteredVehicle{}, err
+	}
+	if err := s.insertUnlessRegistered(ctx, tx, caller, id, details); err != nil {
+		return RegisteredVehicle{}, err
+	}
+	created, err := loadRegisteredVehicle(ctx, tx, caller, id)
+	if problem.HasKind(err, problem.NotFound) {
+		return RegisteredVehicle{}, newPlateRegisteredError(details.Plate)
+	}
+	return created, err
 }
 
 // RegisterLoggedVehicle makes the plate of a log known, unless it already is. The log's details
@@ -99,6 +117,9 @@ func (s *Service) insertUnlessRegistered(ctx context.Context, tx *postgres.Tx, c
 		CreatedBy:      caller.UserID,
 		CreatedAt:      tx.Now,
 	})
+	if postgres.IsConstraintViolation(err, "registered_vehicles_pkey") {
+		return problem.NewIDConflict(id)
+	}
 	if err != nil {
 		return fmt.Errorf("insert registered vehicle id=%s: %w", id, err)
 	}
@@ -118,7 +139,7 @@ func (s *Service) UpdateInRegister(ctx context.Context, caller identity.Caller, 
 		if err := s.updateDetails(ctx, tx, caller, id, details); err != nil {
 			return RegisteredVehicle{}, err
 		}
-		return tx.GetRegisteredVehicle(ctx, postgres.GetRegisteredVehicleParams{OrganizationID: caller.Organization.ID, ID: id})
+		return loadRegisteredVehicle(ctx, tx, caller, id)
 	})
 }
 

@@ -70,6 +70,29 @@ func TestRegistrationRetryReturnsTheStoredVehicle(t *testing.T) {
 	assert.Equal(t, []generated.RegisteredVehicle{retried}, listRegister(f.Admin, ""))
 }
 
+func TestRegistrationRetrySucceedsAfterItsOwnerIsDeactivated(t *testing.T) {
+	f := newFixture(t)
+	owner, request := f.AddUser(identity.RoleEmployee), buildRegistration("AA 1")
+	request.LinkedUserID = &owner.ID
+	f.Admin.Post("/registered-vehicles", request).RequireSuccess()
+	f.DeactivateUser(owner)
+
+	retried := servertest.Decode[generated.RegisteredVehicle](f.Admin.Post("/registered-vehicles", request))
+
+	assert.Equal(t, request.ID, retried.ID)
+}
+
+func TestRegistrationRetrySucceedsAfterItsPlateIsChanged(t *testing.T) {
+	f := newFixture(t)
+	request := buildRegistration("AA 1")
+	vehicle := servertest.Decode[generated.RegisteredVehicle](f.Admin.Post("/registered-vehicles", request))
+	changePlate(f.Admin, vehicle, "BB 2").RequireSuccess()
+
+	retried := servertest.Decode[generated.RegisteredVehicle](f.Admin.Post("/registered-vehicles", request))
+
+	assert.Equal(t, "BB 2", retried.Plate)
+}
+
 func TestChangedPlateReplacesTheKnownOne(t *testing.T) {
 	f := newFixture(t)
 

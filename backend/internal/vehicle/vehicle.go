@@ -8,6 +8,7 @@ import (
 	"github.com/google/uuid"
 
 	"lintel/internal/approval"
+	"lintel/internal/identity"
 	"lintel/internal/postgres"
 	"lintel/internal/problem"
 	"lintel/internal/realtime"
@@ -59,6 +60,17 @@ func (s *Service) buildLog(ctx context.Context, tx *postgres.Tx, row postgres.Na
 		return Log{}, err
 	}
 	return logs[0], nil
+}
+
+func (s *Service) loadLog(ctx context.Context, tx *postgres.Tx, caller identity.Caller, id uuid.UUID) (Log, error) {
+	row, err := tx.GetVehicleLog(ctx, postgres.GetVehicleLogParams{OrganizationID: caller.Organization.ID, ID: id})
+	if postgres.IsNoRows(err) {
+		return Log{}, problem.NewNotFound("vehicleLog", id)
+	}
+	if err != nil {
+		return Log{}, fmt.Errorf("get vehicle log id=%s: %w", id, err)
+	}
+	return s.buildLog(ctx, tx, row)
 }
 
 // publishLogChange reaches exactly the users who may read log.

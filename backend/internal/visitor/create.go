@@ -5,8 +5,6 @@ import (
 	"fmt"
 	"time"
 
-	"github.com/google/uuid"
-
 	"lintel/internal/approval"
 	"lintel/internal/identity"
 	"lintel/internal/postgres"
@@ -16,48 +14,37 @@ import (
 // walkInLeadTime allows for a guard's phone whose clock is ahead of the server's.
 const walkInLeadTime = 5 * time.Minute
 
-// CreateVisit registers a visit, and either approves it or asks its host to.
+// CreateVisit registers a visit, and either approves it or asks its host to. Its creator's retry
+// returns the stored visit, also after its window has ended.
 func (s *Service) CreateVisit(ctx context.Context, caller identity.Caller, input Input) (Visit, error) {
 	return postgres.InTransactionResult(ctx, s.db, func(tx *postgres.Tx) (Visit, error) {
-		// A retry is answered before validation, since its window may have ended meanwhile.
-		if visit, isFound, err := s.findCreatedVisit(ctx, tx, caller, input.ID); isFound || err != nil {
-			return visit, err
+		// The lock also keeps a concurrent deactivation from missing this visit.
+		host, err := tx.LockUser(ctx, postgres.LockUserParams{OrganizationID: caller.Organization.ID, ID: input.HostID})
+		if err != nil && !postgres.IsNoRows(err) {
+			return Visit{}, fmt.Errorf("lock host id=%s: %w", input.HostID, err)
 		}
-		isInserted, err := s.insertVisit(ctx, tx, caller, input)
-		if err != nil {
-			return Visit{}, err
+		stored, err := s.loadVisit(ctx, tx, caller, input.ID)
+		if problem.HasKind(err, problem.NotFound) {
+			if err := s.insertVisit(ctx, tx, caller, host, input); err != nil {
+				return Visit{}, err
+			}
+			return s.loadVisit(ctx, tx, caller, input.ID)
 		}
-		visit, isFound, err := s.findCreatedVisit(ctx, tx, caller, input.ID)
-		if err == nil && !isFound {
-			err = problem.NewIDConflict(input.ID)
+		if err == nil && stored.CreatedBy != caller.UserID {
+			return Visit{}, problem.NewIDConflict(input.ID)
 		}
-		if err != nil || !isInserted {
-			return visit, err
-		}
-		if err := s.routeVisit(ctx, tx, caller, visit, input.Approve); err != nil {
-			return Visit{}, err
-		}
-		return s.loadVisit(ctx, tx, caller, input.ID)
+		return stored, err
 	})
 }
 
-func (s *Service) findCreatedVisit(
-	ctx context.Context, tx *postgres.Tx, caller identity.Caller, id uuid.UUID,
-) (_ Visit, isFound bool, _ error) {
-	visits, err := s.LoadVisits(ctx, tx, caller, []uuid.UUID{id})
-	if err != nil || len(visits) == 0 || visits[0].CreatedBy != caller.UserID {
-		return Visit{}, false, err
-	}
-	return visits[0], true, nil
-}
-
-func (s *Service) insertVisit(ctx context.Context, tx *postgres.Tx, caller identity.Caller, input Input) (isInserted bool, _ error) {
+// insertVisit takes a zero host when input.HostID is unknown.
+func (s *Service) insertVisit(ctx context.Context, tx *postgres.Tx, caller identity.Caller, host postgres.User, input Input) error {
 	input, err := normalizeInput(input, tx.Now)
 	if err != nil {
-		return false, err
+		return err
 	}
-	if err := authorizeInput(ctx, tx, caller, input); err != nil {
-		return false, err
+	if err := authorizeInput(ctx, tx, caller, host, input); err != nil {
+		return err
 	}
 	rowCount, err := tx.InsertVisitor(ctx, postgres.InsertVisitorParams{
 		ID:             input.ID,
@@ -76,9 +63,16 @@ func (s *Service) insertVisit(ctx context.Context, tx *postgres.Tx, caller ident
 		CreatedAt:      tx.Now,
 	})
 	if err != nil {
-		return false, fmt.Errorf("insert visitor id=%s: %w", input.ID, err)
+		return fmt.Errorf("insert visitor id=%s: %w", input.ID, err)
 	}
-	return rowCount == 1, nil
+	if rowCount == 0 {
+		return problem.NewIDConflict(input.ID)
+	}
+	visit, err := s.loadVisit(ctx, tx, caller, input.ID)
+	if err != nil {
+		return err
+	}
+	return s.routeVisit(ctx, tx, caller, visit, input.Approve)
 }
 
 func isWalkIn(caller identity.Caller, input Input, now time.Time) bool {
@@ -86,18 +80,9 @@ func isWalkIn(caller identity.Caller, input Input, now time.Time) bool {
 		input.WindowStart.Before(now.Add(walkInLeadTime))
 }
 
-func authorizeInput(ctx context.Context, tx *postgres.Tx, caller identity.Caller, input Input) error {
-	site, err := tx.GetSite(ctx, postgres.GetSiteParams{OrganizationID: caller.Organization.ID, ID: input.SiteID})
-	if postgres.IsNoRows(err) || site.ArchivedAt != nil {
-		return problem.NewNotFound("site", input.SiteID).WithField("siteId")
-	}
-	if err != nil {
-		return fmt.Errorf("get site id=%s: %w", input.SiteID, err)
-	}
-	// The lock keeps a concurrent deactivation from missing this visit.
-	host, err := tx.LockUser(ctx, postgres.LockUserParams{OrganizationID: caller.Organization.ID, ID: input.HostID})
-	if err != nil && !postgres.IsNoRows(err) {
-		return fmt.Errorf("lock host id=%s: %w", input.HostID, err)
+func authorizeInput(ctx context.Context, tx *postgres.Tx, caller identity.Caller, host postgres.User, input Input) error {
+	if err := tx.RequireActiveSite(ctx, caller.Organization.ID, input.SiteID); err != nil {
+		return err
 	}
 	if !host.Active {
 		return problem.NewNotFound("host", input.HostID).WithField("hostId")
@@ -107,9 +92,9 @@ func authorizeInput(ctx context.Context, tx *postgres.Tx, caller identity.Caller
 			return problem.New(problem.Forbidden, "notHost", "Only the host can approve a visit while booking it.",
 				"approve=true requires hostId=%s to be the caller", host.ID)
 		}
-		if caller.HasRole(identity.RoleGuard) && !caller.CanGuardSite(site.ID) && !caller.CanSupervise(host.ReportingHeadID) {
+		if caller.HasRole(identity.RoleGuard) && !caller.CanGuardSite(input.SiteID) && !caller.CanSupervise(host.ReportingHeadID) {
 			return problem.New(problem.Forbidden, "siteNotAssigned", "You can register other people's visitors only at your own sites.",
-				"userId=%s does not guard siteId=%s", caller.UserID, site.ID).WithField("siteId")
+				"userId=%s does not guard siteId=%s", caller.UserID, input.SiteID).WithField("siteId")
 		}
 	}
 	if input.PhotoID == nil {

@@ -18,7 +18,7 @@ INSERT INTO registered_vehicles (
 ) VALUES (
     @id, @organization_id, @plate, @plate_key, @type, @driver, @linked_user_id, @created_by, @created_at
 )
-ON CONFLICT DO NOTHING;
+ON CONFLICT (organization_id, plate_key) DO NOTHING;
 
 -- name: UpdateRegisteredVehicle :execrows
 UPDATE registered_vehicles
