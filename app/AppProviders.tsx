@@ -81,6 +81,7 @@ async function initializeApp({ services, apiUrl }: AppProps): Promise<AppStores>
     apiUrl,
     getToken: () => sessionStore.getState().session?.token,
     onUnauthorized: handleUnauthorized,
+    uses24HourClock: () => services.system.uses24HourClock(),
   });
 
   const [devicePreferences] = await Promise.all([

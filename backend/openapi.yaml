@@ -58,6 +58,7 @@ paths:
           schema: { $ref: '#/components/schemas/ApprovalView' }
         - $ref: '#/components/parameters/Cursor'
         - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/ClockFormatHeader'
       responses:
         '200':
           description: A page of requests.
@@ -105,6 +106,7 @@ paths:
       x-roles: [supervisor, admin]
       parameters:
         - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/ClockFormatHeader'
       requestBody:
         required: true
         content:
@@ -295,6 +297,7 @@ paths:
           schema: { type: string, format: date }
         - $ref: '#/components/parameters/Cursor'
         - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/ClockFormatHeader'
       responses:
         '200':
           description: A page of entries.
@@ -1034,6 +1037,7 @@ paths:
       parameters:
         - $ref: '#/components/parameters/Cursor'
         - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/ClockFormatHeader'
       responses:
         '200':
           description: A page of notifications.
@@ -1885,6 +1889,11 @@ components:
       in: query
       description: The page size, 50 by default.
       schema: { type: integer, minimum: 1, maximum: 200 }
+    ClockFormatHeader:
+      name: Clock-Format
+      in: header
+      description: How times inside the response's summary or body text are written. 12h by default.
+      schema: { $ref: '#/components/schemas/ClockFormat' }
     Search:
       name: search
       in: query
@@ -1934,6 +1943,9 @@ components:
           schema: { $ref: '#/components/schemas/Problem' }
 
   schemas:
+    ClockFormat:
+      type: string
+      enum: [12h, 24h]
     Problem:
       type: object
       description: An RFC 9457 problem document.

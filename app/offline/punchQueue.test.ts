@@ -19,6 +19,7 @@ async function setUpQueue() {
   configureApiClient({
     apiUrl: TEST_API_URL,
     getToken: () => undefined,
+    uses24HourClock: () => false,
     onUnauthorized: jest.fn(),
   });
 

@@ -8,7 +8,12 @@ import { signOut } from '../api/generated';
 import { createRevocationStore } from './revocationStore';
 
 async function connectApi(api: FakeApi): Promise<void> {
-  configureApiClient({ apiUrl: TEST_API_URL, getToken: jest.fn(), onUnauthorized: jest.fn() });
+  configureApiClient({
+    apiUrl: TEST_API_URL,
+    getToken: jest.fn(),
+    onUnauthorized: jest.fn(),
+    uses24HourClock: () => false,
+  });
   await preparePhone({ api });
 }
 

@@ -28,6 +28,7 @@ export interface DeviceSettings {
   beaconTarget: ReaderTarget;
   beaconRssi: number;
   isOnline: boolean;
+  is24HourClock: boolean;
 }
 
 export const DEFAULT_SETTINGS: DeviceSettings = {
@@ -44,6 +45,7 @@ export const DEFAULT_SETTINGS: DeviceSettings = {
   beaconTarget: 'gate',
   beaconRssi: -58,
   isOnline: true,
+  is24HourClock: false,
 };
 
 // Used until the organization has a gate, and for the `unknown` targets.
@@ -79,4 +81,6 @@ export function applySettings(settings: DeviceSettings, fakes: FakeServices): vo
   const beacon = selectTarget(settings.beaconTarget, gate?.beacon, UNKNOWN_BEACON);
   fakes.beacons.beacon = beacon && { ...beacon, rssi: settings.beaconRssi };
   fakes.beacons.setStatus(settings.bluetoothStatus);
+
+  fakes.system.is24HourClock = settings.is24HourClock;
 }

@@ -55,4 +55,5 @@ export const SETTING_CONTROLS: SettingControl[] = [
     label: 'Beacon signal',
     options: { 'Strong, -58 dBm': -58, 'Weak, -85 dBm': -85 },
   },
+  { key: 'is24HourClock', label: 'Clock', options: { '12-hour': false, '24-hour': true } },
 ];

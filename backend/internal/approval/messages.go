@@ -11,6 +11,7 @@ import (
 	"lintel/internal/identity"
 	"lintel/internal/notification"
 	"lintel/internal/postgres"
+	"lintel/internal/timetext"
 )
 
 type presentation struct {
@@ -77,7 +78,7 @@ func buildOutcomeMessage(request postgres.Approval, approver identity.Caller, de
 	}
 	body := fmt.Sprintf("%s\n%s by %s", request.Summary, verbsByStatus[decision.Status], approver.FullName)
 	if decision.Comment != "" {
-		body += ": " + decision.Comment
+		body += ": " + timetext.Escape(decision.Comment)
 	}
 	return notification.Message{
 		OrganizationID: request.OrganizationID,

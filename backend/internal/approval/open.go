@@ -27,8 +27,8 @@ type Request struct {
 	RequesterID uuid.UUID
 	// RoutingUserID is the user whose reporting line the request follows. For a visit it is the host.
 	RoutingUserID uuid.UUID
-	// Summary names the request in notifications and the audit log, such as "Annual leave, 8 to 9
-	// Mar". It is stored unencrypted, so it must not quote the reason.
+	// Summary names the request in notifications and the audit log, such as "Annual leave, 8 – 9
+	// Mar". It is timetext markup and stored unencrypted, so it must not quote the reason.
 	Summary string
 	// IsUrgent marks someone waiting at a gate. The request then escalates after 5 minutes, and an
 	// unread notification is also emailed.

@@ -39,7 +39,7 @@ func (s *Service) announceEdit(ctx context.Context, tx *postgres.Tx, caller iden
 	if err != nil {
 		return err
 	}
-	date := request.Date.Format(calendar.WeekdayDateLayout)
+	date := calendar.FormatDate(request.Date)
 	err = audit.Record(ctx, tx, audit.Entry{
 		OrganizationID: request.OrganizationID,
 		ActorID:        caller.UserID,

@@ -88,7 +88,7 @@ func (w *window) buildAutoOutMessage(interval workday.Interval, location *time.L
 		Kind:           notification.KindAlert,
 		Title:          "Punched out automatically",
 		Body: fmt.Sprintf("You didn't punch out on %s. Request a correction with the time you left.",
-			interval.Date.Format(calendar.WeekdayDateLayout)),
+			calendar.FormatDate(interval.Date)),
 		Subject: notification.Subject{
 			Type:   notification.SubjectCorrection,
 			Date:   interval.Date.Format(time.DateOnly),

@@ -99,7 +99,7 @@ func (s *Service) submitEdit(ctx context.Context, tx *postgres.Tx, caller identi
 		s.publishChange(tx, w.organizationID, w.userID)
 		return s.approvals.Open(ctx, tx, approval.Request{
 			ID: edit.ID, OrganizationID: w.organizationID, Kind: approval.KindAttendance,
-			RequesterID: w.userID, RoutingUserID: w.userID, Summary: "Correction for " + edit.Date.Format(calendar.WeekdayDateLayout),
+			RequesterID: w.userID, RoutingUserID: w.userID, Summary: "Correction for " + calendar.FormatDate(edit.Date),
 		})
 	}
 	if err := s.ApplyDecision(ctx, tx, caller, edit.ID, approval.StatusApproved); err != nil {

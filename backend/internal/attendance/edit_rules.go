@@ -125,7 +125,7 @@ func checkOverlap(requested workday.Interval, intervals []workday.Interval) erro
 				field = "inTime"
 			}
 			return problem.New(problem.Invalid, "overlapsOtherDay",
-				"These times overlap the hours of "+interval.Date.Format(calendar.WeekdayDateLayout)+".",
+				"These times overlap the hours of "+calendar.FormatDate(interval.Date)+".",
 				"inTime to outTime overlaps an interval of date=%s", interval.Date.Format(time.DateOnly)).WithField(field)
 		}
 	}

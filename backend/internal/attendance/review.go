@@ -91,7 +91,7 @@ func (s *Service) upsertReview(ctx context.Context, tx *postgres.Tx, w *window, 
 	}
 	return s.approvals.Open(ctx, tx, approval.Request{
 		ID: reviewID, OrganizationID: w.organizationID, Kind: approval.KindAttendance, RequesterID: w.userID, RoutingUserID: w.userID,
-		Summary: "Punch review for " + date.Format(calendar.WeekdayDateLayout),
+		Summary: "Punch review for " + calendar.FormatDate(date),
 	})
 }
 

@@ -39,8 +39,8 @@ type Entry struct {
 	Action string
 	// SubjectID identifies the affected record, or is uuid.Nil.
 	SubjectID uuid.UUID
-	// Summary is the sentence that admins read, such as "Revoked Daniel Kim's card". It is stored
-	// unencrypted, so it must not quote a reason, a comment or a secret.
+	// Summary is the sentence that admins read, such as "Revoked Daniel Kim's card". It is timetext
+	// markup and stored unencrypted, so it must not quote a reason, a comment or a secret.
 	Summary string
 }
 

@@ -21,5 +21,5 @@ func (s *Service) notifyHolders(ctx context.Context, tx *postgres.Tx, message no
 }
 
 func formatExpiryDate(expiresAt time.Time, location *time.Location) string {
-	return expiresAt.In(location).Format(calendar.FullDateLayout)
+	return calendar.FormatDateWithYear(expiresAt.In(location))
 }

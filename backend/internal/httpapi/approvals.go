@@ -22,7 +22,10 @@ func (s *Server) ListApprovals(ctx context.Context, request generated.ListApprov
 	if err != nil {
 		return nil, err
 	}
-	return generated.ListApprovals200JSONResponse{Items: mapItems(page.Items, toAPIApprovalItem), NextCursor: page.NextCursor}, nil
+	items := mapItems(page.Items, func(item decision.Item) generated.ApprovalItem {
+		return toAPIApprovalItem(item, params.ClockFormat)
+	})
+	return generated.ListApprovals200JSONResponse{Items: items, NextCursor: page.NextCursor}, nil
 }
 
 // GetApprovalCounts handles GET /approvals/counts.
@@ -52,7 +55,7 @@ func (s *Server) DecideApproval(ctx context.Context, request generated.DecideApp
 	if err != nil {
 		return nil, err
 	}
-	return generated.DecideApproval200JSONResponse(toAPIApprovalItem(item)), nil
+	return generated.DecideApproval200JSONResponse(toAPIApprovalItem(item, request.Params.ClockFormat)), nil
 }
 
 // DecideApprovals handles POST /approvals/decisions. A server failure fails the whole request, and
@@ -76,14 +79,14 @@ func (s *Server) DecideApprovals(ctx context.Context, request generated.DecideAp
 	return generated.DecideApprovals200JSONResponse{Items: results}, nil
 }
 
-func toAPIApprovalItem(item decision.Item) generated.ApprovalItem {
+func toAPIApprovalItem(item decision.Item, format *generated.ClockFormat) generated.ApprovalItem {
 	return generated.ApprovalItem{
 		ID:            item.ID,
 		Kind:          generated.ApprovalKind(item.Kind),
 		Status:        generated.ApprovalStatus(item.Status),
 		RequesterID:   item.RequesterID,
 		RequesterName: item.RequesterName,
-		Summary:       item.Summary,
+		Summary:       renderText(item.Summary, format),
 		CreatedAt:     item.CreatedAt,
 		Approval:      *toAPIApprovalProgress(&item.Progress),
 		Attendance:    mapOptional(item.Attendance, toAPIAttendanceRequest),

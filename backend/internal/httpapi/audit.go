@@ -25,18 +25,19 @@ func (s *Server) ListAuditEntries(
 	if err != nil {
 		return nil, err
 	}
-	return generated.ListAuditEntries200JSONResponse{
-		Items: mapItems(page.Items, toAPIAuditEntry), NextCursor: page.NextCursor,
-	}, nil
+	items := mapItems(page.Items, func(entry organization.AuditEntry) generated.AuditEntry {
+		return toAPIAuditEntry(entry, params.ClockFormat)
+	})
+	return generated.ListAuditEntries200JSONResponse{Items: items, NextCursor: page.NextCursor}, nil
 }
 
-func toAPIAuditEntry(entry organization.AuditEntry) generated.AuditEntry {
+func toAPIAuditEntry(entry organization.AuditEntry, format *generated.ClockFormat) generated.AuditEntry {
 	return generated.AuditEntry{
 		ID:        entry.ID,
 		At:        entry.At,
 		Category:  generated.AuditCategory(entry.Category),
 		Action:    entry.Action,
-		Summary:   entry.Summary,
+		Summary:   renderText(entry.Summary, format),
 		ActorID:   entry.ActorID,
 		ActorName: entry.ActorName,
 		SubjectID: entry.SubjectID,

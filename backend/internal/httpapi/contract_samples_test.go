@@ -2,6 +2,7 @@ package httpapi_test
 
 import (
 	"fmt"
+	"net/http"
 	"net/url"
 	"strings"
 	"time"
@@ -69,25 +70,30 @@ func (r sampleRequest) sendAs(client *servertest.Client) *servertest.Response {
 	if body == (omitted{}) {
 		body = nil
 	}
-	return client.SendJSON(r.operation.Route.Method, r.buildURL(), body)
+	target, header := r.buildParameters()
+	return client.WithHeader(header).SendJSON(r.operation.Route.Method, target, body)
 }
 
 func (r sampleRequest) sendBody(client *servertest.Client, contentType string, body []byte) *servertest.Response {
-	return client.SendBytes(r.operation.Route.Method, r.buildURL(), contentType, body)
+	target, header := r.buildParameters()
+	return client.WithHeader(header).SendBytes(r.operation.Route.Method, target, contentType, body)
 }
 
-func (r sampleRequest) buildURL() string {
-	path, query := r.operation.Route.Path, url.Values{}
+func (r sampleRequest) buildParameters() (target string, _ http.Header) {
+	path, query, header := r.operation.Route.Path, url.Values{}, http.Header{}
 	for _, reference := range r.operation.Parameters {
 		parameter := reference.Value
 		texts := formatParameter(r.buildValue(parameter.Name, parameter.Schema))
-		if parameter.In == openapi3.ParameterInPath {
+		switch parameter.In {
+		case openapi3.ParameterInPath:
 			path = strings.Replace(path, "{"+parameter.Name+"}", url.PathEscape(strings.Join(texts, ",")), 1)
-		} else {
+		case openapi3.ParameterInHeader:
+			header[parameter.Name] = texts
+		default:
 			query[parameter.Name] = texts
 		}
 	}
-	return path + "?" + query.Encode()
+	return path + "?" + query.Encode(), header
 }
 
 func formatParameter(value any) []string {

@@ -5,6 +5,11 @@ import (
 
 	"github.com/oapi-codegen/nullable"
 	"github.com/oapi-codegen/runtime/types"
+
+	"lintel/internal/calendar"
+	"lintel/internal/httpapi/generated"
+	"lintel/internal/optional"
+	"lintel/internal/timetext"
 )
 
 // mapItems converts every item. The result is never nil, so an empty list is encoded as [].
@@ -38,4 +43,9 @@ func fromOptionalDate(date *types.Date) *time.Time {
 		return nil
 	}
 	return &date.Time
+}
+
+// renderText converts timetext markup, with its times in the format of the Clock-Format header.
+func renderText(markup string, format *generated.ClockFormat) string {
+	return timetext.Render(markup, calendar.ClockFormat(optional.GetOrZero(format)))
 }

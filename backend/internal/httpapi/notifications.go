@@ -21,9 +21,10 @@ func (s *Server) ListNotifications(
 	if err != nil {
 		return nil, err
 	}
-	return generated.ListNotifications200JSONResponse{
-		Items: mapItems(page.Items, toAPINotification), UnreadCount: unreadCount, NextCursor: page.NextCursor,
-	}, nil
+	items := mapItems(page.Items, func(entry notification.Entry) generated.Notification {
+		return toAPINotification(entry, request.Params.ClockFormat)
+	})
+	return generated.ListNotifications200JSONResponse{Items: items, UnreadCount: unreadCount, NextCursor: page.NextCursor}, nil
 }
 
 // MarkNotificationRead handles POST /notifications/{id}/read.
@@ -48,12 +49,12 @@ func (s *Server) RegisterPushToken(
 	return generated.RegisterPushToken204Response{}, err
 }
 
-func toAPINotification(entry notification.Entry) generated.Notification {
+func toAPINotification(entry notification.Entry, format *generated.ClockFormat) generated.Notification {
 	return generated.Notification{
 		ID:        entry.ID,
 		Kind:      generated.NotificationKind(entry.Kind),
 		Title:     entry.Title,
-		Body:      entry.Body,
+		Body:      renderText(entry.Body, format),
 		Subject:   entry.Subject,
 		CreatedAt: entry.CreatedAt,
 		ReadAt:    entry.ReadAt,

@@ -81,7 +81,7 @@ func TestWholeDayOverlapsPendingHalfDay(t *testing.T) {
 
 	actual := f.sendRequest("2027-03-16", "2027-03-18").RequireProblem(http.StatusUnprocessableEntity, "leaveOverlap")
 
-	assert.Equal(t, "You already have pending leave on 17 Mar.", actual.UserMessage)
+	assert.Equal(t, "You already have pending leave on Wed, 17 Mar.", actual.UserMessage)
 }
 
 func TestHalfDayOverlapsApprovedWholeDay(t *testing.T) {

@@ -89,7 +89,7 @@ func (s *Service) recordHolidayChange(
 ) error {
 	// Attendance changes too, because nobody is absent on a holiday.
 	s.publishToEveryone(tx, caller, realtime.TopicLeave, realtime.TopicAttendance)
-	summary := fmt.Sprintf("%s the holiday %s on %s", verb, holiday.Name, holiday.Date.Format(calendar.FullDateLayout))
+	summary := fmt.Sprintf("%s the holiday %s on %s", verb, holiday.Name, calendar.FormatDateWithYear(holiday.Date))
 	return recordAudit(ctx, tx, caller, holiday.ID, action, summary)
 }
 

@@ -7,6 +7,7 @@ import (
 
 	"github.com/google/uuid"
 
+	"lintel/internal/calendar"
 	"lintel/internal/identity"
 	"lintel/internal/postgres"
 	"lintel/internal/problem"
@@ -88,7 +89,7 @@ func findOverlap(
 	if err != nil {
 		return nil, fmt.Errorf("find overlapping leave of userId=%s: %w", caller.UserID, err)
 	}
-	userMessage := fmt.Sprintf("You already have %s leave on %s.", other.Status, formatDateRange(other.StartDate, other.EndDate))
+	userMessage := fmt.Sprintf("You already have %s leave on %s.", other.Status, calendar.FormatDateRange(other.StartDate, other.EndDate))
 	return problem.New(problem.Invalid, "leaveOverlap", userMessage,
 		"the dates overlap request id=%s with status=%s", other.ID, other.Status), nil
 }

@@ -4,8 +4,10 @@ import (
 	"context"
 	"fmt"
 
+	"lintel/internal/calendar"
 	"lintel/internal/mail"
 	"lintel/internal/postgres"
+	"lintel/internal/timetext"
 )
 
 // EmailUnread is the job that emails each urgent notification that is still unread. Without a push
@@ -25,7 +27,7 @@ func (s *Service) EmailUnread(ctx context.Context) error {
 				return fmt.Errorf("decrypt notification body: %w", err)
 			}
 			text := fmt.Sprintf("%s\n\n%s\n\nOpen Lintel to see it. You got this email because "+
-				"the notification was still unread after 2 minutes.\n", row.Title, body)
+				"the notification was still unread after 2 minutes.\n", row.Title, timetext.Render(body, calendar.Clock12Hour))
 			if err := s.outbox.Enqueue(ctx, tx, mail.Message{To: row.Email, Subject: row.Title, Text: text}); err != nil {
 				return err
 			}

@@ -19,7 +19,8 @@ type Entry struct {
 	ID    uuid.UUID
 	Kind  Kind
 	Title string
-	Body  string
+	// Body is timetext markup.
+	Body string
 	// Subject is the JSON of a Subject.
 	Subject   json.RawMessage
 	CreatedAt time.Time

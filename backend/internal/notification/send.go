@@ -8,8 +8,10 @@ import (
 
 	"github.com/google/uuid"
 
+	"lintel/internal/calendar"
 	"lintel/internal/postgres"
 	"lintel/internal/push"
+	"lintel/internal/timetext"
 )
 
 const unreadEmailDelay = 2 * time.Minute
@@ -21,7 +23,8 @@ type Message struct {
 	RecipientIDs []uuid.UUID
 	Kind         Kind
 	// Title is stored unencrypted, so a reason or comment belongs in Body.
-	Title   string
+	Title string
+	// Body is timetext markup.
 	Body    string
 	Subject Subject
 	// EmailWhenUnread also emails each recipient who has not read the message after 2 minutes.
@@ -86,7 +89,7 @@ func (s *Service) pushAfterCommit(
 			Token:          token,
 			Platform:       device.Platform,
 			Title:          message.Title,
-			Body:           message.Body,
+			Body:           timetext.Render(message.Body, calendar.Clock12Hour),
 			Subject:        subject,
 		}
 	}

@@ -3,6 +3,7 @@ package servertest
 import (
 	"bytes"
 	"encoding/json"
+	"maps"
 	"net/http"
 	"net/http/httptest"
 
@@ -16,12 +17,18 @@ type JSON = map[string]any
 type Client struct {
 	Token string
 
+	header http.Header
 	server *Server
 }
 
 // NewClient returns a client that sends token, or no Authorization header when token is empty.
 func (s *Server) NewClient(token string) *Client {
 	return &Client{Token: token, server: s}
+}
+
+// WithHeader returns a copy of the client that adds header to every request.
+func (c *Client) WithHeader(header http.Header) *Client {
+	return &Client{Token: c.Token, header: header, server: c.server}
 }
 
 // Get sends a GET request.
@@ -67,6 +74,7 @@ func (c *Client) SendRequest(request *http.Request) *Response {
 	if c.Token != "" {
 		request.Header.Set("Authorization", "Bearer "+c.Token)
 	}
+	maps.Copy(request.Header, c.header)
 	recorder := httptest.NewRecorder()
 	c.server.handler.ServeHTTP(recorder, request)
 

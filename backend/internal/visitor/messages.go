@@ -14,11 +14,7 @@ import (
 	"lintel/internal/notification"
 	"lintel/internal/postgres"
 	"lintel/internal/problem"
-)
-
-const (
-	timeLayout     = "3:04 PM"
-	dateTimeLayout = "Mon 2 Jan, " + timeLayout
+	"lintel/internal/timetext"
 )
 
 func describeVisitor(visit postgres.Visitor) string {
@@ -28,14 +24,15 @@ func describeVisitor(visit postgres.Visitor) string {
 	return fmt.Sprintf("%s (%s)", visit.Name, visit.Company)
 }
 
-// summarizeVisit returns, for example, "Yuki Mori at Riverside Plant, Mon 8 Mar, 3:00 PM to 4:30 PM".
+// summarizeVisit returns timetext markup for "Yuki Mori at Riverside Plant, Mon, 8 Mar, 3:00 PM – 4:30 PM".
 func summarizeVisit(visit Visit, location *time.Location) string {
-	endLayout := dateTimeLayout
-	if isSingleDay(visit.Visitor, location) {
-		endLayout = timeLayout
+	start, end := visit.WindowStart.In(location), visit.WindowEnd.In(location)
+	endText := timetext.EncodeTime(end)
+	if !isSingleDay(visit.Visitor, location) {
+		endText = calendar.FormatDate(end) + ", " + endText
 	}
-	return fmt.Sprintf("%s at %s, %s to %s", describeVisitor(visit.Visitor), visit.SiteName,
-		visit.WindowStart.In(location).Format(dateTimeLayout), visit.WindowEnd.In(location).Format(endLayout))
+	return fmt.Sprintf("%s at %s, %s, %s – %s", describeVisitor(visit.Visitor), visit.SiteName,
+		calendar.FormatDate(start), timetext.EncodeTime(start), endText)
 }
 
 func isSingleDay(visit postgres.Visitor, location *time.Location) bool {
@@ -51,7 +48,7 @@ func buildMessage(visit postgres.Visitor, kind notification.Kind, recipientIDs [
 
 func buildArrivalMessage(caller identity.Caller, visit Visit, event event, now time.Time) notification.Message {
 	body := fmt.Sprintf("%s checked in at %s, at %s.",
-		describeVisitor(visit.Visitor), event.locationName, now.In(caller.Organization.Location).Format(timeLayout))
+		describeVisitor(visit.Visitor), event.locationName, timetext.EncodeTime(now.In(caller.Organization.Location)))
 	message := buildMessage(visit.Visitor, notification.KindInfo, []uuid.UUID{visit.HostID}, visit.Name+" has arrived", body)
 	message.EmailWhenUnread = true
 	return message
@@ -67,7 +64,7 @@ func buildCancellationMessage(caller identity.Caller, visit Visit) notification.
 
 func buildOverstayMessage(visit postgres.Visitor, guardIDs []uuid.UUID, location *time.Location) notification.Message {
 	body := fmt.Sprintf("%s was due out at %s and hasn't checked out.",
-		describeVisitor(visit), visit.WindowEnd.In(location).Format(timeLayout))
+		describeVisitor(visit), timetext.EncodeTime(visit.WindowEnd.In(location)))
 	return buildMessage(visit, notification.KindAlert, append(guardIDs, visit.HostID), visit.Name+" is still inside", body)
 }
 

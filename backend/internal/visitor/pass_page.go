@@ -86,18 +86,21 @@ func listWindowDetails(visit postgres.Visitor, location *time.Location) []passDe
 	start, end := visit.WindowStart.In(location), visit.WindowEnd.In(location)
 	if isSingleDay(visit, location) {
 		return []passDetail{
-			{"Date", start.Format("Monday, 2 January 2006")},
-			{"Time", start.Format(timeLayout) + " – " + formatWithZone(end, timeLayout)},
+			{"Date", calendar.FormatLongDate(start)},
+			{"Time", calendar.FormatTime(start, calendar.Clock12Hour) + " – " + formatTimeWithZone(end)},
 		}
 	}
-	return []passDetail{{"From", formatWithZone(start, dateTimeLayout)}, {"Until", formatWithZone(end, dateTimeLayout)}}
+	return []passDetail{
+		{"From", calendar.FormatDate(start) + ", " + formatTimeWithZone(start)},
+		{"Until", calendar.FormatDate(end) + ", " + formatTimeWithZone(end)},
+	}
 }
 
-func formatWithZone(instant time.Time, layout string) string {
+func formatTimeWithZone(instant time.Time) string {
 	zoneName, _ := instant.Zone()
 	// A zone without an abbreviation is named by its offset, such as "+04".
 	if strings.ContainsAny(zoneName, "+-") {
 		zoneName = instant.Format("UTC-07:00")
 	}
-	return instant.Format(layout) + " " + zoneName
+	return calendar.FormatTime(instant, calendar.Clock12Hour) + " " + zoneName
 }

@@ -17,7 +17,7 @@ func TestPassPageShowsPassWithoutSignIn(t *testing.T) {
 
 	actual := string(f.server.Anonymous.Get(*visit.PassURL).Body)
 
-	for _, expected := range []string{"Yuki Mori", *visit.PassCode, "QR code", "10:00 AM – 12:00 PM CET", "Riverside Plant", "Asha Rao"} {
+	for _, expected := range []string{"Yuki Mori", *visit.PassCode, "QR code", "10:00\u00a0AM – 12:00\u00a0PM CET", "Riverside Plant", "Asha Rao"} {
 		assert.Contains(t, actual, expected)
 	}
 }
@@ -28,8 +28,8 @@ func TestPassPageShowsBothDatesOfOvernightVisit(t *testing.T) {
 
 	actual := string(f.server.Anonymous.Get(*f.createApprovedVisit().PassURL).Body)
 
-	assert.Contains(t, actual, "Mon 8 Mar, 11:00 PM UTC&#43;14:00")
-	assert.Contains(t, actual, "Tue 9 Mar, 1:00 AM UTC&#43;14:00")
+	assert.Contains(t, actual, "Mon, 8 Mar, 11:00\u00a0PM UTC&#43;14:00")
+	assert.Contains(t, actual, "Tue, 9 Mar, 1:00\u00a0AM UTC&#43;14:00")
 }
 
 func TestPassPageLeaksNeitherPhoneNorItsLink(t *testing.T) {
