@@ -10,7 +10,7 @@ const SIGNED_OUT_TOKENS_KEY = 'signedOutTokens';
 // A token has about 300 characters, and a secure storage value holds 2 KB.
 const MAX_TOKEN_COUNT = 5;
 
-export interface RevocationState {
+interface RevocationState {
   /** The tokens of signed-out sessions that the server has not ended yet, oldest first. */
   tokens: string[];
   restoreTokens(): Promise<void>;
