@@ -3391,6 +3391,9 @@ components:
         from: { type: string, format: date }
         to: { type: string, format: date }
         layout: { $ref: '#/components/schemas/TimesheetLayout' }
+        decimalComma:
+          description: Writes 7,5 for 7.5, and separates cells with semicolons.
+          type: boolean
 
     Timesheet:
       type: object

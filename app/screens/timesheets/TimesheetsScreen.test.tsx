@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 import { FakeApi } from '../../../test/FakeApi';
 import { fillField, pressOption } from '../../../test/fillField';
@@ -84,8 +84,19 @@ it('opens the download link of the chosen period and layout', async () => {
   await pressButton('Download');
 
   await waitFor(() => expect(services.system.openedUrls).toEqual([LINK_URL]));
-  const expected = { from: '2026-03-01', to: '2026-03-15', layout: 'day' };
+  const expected = { from: '2026-03-01', to: '2026-03-15', layout: 'day', decimalComma: false };
   expect(api.getRequests(createTimesheetExportLink)[0]?.body).toEqual(expected);
+});
+
+it('requests a file with decimal commas when that switch is on', async () => {
+  const { api } = await renderTimesheets();
+  await pressButton('Download CSV');
+  await fireEventAsync.press(screen.getByRole('switch', { name: 'Decimal comma' }));
+
+  await pressButton('Download');
+
+  await waitFor(() => expect(api.getRequests(createTimesheetExportLink)).toHaveLength(1));
+  expect(api.getRequests(createTimesheetExportLink)[0]?.body).toMatchObject({ decimalComma: true });
 });
 
 it('shows a failed download in the sheet', async () => {

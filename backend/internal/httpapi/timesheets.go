@@ -53,7 +53,9 @@ func (s *Server) CreateTimesheetExportLink(
 	if err := attendance.ValidateDateRange(period.From, period.To); err != nil {
 		return nil, err
 	}
-	export := timesheet.Export{Period: period, Layout: timesheet.Layout(request.Body.Layout)}
+	export := timesheet.Export{
+		Period: period, Layout: timesheet.Layout(request.Body.Layout), UsesDecimalComma: optional.GetOrZero(request.Body.DecimalComma),
+	}
 	link, err := s.Auth.IssueLink(getCaller(ctx), timesheetExportLink, export)
 	if err != nil {
 		return nil, err

@@ -3,25 +3,44 @@ package timesheet
 import (
 	"regexp"
 	"strconv"
+	"strings"
 	"time"
 )
 
 // formulaStart matches where a spreadsheet could begin a formula: at the start of a cell, and after
-// a character on which it may split one. Excel splits on semicolons in many locales, and accepts the
-// full-width operators in East Asian ones.
-var formulaStart = regexp.MustCompile(`(^|[;\t\r\n])([ "]*[=+\-@＝＋－＠])`)
+// a character on which it may split one. Excel splits on commas or semicolons by its locale,
+// whichever the file uses, and accepts the full-width operators in East Asian locales.
+var formulaStart = regexp.MustCompile(`(^|[,;\t\r\n])([ "]*[=+\-@＝＋－＠])`)
 
 // escapeFormula keeps a user's text from being evaluated, by putting an apostrophe before it.
 func escapeFormula(text string) string {
 	return formulaStart.ReplaceAllString(text, "$1'$2")
 }
 
-func formatHours(minutes int) string {
-	return strconv.FormatFloat(float64(minutes)/60, 'f', 2, 64)
+// locale holds the conventions in which a file's times and numbers are written.
+type locale struct {
+	location         *time.Location
+	decimalSeparator string
 }
 
-func formatDayCount(dayCount float64) string {
-	return strconv.FormatFloat(dayCount, 'f', -1, 64)
+func (l locale) formatHours(minutes int) string {
+	return l.formatNumber(float64(minutes)/60, 2)
+}
+
+func (l locale) formatDayCount(dayCount float64) string {
+	return l.formatNumber(dayCount, -1)
+}
+
+// formatNumber takes precision as strconv.FormatFloat does.
+func (l locale) formatNumber(number float64, precision int) string {
+	return strings.Replace(strconv.FormatFloat(number, 'f', precision, 64), ".", l.decimalSeparator, 1)
+}
+
+func (l locale) formatOptionalTime(instant *time.Time, layout string) string {
+	if instant == nil {
+		return ""
+	}
+	return instant.In(l.location).Format(layout)
 }
 
 func formatFlag(isSet bool) string {
@@ -29,11 +48,4 @@ func formatFlag(isSet bool) string {
 		return "Yes"
 	}
 	return ""
-}
-
-func formatOptionalTime(instant *time.Time, location *time.Location, layout string) string {
-	if instant == nil {
-		return ""
-	}
-	return instant.In(location).Format(layout)
 }

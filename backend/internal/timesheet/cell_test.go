@@ -15,6 +15,7 @@ func TestEscapeFormulaPrefixesEveryFormulaStart(t *testing.T) {
 		"＝1+1":       "'＝1+1",
 		"  =1+1":     "'  =1+1",
 		"\t=1+1":     "\t'=1+1",
+		"Asha,=1+1":  "Asha,'=1+1",
 		"Asha;=1+1":  "Asha;'=1+1",
 		`Asha;"=1+1`: `Asha;'"=1+1`,
 		"Asha\r\n=1": "Asha\r\n'=1",

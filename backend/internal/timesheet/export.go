@@ -31,6 +31,8 @@ const (
 type Export struct {
 	Period
 	Layout Layout
+	// UsesDecimalComma also selects semicolons between cells, which Excel expects in such locales.
+	UsesDecimalComma bool
 }
 
 // GetFileName returns a name such as timesheet-by-day-2027-03-01-to-2027-03-31.csv.
@@ -45,6 +47,10 @@ func (s *Service) WriteCSV(ctx context.Context, caller identity.Caller, export E
 	}
 	writer := csv.NewWriter(output)
 	writer.UseCRLF = true
+	cellLocale := locale{location: caller.Organization.Location, decimalSeparator: "."}
+	if export.UsesDecimalComma {
+		writer.Comma, cellLocale.decimalSeparator = ';', ","
+	}
 	table := tablesByLayout[export.Layout]
 	if err := writer.Write(table.header); err != nil {
 		return fmt.Errorf("write the CSV header: %w", err)
@@ -58,7 +64,7 @@ func (s *Service) WriteCSV(ctx context.Context, caller identity.Caller, export E
 		}
 		var rows [][]string
 		for _, timesheet := range page.Items {
-			rows = append(rows, table.buildRows(timesheet, caller.Organization.Location)...)
+			rows = append(rows, table.buildRows(timesheet, cellLocale)...)
 		}
 		if err := writer.WriteAll(rows); err != nil {
 			return fmt.Errorf("write %d CSV rows: %w", len(rows), err)

@@ -35,6 +35,18 @@ func TestExportHasTheByteOrderMarkAndLineEndingsThatExcelExpects(t *testing.T) {
 	assert.Equal(t, 2, strings.Count(text, "\r\n"))
 }
 
+func TestDecimalCommaExportSeparatesCellsWithSemicolons(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	f.workShift("03-09 09:00", "03-09 16:30")
+	request := servertest.JSON{"from": "2027-03-09", "to": "2027-03-09", "layout": "person", "decimalComma": true}
+	link := servertest.Decode[generated.SignedLink](f.supervisor.Post("/timesheets/export-link", request))
+
+	_, actual, _ := strings.Cut(f.openLink(link.URL).text, "\r\n")
+
+	assert.Equal(t, "Asha Rao;"+f.employee.Email+";450;7,50;1;0;0;0;0;\r\n", actual)
+}
+
 func TestExportKeepsNamesInAnyScript(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)

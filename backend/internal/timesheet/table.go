@@ -15,7 +15,7 @@ const dateTimeLayout = "2006-01-02 15:04"
 
 type table struct {
 	header    []string
-	buildRows func(timesheet Timesheet, location *time.Location) [][]string
+	buildRows func(timesheet Timesheet, l locale) [][]string
 }
 
 var tablesByLayout = map[Layout]table{
@@ -44,23 +44,23 @@ var statusLabels = map[workday.Status]string{
 	workday.StatusAbsent:    "Absent",
 }
 
-func buildPersonRows(timesheet Timesheet, location *time.Location) [][]string {
+func buildPersonRows(timesheet Timesheet, l locale) [][]string {
 	totals := timesheet.Totals
 	return [][]string{{
 		escapeFormula(timesheet.User.FullName),
 		escapeFormula(timesheet.User.Email),
 		strconv.Itoa(totals.WorkedMinutes),
-		formatHours(totals.WorkedMinutes),
+		l.formatHours(totals.WorkedMinutes),
 		strconv.Itoa(totals.PresentDays),
-		formatDayCount(totals.LeaveDays),
+		l.formatDayCount(totals.LeaveDays),
 		strconv.Itoa(totals.AbsentDays),
 		strconv.Itoa(totals.AutoOutDays),
 		strconv.Itoa(len(timesheet.PendingDates)),
-		formatOptionalTime(timesheet.User.DeactivatedAt, location, time.DateOnly),
+		l.formatOptionalTime(timesheet.User.DeactivatedAt, time.DateOnly),
 	}}
 }
 
-func buildDayRows(timesheet Timesheet, location *time.Location) [][]string {
+func buildDayRows(timesheet Timesheet, l locale) [][]string {
 	name, email := escapeFormula(timesheet.User.FullName), escapeFormula(timesheet.User.Email)
 	days := listExportedDays(timesheet)
 	rows := make([][]string, len(days))
@@ -70,10 +70,10 @@ func buildDayRows(timesheet Timesheet, location *time.Location) [][]string {
 			email,
 			day.Date.Format(time.DateOnly),
 			describeStatus(day),
-			formatOptionalTime(day.FirstIn, location, dateTimeLayout),
-			formatOptionalTime(day.LastOut, location, dateTimeLayout),
+			l.formatOptionalTime(day.FirstIn, dateTimeLayout),
+			l.formatOptionalTime(day.LastOut, dateTimeLayout),
 			strconv.Itoa(day.WorkedMinutes),
-			formatDayCount(day.LeaveDays),
+			l.formatDayCount(day.LeaveDays),
 			escapeFormula(day.LeaveTypeName),
 			formatFlag(slices.ContainsFunc(timesheet.PendingDates, day.Date.Equal)),
 		}

@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 
 import { createTimesheetExportLink, type TimesheetLayout } from '../../../api/generated';
-import { ConfirmSheet, RadioList, type Option } from '../../../components';
+import { ConfirmSheet, RadioList, SwitchRow, type Option } from '../../../components';
 import { useServices } from '../../../context/ServicesContext';
 import { formatPeriod, type Period } from '../period';
 
@@ -24,9 +24,11 @@ interface DownloadSheetProps {
 export function DownloadSheet({ visible, period, onClose }: DownloadSheetProps): ReactElement {
   const { system } = useServices();
   const [layout, setLayout] = useState<TimesheetLayout>('person');
+  const [decimalComma, setDecimalComma] = useState(false);
   const download = useMutation({
     mutationFn: async () => {
-      const { data: link } = await createTimesheetExportLink({ body: { ...period, layout } });
+      const body = { ...period, layout, decimalComma };
+      const { data: link } = await createTimesheetExportLink({ body });
       await system.openUrl(link.url);
     },
     onSuccess: onClose,
@@ -50,6 +52,12 @@ export function DownloadSheet({ visible, period, onClose }: DownloadSheetProps):
         options={layoutOptions}
         value={layout}
         onChoose={({ value }) => setLayout(value)}
+      />
+      <SwitchRow
+        label="Decimal comma"
+        description="If your Excel writes 7,5 for 7.5"
+        value={decimalComma}
+        onChange={setDecimalComma}
       />
     </ConfirmSheet>
   );
