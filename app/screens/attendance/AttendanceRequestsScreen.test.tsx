@@ -47,6 +47,17 @@ it('shows a request as withdrawn after the confirmation', async () => {
   expect(await screen.findByText('Withdrawn')).toBeOnTheScreen();
 });
 
+it('labels a cancelled punch review as cancelled, not withdrawn', async () => {
+  const review = buildAttendanceRequest({
+    kind: 'punchReview',
+    status: 'cancelled',
+    approval: { status: 'cancelled', waitingOn: [] },
+  });
+  await renderRequests([review]);
+
+  expect(await screen.findByText('Cancelled')).toBeOnTheScreen();
+});
+
 it('offers a correction when there are no requests', async () => {
   const { navigations } = await renderRequests([]);
 

@@ -21,8 +21,11 @@ import { requestKindLabels, reviewReasonLabels } from '../../../utils/attendance
 import { formatDate, formatDuration, joinDetails } from '../../../utils/format';
 import { useAttendanceInvalidation } from '../useAttendanceInvalidation';
 
-function getStatusAppearance({ status, approval }: AttendanceRequest): StatusAppearance {
-  if (status === 'cancelled') return { label: 'Withdrawn', tone: 'neutral' };
+function getStatusAppearance({ kind, status, approval }: AttendanceRequest): StatusAppearance {
+  // Only the server cancels a punch review.
+  if (status === 'cancelled' && kind !== 'punchReview') {
+    return { label: 'Withdrawn', tone: 'neutral' };
+  }
   return approval ? approvalStatusAppearances[status] : { label: 'Applied', tone: 'success' };
 }
 
