@@ -2,10 +2,8 @@ import { useRef, type ReactElement } from 'react';
 import { ScrollView, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 
 import { createThemedStyles, radii, sizes, spacing } from '../theme';
-import { Icon } from './Icon';
-import { getSegmentText, type SegmentedControlProps } from './SegmentedControl';
-import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { SegmentButton } from './SegmentButton';
+import type { SegmentedControlProps } from './SegmentedControl';
 
 /** A single choice for a surface. Chips have the `radio` role and scroll to the screen's edges. */
 export function FilterChips<const Value extends string>({
@@ -35,25 +33,18 @@ export function FilterChips<const Value extends string>({
       >
         {options.map((option) => {
           const isSelected = option.value === value;
-          const color = isSelected ? 'onPrimary' : 'textSecondary';
-          const text = getSegmentText(option);
           return (
-            <Touchable
+            <SegmentButton
               key={option.value}
+              segment={option}
               role="radio"
-              aria-label={text}
               aria-checked={isSelected}
+              color={isSelected ? 'onPrimary' : 'textSecondary'}
               onPress={() => onChange(option.value)}
               onLayout={isSelected ? revealChip : undefined}
               style={styles.target}
-            >
-              <View style={[styles.chip, isSelected && styles.selected]}>
-                {option.icon && <Icon name={option.icon} size={16} color={color} />}
-                <Text variant="captionStrong" color={color}>
-                  {text}
-                </Text>
-              </View>
-            </Touchable>
+              shapeStyle={[styles.chip, isSelected && styles.selected]}
+            />
           );
         })}
       </ScrollView>

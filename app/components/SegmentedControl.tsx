@@ -3,19 +3,9 @@ import { ScrollView, View } from 'react-native';
 
 import { useIsNarrowWindow } from '../hooks/useIsNarrowWindow';
 import { createThemedStyles, radii, shadows, sizes, spacing } from '../theme';
-import { Icon, type IconName } from './Icon';
-import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { SegmentButton, type Segment } from './SegmentButton';
 
 const TRACK_PADDING = 3;
-
-export interface Segment<Value extends string> {
-  value: Value;
-  label: string;
-  icon?: IconName;
-  /** Shown after the label unless it is zero. */
-  count?: number;
-}
 
 export interface SegmentedControlProps<Value extends string> {
   /** The accessible name of the group. */
@@ -23,10 +13,6 @@ export interface SegmentedControlProps<Value extends string> {
   options: readonly Segment<Value>[];
   value: NoInfer<Value>;
   onChange: (value: NoInfer<Value>) => void;
-}
-
-export function getSegmentText({ label, count }: Segment<string>): string {
-  return count ? `${label} ${count}` : label;
 }
 
 /** Segments have the `tab` role. The track scrolls when large text makes them overflow. */
@@ -49,24 +35,18 @@ export function SegmentedControl<const Value extends string>({
       >
         {options.map((option) => {
           const isSelected = option.value === value;
-          const color = isSelected ? 'info' : 'textSecondary';
-          const text = getSegmentText(option);
           return (
-            <Touchable
+            <SegmentButton
               key={option.value}
+              segment={option}
               role="tab"
-              aria-label={text}
               aria-selected={isSelected}
+              color={isSelected ? 'info' : 'textSecondary'}
+              textVariant={textVariant}
               onPress={() => onChange(option.value)}
               style={styles.target}
-            >
-              <View style={[styles.segment, isSelected && styles.selected]}>
-                {option.icon && <Icon name={option.icon} size={16} color={color} />}
-                <Text variant={textVariant} color={color}>
-                  {text}
-                </Text>
-              </View>
-            </Touchable>
+              shapeStyle={[styles.segment, isSelected && styles.selected]}
+            />
           );
         })}
       </ScrollView>

@@ -45,6 +45,7 @@ export * from './RejectSheet';
 export * from './Screen';
 export * from './SearchField';
 export * from './SectionHeader';
+export type { Segment } from './SegmentButton';
 export * from './SegmentedControl';
 export * from './Sheet';
 export * from './SiteFilterHeader';
