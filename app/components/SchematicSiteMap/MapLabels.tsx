@@ -6,31 +6,30 @@ import { createThemedStyles, FIXED_BOX_FONT_SCALE, radii, shadows, spacing } fro
 import { formatDistance } from '../../utils/geo';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
+import { getSiteLabelFrame, SITE_LABEL_HEIGHT, type Frame } from './labelLayout';
 import type { Projection } from './projection';
-
-const SITE_LABEL_MAX_WIDTH = 200;
-const SITE_LABEL_HEIGHT = 26;
-/** Below this radius in pixels, a label on the outline would hide the circle. */
-const MIN_RADIUS_UNDER_LABEL = 48;
 
 interface SiteLabelProps {
   site: SiteArea;
   projection: Projection;
   mapWidth: number;
+  scaleFrame: Frame;
 }
 
 /** The site's name, at the southern edge of its circle. */
-export function SiteLabel({ site, projection, mapWidth }: SiteLabelProps): ReactElement | null {
+export function SiteLabel({
+  site,
+  projection,
+  mapWidth,
+  scaleFrame,
+}: SiteLabelProps): ReactElement | null {
   const styles = useStyles();
   if (site.name === '') {
     return null;
   }
-  const { x, y } = projection.toPixel(site);
-  const radius = site.radiusM * projection.pixelsPerMeter;
-  const gap = radius < MIN_RADIUS_UNDER_LABEL ? spacing.sm : -SITE_LABEL_HEIGHT / 2;
-  const width = Math.min(SITE_LABEL_MAX_WIDTH, 2 * x, 2 * (mapWidth - x));
+  const circle = { ...projection.toPixel(site), radius: site.radiusM * projection.pixelsPerMeter };
   return (
-    <View style={[styles.siteAnchor, { left: x - width / 2, top: y + radius + gap, width }]}>
+    <View style={[styles.siteAnchor, getSiteLabelFrame(circle, mapWidth, scaleFrame)]}>
       <View style={styles.siteLabel}>
         <Icon name="business" size={12} color="onPrimary" />
         <Text
@@ -50,13 +49,13 @@ export function SiteLabel({ site, projection, mapWidth }: SiteLabelProps): React
 interface ScaleBarProps {
   distanceM: number;
   width: number;
-  bottomInset: number;
+  frame: Frame;
 }
 
-export function ScaleBar({ distanceM, width, bottomInset }: ScaleBarProps): ReactElement {
+export function ScaleBar({ distanceM, width, frame }: ScaleBarProps): ReactElement {
   const styles = useStyles();
   return (
-    <View style={[styles.scale, { bottom: bottomInset + spacing.md }]}>
+    <View style={[styles.scale, frame]}>
       <Text variant="label" color="textSecondary" maxFontSizeMultiplier={FIXED_BOX_FONT_SCALE}>
         {formatDistance(distanceM)}
       </Text>
@@ -79,6 +78,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     boxShadow: shadows.raised,
   },
   siteName: { flexShrink: 1 },
-  scale: { position: 'absolute', left: spacing.lg },
+  scale: { position: 'absolute', justifyContent: 'flex-end' },
   scaleBar: { height: 6, borderWidth: 2, borderTopWidth: 0, borderColor: colors.textSecondary },
 }));

@@ -71,6 +71,6 @@ describe('projection', () => {
     [0.4, 200],
     [0.015, 5000],
   ])('at %d pixels per meter has a scale bar of %d m', (pixelsPerMeter, expected) => {
-    expect(getScaleDistanceM(pixelsPerMeter)).toBe(expected);
+    expect(getScaleDistanceM(pixelsPerMeter, 100)).toBe(expected);
   });
 });

@@ -5,6 +5,7 @@ import Svg from 'react-native-svg';
 import type { SiteMapProps } from '../../services';
 import { createThemedStyles } from '../../theme';
 import { getMapBounds } from '../../utils/mapBounds';
+import { getScaleFrame } from './labelLayout';
 import { MapGrid } from './MapGrid';
 import { ScaleBar, SiteLabel } from './MapLabels';
 import { ApproachLine, PositionPointer, SiteCircle } from './MapShapes';
@@ -19,7 +20,8 @@ interface MapLayersProps extends Pick<SiteMapProps, 'sites' | 'position' | 'bott
 
 function MapLayers(props: MapLayersProps): ReactElement {
   const { sites, position, bottomInset = 0, size, projection } = props;
-  const scaleDistanceM = getScaleDistanceM(projection.pixelsPerMeter);
+  const scaleFrame = getScaleFrame(size, bottomInset);
+  const scaleDistanceM = getScaleDistanceM(projection.pixelsPerMeter, scaleFrame.width);
   const scaleWidth = scaleDistanceM * projection.pixelsPerMeter;
   const [firstSite] = sites;
   return (
@@ -35,14 +37,20 @@ function MapLayers(props: MapLayersProps): ReactElement {
         )}
       </Svg>
       {sites.map((site, index) => (
-        <SiteLabel key={index} site={site} projection={projection} mapWidth={size.width} />
+        <SiteLabel
+          key={index}
+          site={site}
+          projection={projection}
+          mapWidth={size.width}
+          scaleFrame={scaleFrame}
+        />
       ))}
       {position && (
         <Svg {...size} style={StyleSheet.absoluteFill}>
           <PositionPointer position={position} projection={projection} />
         </Svg>
       )}
-      <ScaleBar distanceM={scaleDistanceM} width={scaleWidth} bottomInset={bottomInset} />
+      <ScaleBar distanceM={scaleDistanceM} width={scaleWidth} frame={scaleFrame} />
     </>
   );
 }

@@ -19,8 +19,6 @@ export interface Projection {
   toCoordinates(pixel: Pixel): Coordinates;
 }
 
-const MAX_SCALE_BAR_WIDTH = 100;
-
 export function createProjection(bounds: MapBounds, { width, height }: Size): Projection {
   const pixelsPerMeter = Math.min(width / bounds.widthM, height / bounds.heightM);
   return {
@@ -37,9 +35,9 @@ export function createProjection(bounds: MapBounds, { width, height }: Size): Pr
   };
 }
 
-/** Returns the longest distance of the series 1, 2, 5, 10, ... meters that fits the scale bar. */
-export function getScaleDistanceM(pixelsPerMeter: number): number {
-  const maxDistanceM = MAX_SCALE_BAR_WIDTH / pixelsPerMeter;
+/** Returns the longest distance of the series 1, 2, 5, 10, ... meters that fits `maxWidth`. */
+export function getScaleDistanceM(pixelsPerMeter: number, maxWidth: number): number {
+  const maxDistanceM = maxWidth / pixelsPerMeter;
   const magnitude = 10 ** Math.floor(Math.log10(maxDistanceM));
   const multiplier = [5, 2].find((candidate) => candidate * magnitude <= maxDistanceM) ?? 1;
   return multiplier * magnitude;

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { createThemedStyles, FIXED_BOX_FONT_SCALE, radii, sizes, spacing } from '../../theme';
 import { toggleItem } from '../../utils/toggleItem';
@@ -8,6 +8,9 @@ import { weekdayNames } from '../../utils/workWeek';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { FieldFrame, type FieldProps } from './Field';
+
+/** Seven touch targets, and the padding of the screen and the card around them. */
+const MIN_WINDOW_WIDTH_FOR_ONE_ROW = 7 * sizes.touchTarget + 4 * spacing.lg;
 
 /** Holds ISO weekday numbers in ascending order. */
 export function WorkWeekField<Values extends FieldValues, Output>({
@@ -18,6 +21,7 @@ export function WorkWeekField<Values extends FieldValues, Output>({
   const styles = useStyles();
   const { field, fieldState } = useController({ control, name });
   const workWeek: number[] = field.value;
+  const fitsOneRow = useWindowDimensions().width >= MIN_WINDOW_WIDTH_FOR_ONE_ROW;
   return (
     <FieldFrame {...frameProps} error={fieldState.error?.message}>
       <View style={styles.week}>
@@ -30,7 +34,7 @@ export function WorkWeekField<Values extends FieldValues, Output>({
               aria-label={weekdayName}
               aria-checked={isChecked}
               onPress={() => field.onChange(toggleItem(workWeek, index + 1).sort())}
-              style={styles.target}
+              style={[styles.target, fitsOneRow ? styles.sevenPerRow : styles.fivePerRow]}
             >
               <View style={[styles.day, isChecked && styles.checked]}>
                 <Text
@@ -50,8 +54,16 @@ export function WorkWeekField<Values extends FieldValues, Output>({
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  week: { flexDirection: 'row', marginHorizontal: -spacing.xxs },
-  target: { flex: 1, paddingHorizontal: spacing.xxs },
+  week: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: spacing.xs,
+    marginHorizontal: -spacing.xxs,
+  },
+  target: { paddingHorizontal: spacing.xxs },
+  sevenPerRow: { flex: 1 },
+  // Just under a fifth, so that rounding cannot wrap Friday.
+  fivePerRow: { width: '19.9%' },
   day: {
     height: sizes.touchTarget,
     alignItems: 'center',

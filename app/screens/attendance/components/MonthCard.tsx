@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import type { AttendanceDayList, AttendanceStatus } from '../../../api/generated';
 import { Card, Column, IconButton, Row, StatusDot, Text, Touchable } from '../../../components';
+import { useIsNarrowWindow } from '../../../hooks/useIsNarrowWindow';
 import {
   createThemedStyles,
   FIXED_BOX_FONT_SCALE,
@@ -34,9 +35,10 @@ export function MonthCard({
   onOpenDay,
 }: MonthCardProps): ReactElement {
   const styles = useStyles();
+  const isNarrowWindow = useIsNarrowWindow();
   const statusByDate = new Map(month?.items.map((day) => [day.date, day.status]));
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, isNarrowWindow && styles.edgeToEdge]}>
       <Row gap="none">
         <IconButton
           variant="plain"
@@ -150,7 +152,9 @@ function DayCell({ date, today, status, onPress }: DayCellProps): ReactElement {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  card: { gap: spacing.sm, paddingTop: spacing.md, paddingHorizontal: spacing.md },
+  card: { gap: spacing.sm, paddingTop: spacing.md, paddingHorizontal: spacing.sm },
+  // Seven touch targets take 308 of a 320 wide window.
+  edgeToEdge: { marginHorizontal: -spacing.lg, paddingHorizontal: 6, borderRadius: 0 },
   totals: { minHeight: 18 },
   weekday: { flex: 1 },
   cell: { flex: 1, height: sizes.touchTarget, padding: spacing.xxs },
