@@ -1,5 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { use, type ReactElement, type ReactNode } from 'react';
+import { use, type ReactElement, type ReactNode, type Ref } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -15,6 +15,7 @@ interface ScreenLayoutProps extends Partial<ScreenHeaderProps> {
   scrollable?: boolean;
   /** Enables pull to refresh on the scrollable body. */
   onRefresh?: () => Promise<unknown>;
+  scrollViewRef?: Ref<ScrollView>;
   background?: 'background' | 'surface';
 }
 
@@ -30,6 +31,7 @@ export function Screen({
   footer,
   scrollable = true,
   onRefresh,
+  scrollViewRef,
   background = 'background',
   title,
   ...headerProps
@@ -54,6 +56,7 @@ export function Screen({
       )}
       {scrollable ? (
         <ScrollView
+          ref={scrollViewRef}
           // Lets a hardware keyboard scroll a body that has no controls.
           tabIndex={0}
           keyboardShouldPersistTaps="handled"

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { use, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import type { Control, FieldPath, FieldValues } from 'react-hook-form';
 import { Keyboard, useWindowDimensions, View } from 'react-native';
 
@@ -7,6 +7,7 @@ import { createThemedStyles, radii, sizes, spacing } from '../../theme';
 import { Icon, type IconName } from '../Icon';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
+import { InvalidFieldsContext } from './FormBody';
 
 /** Fits "Wed, 28 May" and the field's icon at the default text size. */
 const MIN_FIELD_WIDTH = 138;
@@ -27,16 +28,35 @@ interface FieldFrameProps {
   hint?: string;
   error?: string;
   fill?: boolean;
+  /** The form value of the text input among `children`, which a failed submit focuses. */
+  inputName?: string;
   children: ReactNode;
 }
 
 /** The label above a control, and its error or hint below. */
-export function FieldFrame({ label, hint, error, fill, children }: FieldFrameProps): ReactElement {
+export function FieldFrame({
+  label,
+  hint,
+  error,
+  fill,
+  inputName,
+  children,
+}: FieldFrameProps): ReactElement {
   const styles = useStyles();
   const flexBasis = MIN_FIELD_WIDTH * useWindowDimensions().fontScale;
+  const frameRef = useRef<View>(null);
+  const invalidFields = use(InvalidFieldsContext);
   useAnnouncement(error);
+
+  useEffect(() => {
+    if (!error || !invalidFields || !frameRef.current) return;
+    const field = { frame: frameRef.current, inputName };
+    invalidFields.add(field);
+    return () => void invalidFields.delete(field);
+  }, [error, invalidFields, inputName]);
+
   return (
-    <View style={[styles.frame, fill && [styles.fill, { flexBasis }]]}>
+    <View ref={frameRef} style={[styles.frame, fill && [styles.fill, { flexBasis }]]}>
       {label ? <Text variant="captionStrong">{label}</Text> : null}
       {children}
       {error ? (
@@ -97,7 +117,7 @@ export function FieldValue({
   );
 }
 
-interface FieldButtonProps extends Omit<FieldFrameProps, 'children'> {
+interface FieldButtonProps extends Omit<FieldFrameProps, 'inputName' | 'children'> {
   label: string;
   text: string | undefined;
   placeholder?: string;

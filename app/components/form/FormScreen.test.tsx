@@ -1,5 +1,4 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { useForm } from 'react-hook-form';
 import { AccessibilityInfo } from 'react-native';
 
 import { FakeApi } from '../../../test/FakeApi';
@@ -8,11 +7,12 @@ import { buildSite } from '../../../test/fixtures/sites';
 import { pressButton } from '../../../test/pressButton';
 import { renderScreen } from '../../../test/renderScreen';
 import { updateSite } from '../../api/generated';
+import { useScreenForm } from '../../hooks/useScreenForm';
 import { FormScreen } from './FormScreen';
 import { TextField } from './TextField';
 
 function RenameForm() {
-  const form = useForm({ defaultValues: { name: '' } });
+  const form = useScreenForm({ defaultValues: { name: '' } });
   return (
     <FormScreen
       title="Rename"

@@ -42,7 +42,13 @@ export function TextField<Values extends FieldValues, Output>({
   } = useController({ control, name });
   const [isFocused, setIsFocused] = useState(false);
   return (
-    <FieldFrame label={label} hint={hint} fill={fill} error={fieldState.error?.message}>
+    <FieldFrame
+      label={label}
+      hint={hint}
+      fill={fill}
+      inputName={name}
+      error={fieldState.error?.message}
+    >
       <FieldBox isFocused={isFocused} hasError={fieldState.invalid}>
         <TextInput
           ref={ref}

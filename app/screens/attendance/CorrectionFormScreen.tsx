@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import type { z } from 'zod';
 
 import { createCorrection } from '../../api/generated';
@@ -21,6 +21,7 @@ import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useMemberId } from '../../hooks/useMemberId';
 import { useRequestId } from '../../hooks/useRequestId';
+import { useScreenForm } from '../../hooks/useScreenForm';
 import { showToast } from '../../store/toastStore';
 import { joinDetails } from '../../utils/format';
 import { addDaysToDate } from '../../utils/plainDate';
@@ -37,7 +38,7 @@ export function CorrectionFormScreen({
   const requestId = useRequestId();
   const invalidateAttendance = useAttendanceInvalidation();
   const today = formatter.getToday();
-  const form = useForm({
+  const form = useScreenForm({
     resolver: zodResolver(correctionFormSchema),
     defaultValues: {
       date: params?.date ?? addDaysToDate(today, -1),

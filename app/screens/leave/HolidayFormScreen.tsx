@@ -1,12 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
 
 import { createHoliday, type Holiday } from '../../api/generated';
 import { Card, DateField, FormScreen, TextField } from '../../components';
 import type { ScreenProps } from '../../hooks/navigation';
 import { useInvalidateTags } from '../../hooks/useInvalidateTags';
 import { useRequestId } from '../../hooks/useRequestId';
+import { useScreenForm } from '../../hooks/useScreenForm';
 import { showToast } from '../../store/toastStore';
 import { parsePlainDate } from '../../utils/plainDate';
 import { useLeaveYears } from './hooks/useLeaveYears';
@@ -16,7 +16,7 @@ export function HolidayFormScreen({ navigation }: ScreenProps<'HolidayForm'>): R
   const requestId = useRequestId();
   const { dateLimits } = useLeaveYears();
   const invalidateTags = useInvalidateTags();
-  const form = useForm({
+  const form = useScreenForm({
     resolver: zodResolver(holidayFormSchema),
     defaultValues: { name: '', date: '' },
   });

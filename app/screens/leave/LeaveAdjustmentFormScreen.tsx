@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import type { z } from 'zod';
 
 import { createLeaveAdjustment } from '../../api/generated';
@@ -19,6 +19,7 @@ import {
 import type { ScreenProps } from '../../hooks/navigation';
 import { useInvalidateTags } from '../../hooks/useInvalidateTags';
 import { useRequestId } from '../../hooks/useRequestId';
+import { useScreenForm } from '../../hooks/useScreenForm';
 import { formatCount } from '../../utils/format';
 import { LeaveTypesLoader } from './components/LeaveTypesLoader';
 import { useLeaveYears } from './hooks/useLeaveYears';
@@ -50,7 +51,7 @@ function AdjustmentForm({ typeOptions, params }: AdjustmentFormProps): ReactElem
   const requestId = useRequestId();
   const { currentYear, years } = useLeaveYears();
   const invalidateTags = useInvalidateTags();
-  const form = useForm({
+  const form = useScreenForm({
     resolver: zodResolver(adjustmentFormSchema),
     defaultValues: {
       person: params?.person ?? null,

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, type ReactElement } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 
 import { createLeaveRequest } from '../../api/generated';
 import {
@@ -16,6 +16,7 @@ import {
 } from '../../components';
 import { useInvalidateTags } from '../../hooks/useInvalidateTags';
 import { useRequestId } from '../../hooks/useRequestId';
+import { useScreenForm } from '../../hooks/useScreenForm';
 import { dayHalfLabels } from '../../utils/leaveLabels';
 import { CostPreview } from './components/CostPreview';
 import { LeaveTypesLoader } from './components/LeaveTypesLoader';
@@ -38,7 +39,7 @@ function LeaveForm({ typeOptions }: { typeOptions: Option[] }): ReactElement {
   const requestId = useRequestId();
   const { dateLimits } = useLeaveYears();
   const invalidateTags = useInvalidateTags();
-  const form = useForm<LeaveFormValues>({
+  const form = useScreenForm<LeaveFormValues>({
     resolver: zodResolver(leaveFormSchema),
     defaultValues: {
       typeId: typeOptions[0]?.value,

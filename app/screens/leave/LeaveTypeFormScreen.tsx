@@ -1,6 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
 import type { z } from 'zod';
 
 import { archiveLeaveType, createLeaveType, updateLeaveType } from '../../api/generated';
@@ -8,6 +7,7 @@ import { Card, ConfirmButton, FormScreen, NumberField, TextField } from '../../c
 import type { ScreenProps } from '../../hooks/navigation';
 import { useInvalidateTags } from '../../hooks/useInvalidateTags';
 import { useRequestId } from '../../hooks/useRequestId';
+import { useScreenForm } from '../../hooks/useScreenForm';
 import { showToast } from '../../store/toastStore';
 import { leaveTypeFormSchema } from './leaveForms';
 
@@ -18,7 +18,7 @@ export function LeaveTypeFormScreen({
   const leaveType = route.params?.leaveType;
   const requestId = useRequestId();
   const invalidateTags = useInvalidateTags();
-  const form = useForm({
+  const form = useScreenForm({
     resolver: zodResolver(leaveTypeFormSchema),
     defaultValues: { name: leaveType?.name ?? '', annualDays: String(leaveType?.annualDays ?? '') },
   });

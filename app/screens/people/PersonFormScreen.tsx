@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 
 import { createUser, updateUser, type User, type UserCreate } from '../../api/generated';
 import { getUserOptions, listSitesOptions } from '../../api/generated/@tanstack/react-query.gen';
@@ -20,6 +20,7 @@ import {
 import { useAppNavigation, type ScreenProps } from '../../hooks/navigation';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useRequestId } from '../../hooks/useRequestId';
+import { useScreenForm } from '../../hooks/useScreenForm';
 import { showToast } from '../../store/toastStore';
 import { formatWorkWeek } from '../../utils/workWeek';
 import {
@@ -51,7 +52,7 @@ function PersonForm({ initialPerson }: { initialPerson?: User }): ReactElement {
   const { organization } = useCurrentUser();
   const requestId = useRequestId();
   const invalidateUsers = useUserInvalidation();
-  const form = useForm({
+  const form = useScreenForm({
     resolver: zodResolver(personFormSchema),
     defaultValues: getPersonFormDefaults(person, organization),
   });

@@ -1,10 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
 import { importUsers, type UserImportReport } from '../../api/generated';
 import { Card, FormScreen, TextField } from '../../components';
+import { useScreenForm } from '../../hooks/useScreenForm';
 import { ColumnGuide } from './components/ColumnGuide';
 import { PreviewStep } from './components/PreviewStep';
 import { ResultStep } from './components/ResultStep';
@@ -16,7 +16,7 @@ const EXAMPLE_LIST =
 const schema = z.object({ text: z.string().regex(/\S/, 'Paste your list first') });
 
 export function PeopleImportScreen(): ReactElement {
-  const form = useForm({ resolver: zodResolver(schema), defaultValues: { text: '' } });
+  const form = useScreenForm({ resolver: zodResolver(schema), defaultValues: { text: '' } });
   const [preview, setPreview] = useState<UserImportReport | null>(null);
   const [result, setResult] = useState<UserImportReport | null>(null);
 

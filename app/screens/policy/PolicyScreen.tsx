@@ -1,7 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useQueryClient } from '@tanstack/react-query';
 import { useMemo, type ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
 
 import { updateOrganization, type OrganizationUpdate } from '../../api/generated';
 import {
@@ -16,6 +15,7 @@ import {
   WorkWeekField,
 } from '../../components';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
+import { useScreenForm } from '../../hooks/useScreenForm';
 import { showToast } from '../../store/toastStore';
 import { getPolicyFormDefaults, policyFormSchema } from './policyForm';
 import { listTimeZoneOptions } from './timeZoneOptions';
@@ -27,7 +27,7 @@ export function PolicyScreen(): ReactElement {
     () => listTimeZoneOptions(organization.timezone),
     [organization.timezone],
   );
-  const form = useForm({
+  const form = useScreenForm({
     resolver: zodResolver(policyFormSchema),
     defaultValues: getPolicyFormDefaults(organization),
   });

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import type { z } from 'zod';
 
 import { createGate, updateGate, type Gate, type Site } from '../../api/generated';
@@ -18,6 +18,7 @@ import {
 } from '../../components';
 import { useAppNavigation, type ScreenProps } from '../../hooks/navigation';
 import { useRequestId } from '../../hooks/useRequestId';
+import { useScreenForm } from '../../hooks/useScreenForm';
 import { showToast } from '../../store/toastStore';
 import { ReadTagButton } from './components/ReadTagButton';
 import { formatTagId, gateFormSchema, getGateFormDefaults } from './gateForm';
@@ -57,7 +58,11 @@ function GateForm({ gate, sites }: GateFormProps): ReactElement {
   const navigation = useAppNavigation();
   const requestId = useRequestId();
   const invalidateSites = useSiteInvalidation();
-  const form = useForm<z.input<typeof gateFormSchema>, unknown, z.output<typeof gateFormSchema>>({
+  const form = useScreenForm<
+    z.input<typeof gateFormSchema>,
+    unknown,
+    z.output<typeof gateFormSchema>
+  >({
     resolver: zodResolver(gateFormSchema),
     defaultValues: getGateFormDefaults(gate),
   });

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import type { z } from 'zod';
 
 import { createSite, updateSite, type Site } from '../../api/generated';
@@ -16,6 +16,7 @@ import {
 } from '../../components';
 import type { ScreenProps } from '../../hooks/navigation';
 import { useRequestId } from '../../hooks/useRequestId';
+import { useScreenForm } from '../../hooks/useScreenForm';
 import { showToast } from '../../store/toastStore';
 import { SitePositionCard } from './components/SitePositionCard';
 import {
@@ -46,7 +47,7 @@ function StoredSiteForm({ siteId }: { siteId: string }): ReactElement {
 function SiteForm({ site }: { site?: Site }): ReactElement {
   const requestId = useRequestId();
   const invalidateSites = useSiteInvalidation();
-  const form = useForm({
+  const form = useScreenForm({
     resolver: zodResolver(siteFormSchema),
     defaultValues: {
       name: site?.name ?? '',

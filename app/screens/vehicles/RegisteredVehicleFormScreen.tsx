@@ -1,6 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useState, type ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
 import type { z } from 'zod';
 
 import {
@@ -20,6 +19,7 @@ import {
 import type { ScreenProps } from '../../hooks/navigation';
 import { useInvalidateTags } from '../../hooks/useInvalidateTags';
 import { useRequestId } from '../../hooks/useRequestId';
+import { useScreenForm } from '../../hooks/useScreenForm';
 import { showToast } from '../../store/toastStore';
 import { PlateField } from './components/PlateField';
 import { registerSchema, vehicleTypeOptions } from './vehicleSchemas';
@@ -32,7 +32,7 @@ export function RegisteredVehicleFormScreen({
   const requestId = useRequestId();
   const invalidateTags = useInvalidateTags();
   const [isRemoved, setIsRemoved] = useState(false);
-  const form = useForm({
+  const form = useScreenForm({
     resolver: zodResolver(registerSchema),
     defaultValues: {
       plate: vehicle?.plate ?? '',

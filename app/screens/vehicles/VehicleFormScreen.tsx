@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 
 import type { Direction, PlateLookup, VehicleLog } from '../../api/generated';
 import {
@@ -19,6 +19,7 @@ import {
 } from '../../components';
 import { useAppNavigation } from '../../hooks/navigation';
 import { useGuardGate } from '../../hooks/useGuardGate';
+import { useScreenForm } from '../../hooks/useScreenForm';
 import { joinDetails } from '../../utils/format';
 import { LinkField } from './components/LinkField';
 import { PlateField } from './components/PlateField';
@@ -51,7 +52,7 @@ function VehicleForm(): ReactElement {
   const navigation = useAppNavigation();
   const { gates, gate: currentGate, chooseGate } = useGuardGate();
   const { mutateAsync: createLog } = useLogVehicle();
-  const form = useForm<LogValues>({
+  const form = useScreenForm<LogValues>({
     resolver: zodResolver(logSchema),
     defaultValues: {
       ...getPrefilledValues({}, 'in'),

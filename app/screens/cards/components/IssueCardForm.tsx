@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useQuery } from '@tanstack/react-query';
 import { addYears } from 'date-fns';
 import type { ReactElement } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
 import { issueCard, issueMissingCards } from '../../../api/generated';
@@ -11,6 +11,7 @@ import { Card, DateField, FormScreen, PersonField, RadioField } from '../../../c
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useInvalidateTags } from '../../../hooks/useInvalidateTags';
 import { useRequestId } from '../../../hooks/useRequestId';
+import { useScreenForm } from '../../../hooks/useScreenForm';
 import { showToast } from '../../../store/toastStore';
 import { formatCount } from '../../../utils/format';
 import { personSchema } from '../../../utils/formSchemas';
@@ -44,7 +45,7 @@ export function IssueCardForm({
   const getDateInYears = (yearCount: number): string =>
     toPlainDate(addYears(parsePlainDate(today), yearCount));
 
-  const form = useForm({
+  const form = useScreenForm({
     resolver: zodResolver(schema),
     defaultValues: {
       recipients: initialRecipients,

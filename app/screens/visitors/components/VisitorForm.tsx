@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 
 import type { Site } from '../../../api/generated';
 import {
@@ -15,6 +15,7 @@ import {
 import { useAppNavigation } from '../../../hooks/navigation';
 import { useCurrentUser } from '../../../hooks/useCurrentUser';
 import { useFormatter } from '../../../hooks/useFormatter';
+import { useScreenForm } from '../../../hooks/useScreenForm';
 import { useCreateVisitor } from '../hooks/useCreateVisitor';
 import { getDefaultValues, visitorFormSchema } from '../visitorForm';
 import { PhotoField } from './PhotoField';
@@ -41,7 +42,7 @@ export function VisitorForm({
   const formatter = useFormatter();
   const createVisitor = useCreateVisitor(isWalkIn);
   const defaultHost = isWalkIn ? null : { id: user.id, fullName: user.fullName };
-  const form = useForm({
+  const form = useScreenForm({
     resolver: zodResolver(visitorFormSchema),
     defaultValues: getDefaultValues(defaultHost, defaultSiteId, formatter),
   });
