@@ -4,7 +4,7 @@ import { emitAppState } from '../../test/emitAppState';
 import { emitLiveMessage } from '../../test/emitLiveMessage';
 import { FakeApi } from '../../test/FakeApi';
 import { renderScreen } from '../../test/renderScreen';
-import { getMe, listNotifications } from '../api/generated';
+import { getMe, listNotifications, type NotificationPage } from '../api/generated';
 import { LiveIndicator, NotificationBell } from '../components';
 import { SESSION_TOKEN_KEY } from '../store/sessionStore';
 import { useLiveEvents } from './useLiveEvents';
@@ -44,6 +44,22 @@ it('refetches what it may have missed when a connection becomes ready', async ()
 
   expect(await screen.findByLabelText('Notifications, 2 unread')).toBeOnTheScreen();
   expect(screen.getByText('Live')).toBeOnTheScreen();
+});
+
+it('refetches a query whose first response predates the event', async () => {
+  let sendFirstResponse = () => {};
+  const firstResponse = new Promise<NotificationPage>((resolve) => {
+    sendFirstResponse = () => resolve({ items: [], unreadCount: 1 });
+  });
+  const api = new FakeApi().setResponse(listNotifications, () => firstResponse);
+  const { services } = await renderScreen(LiveScreen, { api });
+  await waitFor(() => expect(api.getRequests(listNotifications)).toHaveLength(1));
+  api.setResponse(listNotifications, { items: [], unreadCount: 2 });
+
+  await emitLiveMessage(services, { type: 'refetch', topics: ['notifications'] });
+  await act(async () => sendFirstResponse());
+
+  expect(await screen.findByLabelText('Notifications, 2 unread')).toBeOnTheScreen();
 });
 
 it('shows that it is not live when the connection drops', async () => {
