@@ -115,3 +115,16 @@ test('the shared link opens without sign-in and shows a name as text', async ({
   await expect(visitorPage.getByRole('heading')).toHaveText(name);
   await expect(visitorPage.getByText(passCode)).toBeVisible();
 });
+
+test('a small phone scrolls to an invalid visit window', async ({ workplace, openPhone }) => {
+  const { page } = await openPhone({ email: workplace.employee.email });
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openVisitorsTab(page);
+  await pressButton(page, 'New visitor');
+  await page.getByLabel('End time').fill('09:00');
+  await fillField(page, 'Name', 'Yuki Mori');
+
+  await pressButton(page, 'Create pass');
+
+  await expect(page.getByText('The visit must end after it starts')).toBeInViewport();
+});

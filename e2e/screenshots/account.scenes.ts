@@ -1,3 +1,4 @@
+import { signOutUser } from '../../app/api/generated';
 import { pressButton } from '../support/controls';
 import { test } from '../support/fixtures';
 import { requestMailedCode } from '../support/signIn';
@@ -33,6 +34,20 @@ test('More', async ({ openPhone, captureScene }) => {
     await pressButton(page, 'Back');
   }
 
+  await pressButton(page, 'Reminders');
+  await page.getByRole('switch', { name: 'When I leave the site' }).click();
+  await captureScene(page, 'reminders-consent');
+  await pressButton(page, 'Not now');
+  await pressButton(page, 'Back');
+
   await pressButton(page, 'Sign out');
   await captureScene(page, 'sign-out');
+});
+
+test('a session that an admin ends', async ({ workplace, openPhone, captureScene }) => {
+  const { page } = await openPhone({ email: workplace.employee.email });
+  await page.getByText('Your hours this week').waitFor();
+  await signOutUser({ client: workplace.admin.client, path: { id: workplace.employee.id } });
+  await page.getByText('You were signed out').waitFor();
+  await captureScene(page, 'signed-out');
 });

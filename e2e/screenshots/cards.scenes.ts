@@ -17,6 +17,10 @@ test('my card', async ({ workplace, openPhone, captureScene }) => {
   await pressButton(page, 'Present by NFC');
   await captureScene(page, 'my-card-nfc');
 
+  await page.evaluate(() => window.previewDevice.fakes.cardEmulation.emitRead());
+  await page.getByText('Card read.').waitFor();
+  await captureScene(page, 'my-card-nfc-read');
+
   await revokeCard({ client: workplace.admin.client, path: { id }, body: { reason: 'other' } });
   await page.getByText('This card was revoked').waitFor();
   await captureScene(page, 'my-card-revoked');

@@ -18,6 +18,17 @@ test('an online punch', async ({ openPhone, workplace, captureScene }) => {
   await startPunchIn(page, 'Tap tag');
   await page.getByText('You’re punched in').waitFor();
   await captureScene(page, 'confirmed');
+
+  await pressButton(page, 'Done');
+  await page.getByRole('tab', { name: 'Punch', exact: true }).click();
+  await pressButton(page, 'Punch out');
+  await page.getByText('Punch out already?').waitFor();
+  await captureScene(page, 'reversal');
+
+  await pressButton(page, 'Cancel');
+  await pressButton(page, /Punch in instead/);
+  await page.getByText(/^Already punched in/).waitFor();
+  await captureScene(page, 'duplicate');
 });
 
 test('reading the gate', async ({ openPhone, workplace, captureScene }) => {
@@ -93,4 +104,56 @@ test('the offline queue', async ({ openPhone, workplace, captureScene }) => {
   await phone.updateSettings({ isOnline: true });
   await page.getByRole('button', { name: 'Request correction' }).waitFor();
   await captureScene(page, 'queue-rejected');
+
+  await pressButton(page, 'Remove');
+  await captureScene(page, 'queue-remove');
+});
+
+test('an uncertain location', async ({ openPhone, workplace, captureScene }) => {
+  const phone = await openPhone({ email: workplace.employee.email, fix: 'none' });
+  const { page } = phone;
+  await page.getByRole('tab', { name: 'Punch' }).click();
+  await page.getByText('Can’t find your location').waitFor();
+  await captureScene(page, 'location-unavailable');
+
+  await phone.updateSettings({ fix: 'real', locationPermission: 'approximate', accuracyM: 2000 });
+  await pressButton(page, 'Update my location');
+  await page.getByText('Your location is approximate').waitFor();
+  await captureScene(page, 'location-approximate');
+});
+
+test('punches that fail at the gate', async ({ openPhone, workplace, captureScene }) => {
+  const phone = await openPhone({
+    email: workplace.employee.email,
+    nfcTarget: 'unknown',
+    beaconTarget: 'none',
+  });
+  const { page } = phone;
+  await startPunchIn(page, 'Tap tag');
+  await page.getByText('Punch not recorded').waitFor();
+  await captureScene(page, 'refused');
+  await pressButton(page, 'Try again');
+
+  await startPunchIn(page, 'Nearby');
+  await page.getByText('Looking for a gate…').waitFor();
+  await captureScene(page, 'beacon-searching');
+  await page.evaluate(() => window.previewDevice.fakes.beacons.finishScan({ status: 'tooFar' }));
+  await page.getByText('Move closer to the gate').waitFor();
+  await captureScene(page, 'beacon-too-far');
+  await pressButton(page, 'Cancel');
+
+  await phone.failCamera();
+  await startPunchIn(page, 'Scan QR');
+  await page.getByText('The camera isn’t available').waitFor();
+  await captureScene(page, 'camera-failed');
+});
+
+test('a punch on a slow network', async ({ openPhone, workplace, captureScene }) => {
+  const phone = await openPhone({ email: workplace.employee.email });
+  const { page } = phone;
+  await page.getByText('Not punched in').waitFor();
+  await phone.holdRequests('/punch');
+  await startPunchIn(page, 'Tap tag');
+  await page.getByText('Recording your punch…').waitFor();
+  await captureScene(page, 'submitting');
 });

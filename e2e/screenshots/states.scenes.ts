@@ -49,12 +49,23 @@ const dataScreens: QueryScreen[] = [
   ['audit-log', ADMIN, '/audit-entries', ['More', 'Audit log']],
 ];
 
-/** These load only their choices, and report a lost connection when the user submits. */
+/**
+ * These load only their choices or default values, and report a lost connection when the user
+ * submits. The edit forms of a person, a site and a gate open with their record already loaded.
+ */
 const inputScreens: QueryScreen[] = [
   ['leave-form', EMPLOYEE, '/leave-types', ['More', 'Leave', 'Apply for leave']],
   ['visitor-form', EMPLOYEE, '/sites', ['Visitors', 'New visitor']],
   ['vehicle-form', GUARD, '/sites', ['Home', /^Log a vehicle/]],
   ['scanner', GUARD, '/sites', ['More', 'Scanner']],
+  [
+    'leave-adjustment-form',
+    ADMIN,
+    '/leave-types',
+    ['More', 'People', /^Alexandria/, 'Leave', 'Adjust balance'],
+  ],
+  ['replace-card-form', ADMIN, '/users/{id}', ['More', 'Cards', /^Alexandria/, 'Replace']],
+  ['person-chooser', ADMIN, '/directory', ['More', 'Audit log', 'Filter by person']],
 ];
 
 /** The empty states that no feature's scenes reach. */
@@ -65,6 +76,8 @@ const emptyScreens: [name: string, expectedText: string, steps: Steps][] = [
   ['saved-punches', 'Everything is synced', ['More', 'Saved punches']],
   ['scanner', 'No gates yet', ['More', 'Scanner']],
   ['visitor-form', 'No site yet', ['More', 'Visitors', 'New visitor']],
+  ['vehicle-form', 'No gates yet', ['More', 'Vehicles', 'Log a vehicle']],
+  ['leave', 'Add the leave types', ['More', 'Leave']],
   ['known-vehicles', 'Add staff cars', ['More', 'Vehicles', 'Known vehicles']],
 ];
 
@@ -180,4 +193,63 @@ test('a render error', async ({ openPhone, captureScene }) => {
   await openScreen(phone.page, ['More', 'Leave', 'Holidays']);
   await waitForText(phone.page, 'Lintel ran into a problem');
   await captureScene(phone.page, 'crash');
+});
+
+test('empty states of a supervisor without a team', async ({
+  workplace,
+  openPhone,
+  captureScene,
+}) => {
+  const { email } = await workplace.addMember({ fullName: 'Noor Rahman', roles: ['supervisor'] });
+  const { page } = await openPhone({ email });
+  for (const title of ['Team', 'Timesheets']) {
+    await openScreen(page, ['More', title]);
+    await waitForText(page, 'People who report to you');
+    await captureScene(page, `${title.toLowerCase()}-empty`);
+    await pressButton(page, 'Back');
+  }
+
+  await openScreen(page, ['More', 'Team', 'Mark attendance']);
+  await waitForText(page, 'Nobody to mark');
+  await captureScene(page, 'mark-attendance-empty');
+});
+
+test('empty states of the audit log', async ({ openPhone, captureScene }) => {
+  const phone = await openPhone({ email: NEW_ORGANIZATION_ADMIN });
+  const { page } = phone;
+  await phone.stubRequests('/audit-entries', { items: [] });
+  await openScreen(page, ['More', 'Audit log']);
+  await waitForText(page, 'will be recorded here');
+  await captureScene(page, 'audit-log-empty');
+
+  await pressButton(page, 'Filter by person');
+  await page.getByRole('radio', { name: /^Theo/ }).click();
+  await waitForText(page, 'No entries');
+  await captureScene(page, 'audit-log-filtered-empty');
+});
+
+test('a filter without matches', async ({ workplace, openPhone, captureScene }) => {
+  const { page } = await openPhone({ email: workplace.supervisor.email });
+  await openScreen(page, ['More', 'Team']);
+  await page.getByRole('radio', { name: /^Present/ }).click();
+  await waitForText(page, 'Nobody here');
+  await captureScene(page, 'filter-without-matches');
+});
+
+test('interrupted live updates', async ({ openPhone, captureScene }) => {
+  const phone = await openPhone({ email: SUPERVISOR });
+  await phone.page.routeWebSocket(/live-events/, (webSocket) => webSocket.close());
+  await phone.launchApp();
+  await openScreen(phone.page, ['Approvals']);
+  await waitForText(phone.page, 'Not live right now');
+  await captureScene(phone.page, 'not-live');
+});
+
+test('a failed save', async ({ openPhone, captureScene }) => {
+  const phone = await openPhone({ email: ADMIN });
+  await openScreen(phone.page, ['More', 'Policy']);
+  await phone.updateSettings({ isOnline: false });
+  await pressButton(phone.page, 'Save policy');
+  await waitForText(phone.page, 'No connection');
+  await captureScene(phone.page, 'save-failed');
 });

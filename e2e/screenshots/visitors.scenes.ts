@@ -59,11 +59,13 @@ test('booking a visitor', async ({ workplace, openPhone, captureScene }) => {
   await expect(page.getByRole('button', { name: 'Capture' })).toBeEnabled();
   await captureScene(page, 'camera');
   await pressButton(page, 'Capture');
+  // A browser scrolls back to the button that opened a sheet, once the sheet has faded out.
+  await page.getByText('Take a photo').waitFor({ state: 'detached' });
 
   await fillField(page, 'Name', 'Yuki Mori');
   await page.getByLabel('End time').fill('09:00');
   await pressButton(page, 'Create pass');
-  await page.getByText('The visit must end after it starts').scrollIntoViewIfNeeded();
+  await expect(page.getByText('The visit must end after it starts')).toBeInViewport();
   await captureScene(page, 'form-error');
 });
 

@@ -68,6 +68,14 @@ export class Phone {
     await this.page.evaluate((value) => window.previewDevice.presentCode(value), code);
   }
 
+  /** Makes every camera view that opens from now on report an error. */
+  async failCamera(): Promise<void> {
+    await this.page.waitForFunction(() => window.previewDevice !== undefined);
+    await this.page.evaluate(() => {
+      window.previewDevice.fakes.camera.error = new Error('Camera is in use');
+    });
+  }
+
   /** Leaves requests whose path starts with `pathPrefix` unanswered. */
   async holdRequests(pathPrefix: string): Promise<void> {
     await this.page.route(matchApiPath(pathPrefix), (route) => this.heldRoutes.push(route));

@@ -49,7 +49,7 @@ export function getAfternoonTimeZone(): string {
 }
 
 /** Creates an organization that has only its admin, and returns the admin. */
-async function createOrganization(devApi: DevApi): Promise<Member> {
+export async function createOrganization(devApi: DevApi): Promise<Member> {
   const adminEmail = createUniqueEmail();
   await devApi.createOrganization({
     organizationName: 'Harbor Foods',
