@@ -36,9 +36,11 @@ export function Banner({
 }: BannerProps): ReactElement {
   const { colors } = useTheme();
   const { foreground, background } = tones[tone];
-  const link = action && <TextLink small color={foreground} {...action} />;
   const isLinkBelow =
     Boolean(title) || message.length + (action?.label.length ?? 0) > MAX_SHARED_ROW_LENGTH;
+  const link = action && (
+    <TextLink small color={foreground} align={isLinkBelow ? 'flex-start' : 'center'} {...action} />
+  );
   const isAlert = tone === 'danger';
   useAnnouncement(isAlert ? [title, message].filter(Boolean).join('. ') : undefined);
   return (

@@ -7,6 +7,7 @@ import { Column } from './Layout';
 import { OptionRow, RadioList, type Option } from './OptionRow';
 import { SearchField } from './SearchField';
 import { Sheet } from './Sheet';
+import { ListSkeleton } from './Skeleton';
 import { NoMatchesState } from './States';
 
 const MIN_SEARCHABLE_OPTION_COUNT = 8;
@@ -115,4 +116,16 @@ export function ChoiceSheet({
   );
 }
 
-const styles = StyleSheet.create({ container: { paddingHorizontal: spacing.lg } });
+/** For the footer of a `ChoiceList`, whose rows have no card around them. */
+export function ChoiceListSkeleton(): ReactElement {
+  return (
+    <Column style={styles.skeleton}>
+      <ListSkeleton />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { paddingHorizontal: spacing.lg },
+  skeleton: { marginHorizontal: -spacing.lg },
+});

@@ -8,7 +8,7 @@ import {
 } from '../api/generated/@tanstack/react-query.gen';
 import { getLoadedItems, loadNextPage, usePagedQuery } from '../hooks/usePagedQuery';
 import { Avatar } from './Avatar';
-import { ChoiceList } from './ChoiceSheet';
+import { ChoiceList, ChoiceListSkeleton } from './ChoiceSheet';
 import { IconCircle } from './IconCircle';
 import { QueryFallback, StaleDataBanner } from './QueryView';
 import { Sheet } from './Sheet';
@@ -51,7 +51,7 @@ function PersonList({
   const noneOptions = noneLabel && search === '' ? [{ value: '', label: noneLabel }] : [];
 
   function renderFooter(): ReactElement {
-    if (!query.data) return <QueryFallback query={query} />;
+    if (!query.data) return <QueryFallback query={query} skeleton={<ChoiceListSkeleton />} />;
     if (search !== '' && people.length === 0) return <NoMatchesState search={search} />;
     return <StaleDataBanner query={query} />;
   }

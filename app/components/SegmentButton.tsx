@@ -34,7 +34,7 @@ export function SegmentButton({
   shapeStyle,
   ...targetProps
 }: SegmentButtonProps): ReactElement {
-  const text = count ? `${label} ${count}` : label;
+  const text = count ? `${label} ${count.toLocaleString('en-US')}` : label;
   return (
     <Touchable aria-label={text} {...targetProps}>
       <View style={shapeStyle}>

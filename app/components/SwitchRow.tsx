@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useIsNarrowWindow } from '../hooks/useIsNarrowWindow';
 import { createThemedStyles, opacities, radii, shadows } from '../theme';
 import { ListRow } from './ListRow';
 import { Touchable } from './Touchable';
@@ -8,6 +9,7 @@ import { Touchable } from './Touchable';
 interface SwitchRowProps {
   label: string;
   description?: string;
+  /** Left out in a narrow window, where the text needs the width. */
   leading?: ReactNode;
   value: boolean;
   onChange: (value: boolean) => void;
@@ -24,6 +26,7 @@ export function SwitchRow({
   disabled,
 }: SwitchRowProps): ReactElement {
   const styles = useStyles();
+  const isNarrowWindow = useIsNarrowWindow();
   return (
     <Touchable
       role="switch"
@@ -37,7 +40,7 @@ export function SwitchRow({
       <ListRow
         title={label}
         subtitle={description}
-        leading={leading}
+        leading={!isNarrowWindow && leading}
         trailing={
           <View style={[styles.track, value && styles.trackOn]}>
             <View style={styles.thumb} />

@@ -14,6 +14,8 @@ export interface Action {
 interface TextLinkProps extends Action {
   color?: ColorName;
   small?: boolean;
+  /** Positions a label that is narrower than its touch target. */
+  align?: 'center' | 'flex-start';
   'aria-label'?: string;
 }
 
@@ -22,10 +24,15 @@ export function TextLink({
   onPress,
   color = 'info',
   small = false,
+  align = 'center',
   'aria-label': accessibleName = label,
 }: TextLinkProps): ReactElement {
   return (
-    <Touchable aria-label={accessibleName} onPress={() => onPress()} style={styles.target}>
+    <Touchable
+      aria-label={accessibleName}
+      onPress={() => onPress()}
+      style={[styles.target, { alignItems: align }]}
+    >
       <Text variant={small ? 'captionStrong' : 'bodyStrong'} color={color}>
         {label}
       </Text>
@@ -39,7 +46,6 @@ const styles = StyleSheet.create({
     minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,
     marginVertical: -spacing.md,
-    alignItems: 'center',
     justifyContent: 'center',
   },
 });

@@ -59,7 +59,11 @@ export function Viewfinder({
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  viewfinder: { overflow: 'hidden', backgroundColor: colors.cameraBackground },
+  viewfinder: {
+    overflow: 'hidden',
+    borderRadius: radii.card,
+    backgroundColor: colors.cameraBackground,
+  },
   overlay: {
     position: 'absolute',
     inset: 0,

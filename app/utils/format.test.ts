@@ -56,7 +56,7 @@ it.each([
   ['2027-01-21', 'Today'],
   ['2027-01-22', 'Tomorrow'],
   ['2027-01-12', 'Tue, 12\u00a0Jan'],
-  ['2028-01-04', '4\u00a0Jan 2028'],
+  ['2028-01-04', '4\u00a0Jan\u00a02028'],
 ])('names the date %s %s', (date, expected) => {
   expect(berlin.formatRelativeDate(date)).toBe(expected);
 });
@@ -65,7 +65,7 @@ it.each([
   ['2027-01-29', '2027-01-29', 'Fri, 29\u00a0Jan'],
   ['2027-02-04', '2027-02-05', '4 – 5\u00a0Feb'],
   ['2027-01-29', '2027-02-02', '29\u00a0Jan – 2\u00a0Feb'],
-  ['2027-12-29', '2028-01-04', '29\u00a0Dec 2027 – 4\u00a0Jan 2028'],
+  ['2027-12-29', '2028-01-04', '29\u00a0Dec\u00a02027 – 4\u00a0Jan\u00a02028'],
 ])('formats the dates %s to %s as %s', (startDate, endDate, expected) => {
   expect(formatDateRange(startDate, endDate)).toBe(expected);
 });

@@ -7,12 +7,12 @@ import { resolveTimeZone } from './timeZone';
 /** An RFC 3339 string, epoch milliseconds or a Date. Never a plain `YYYY-MM-DD` date. */
 export type Instant = string | number | Date;
 
-// The no-break space (U+00A0) keeps a day and its month on one line.
+// The no-break space (U+00A0) keeps the parts of a date on one line.
 const datePatterns = {
   short: 'EEE, d\u00a0MMM',
   long: 'EEEE, d\u00a0MMMM',
   full: 'EEE, d\u00a0MMM yyyy',
-  withYear: 'd\u00a0MMM yyyy',
+  withYear: 'd\u00a0MMM\u00a0yyyy',
   dayMonth: 'd\u00a0MMM',
   month: 'MMMM yyyy',
   shortMonth: 'MMM',

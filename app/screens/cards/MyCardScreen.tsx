@@ -19,7 +19,8 @@ const MIN_HEIGHT_FOR_FACE_ABOVE_CODE = 720;
 
 export function MyCardScreen(): ReactElement {
   const { user } = useCurrentUser();
-  const windowHeight = useWindowDimensions().height;
+  // The whole code must be in view without scrolling, so nothing optional comes before it.
+  const fitsFaceAboveCode = useWindowDimensions().height >= MIN_HEIGHT_FOR_FACE_ABOVE_CODE;
   const nowMs = useServerNow(millisecondsInMinute);
   const canEmulateCard = useCanEmulateCard();
   const cardQuery = useMyCard();
@@ -46,7 +47,10 @@ export function MyCardScreen(): ReactElement {
             message="Ask your admin to issue you a card. It will appear here right away."
           />
         ) : (
-          <QueryFallback query={cardQuery} skeleton={<MyCardSkeleton />} />
+          <QueryFallback
+            query={cardQuery}
+            skeleton={<MyCardSkeleton isFaceFirst={fitsFaceAboveCode} />}
+          />
         )}
       </Screen>
     );
@@ -71,8 +75,6 @@ export function MyCardScreen(): ReactElement {
   ) : (
     <QueryFallback query={{ ...secretQuery, refetch: refetchCard }} skeleton={<CodeSkeleton />} />
   );
-  // The whole code must be in view without scrolling, so nothing optional comes before it.
-  const fitsFaceAboveCode = windowHeight >= MIN_HEIGHT_FOR_FACE_ABOVE_CODE;
   return (
     <Screen
       title="My card"

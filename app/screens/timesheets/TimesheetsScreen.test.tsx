@@ -51,6 +51,16 @@ it('warns of the days that still await a decision', async () => {
   expect(await screen.findByText(/3 days still await a decision/)).toBeOnTheScreen();
 });
 
+it('shows no totals to a supervisor without a team', async () => {
+  const api = new FakeApi()
+    .setResponse(listTimesheets, { items: [] })
+    .setResponse(getTimesheetSummary, { userCount: 0, workedMinutes: 0, pendingDays: 0 });
+  await renderScreen(TimesheetsScreen, { api, user: { roles: ['supervisor'] } });
+  await screen.findByText(/People who report to you/);
+
+  await waitFor(() => expect(screen.queryByText('Hours worked')).toBeNull());
+});
+
 it('labels a person who has left', async () => {
   await renderTimesheets([{ ...timesheet, userActive: false }]);
 

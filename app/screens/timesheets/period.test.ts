@@ -21,7 +21,7 @@ it.each([
 
 it.each([
   ['2027-01-01', '1 – 31\u00a0Jan 2027'],
-  ['2026-12-26', '26\u00a0Dec 2026 – 31\u00a0Jan 2027'],
+  ['2026-12-26', '26\u00a0Dec\u00a02026 – 31\u00a0Jan\u00a02027'],
 ])('formats %s to 2027-01-31 as "%s"', (from, expected) => {
   expect(formatPeriod({ from, to: '2027-01-31' })).toBe(expected);
 });

@@ -51,11 +51,7 @@ export function MonthCard({
             {formatDate(monthStart, 'month')}
           </Text>
           <Text variant="caption" color="textSecondary" align="center" style={styles.totals}>
-            {month &&
-              joinDetails(
-                `${formatCount(month.totals.presentDays, 'day')} present`,
-                formatDuration(month.totals.workedMinutes),
-              )}
+            {month && formatTotals(month.totals)}
           </Text>
         </Column>
         <IconButton
@@ -110,6 +106,11 @@ export function MonthCard({
       </Row>
     </Card>
   );
+}
+
+function formatTotals({ presentDays, workedMinutes }: AttendanceDayList['totals']): string {
+  if (presentDays === 0 && workedMinutes === 0) return 'No days worked';
+  return joinDetails(`${formatCount(presentDays, 'day')} present`, formatDuration(workedMinutes));
 }
 
 interface DayCellProps {

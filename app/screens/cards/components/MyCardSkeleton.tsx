@@ -19,11 +19,13 @@ export function CodeSkeleton(): ReactElement {
   );
 }
 
-export function MyCardSkeleton(): ReactElement {
+export function MyCardSkeleton({ isFaceFirst }: { isFaceFirst: boolean }): ReactElement {
+  const face = <SkeletonBlock height={CARD_FACE_HEIGHT} radius={radii.card} />;
   return (
     <>
-      <SkeletonBlock height={CARD_FACE_HEIGHT} radius={radii.card} />
+      {isFaceFirst && face}
       <CodeSkeleton />
+      {!isFaceFirst && face}
     </>
   );
 }

@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { EmptyState, PermissionDeniedState, Viewfinder } from '../../../components';
 import { useServices } from '../../../context/ServicesContext';
 import { usePermission } from '../../../hooks/usePermission';
-import { radii, spacing } from '../../../theme';
+import { spacing } from '../../../theme';
 
 export function GateCodeScanner({ onScan }: { onScan: (code: string) => void }): ReactElement {
   const { camera, views } = useServices();
@@ -47,5 +47,5 @@ export function GateCodeScanner({ onScan }: { onScan: (code: string) => void }):
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, justifyContent: 'center', padding: spacing.lg },
-  viewfinder: { flex: 1, minHeight: 200, borderRadius: radii.card },
+  viewfinder: { flex: 1, minHeight: 200 },
 });

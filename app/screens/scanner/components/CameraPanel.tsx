@@ -5,7 +5,6 @@ import { StyleSheet } from 'react-native';
 import { EmptyState, PermissionDeniedState, Viewfinder } from '../../../components';
 import { useServices } from '../../../context/ServicesContext';
 import { usePermission } from '../../../hooks/usePermission';
-import { radii } from '../../../theme';
 
 interface CameraPanelProps {
   hint: string;
@@ -33,9 +32,9 @@ export function CameraPanel({ hint, isPaused, onScan }: CameraPanelProps): React
       <EmptyState
         icon="camera-outline"
         tone="warning"
-        title="The camera isn’t working"
+        title="The camera isn’t available"
         message="You can still type the code on a card or pass."
-        action={{ label: 'Retry', onPress: () => setHasFailed(false) }}
+        action={{ label: 'Try again', onPress: () => setHasFailed(false) }}
       />
     );
   }
@@ -54,5 +53,5 @@ export function CameraPanel({ hint, isPaused, onScan }: CameraPanelProps): React
 }
 
 const styles = StyleSheet.create({
-  viewfinder: { flex: 1, minHeight: 220, borderRadius: radii.card },
+  viewfinder: { flex: 1, minHeight: 220 },
 });

@@ -23,12 +23,15 @@ interface PeriodSummaryProps {
   period: Period;
   /** Undefined while it loads. */
   summary: TimesheetSummary | undefined;
+  /** False leaves the space to the list's error or empty state. */
+  showsTotals: boolean;
   onChangePeriod: () => void;
 }
 
 export function PeriodSummary({
   period,
   summary,
+  showsTotals,
   onChangePeriod,
 }: PeriodSummaryProps): ReactElement {
   const navigation = useAppNavigation();
@@ -44,13 +47,19 @@ export function PeriodSummary({
           </Column>
           <TextLink small label="Change" aria-label="Change dates" onPress={onChangePeriod} />
         </Row>
-        <Divider />
-        <Row wrap gap="xxl">
-          <Figure label="Hours worked" value={summary && summary.workedMinutes / 60} />
-          <Figure label="People" value={summary?.userCount} />
-        </Row>
+        {showsTotals && (
+          <>
+            <Divider />
+            <Row wrap gap="xxl">
+              <Figure label="Hours worked" value={summary && summary.workedMinutes / 60} />
+              <Figure label="People" value={summary?.userCount} />
+            </Row>
+          </>
+        )}
       </Card>
-      {summary?.pendingDays === 0 && <Banner tone="success" message="No days await a decision." />}
+      {showsTotals && summary?.pendingDays === 0 && (
+        <Banner tone="success" message="No days await a decision." />
+      )}
       {pendingDays > 0 && (
         <Banner
           tone="warning"

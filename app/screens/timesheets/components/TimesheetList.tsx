@@ -52,6 +52,7 @@ export function TimesheetList({
           <PeriodSummary
             period={period}
             summary={summaryQuery.data}
+            showsTotals={summaryQuery.data ? summaryQuery.data.userCount > 0 : !listQuery.isError}
             onChangePeriod={onChangePeriod}
           />
           {listQuery.isSuccess && (

@@ -14,6 +14,7 @@ import {
   NoMatchesState,
   Sheet,
   ChoiceList,
+  ChoiceListSkeleton,
   FieldButton,
   QueryFallback,
 } from '../../../components';
@@ -92,7 +93,8 @@ function LinkList({ siteId, selectedId, onChoose }: LinkListProps): ReactElement
   ];
 
   function renderFooter(): ReactElement {
-    if (!employeeQuery.data) return <QueryFallback query={employeeQuery} />;
+    if (!employeeQuery.data)
+      return <QueryFallback query={employeeQuery} skeleton={<ChoiceListSkeleton />} />;
     if (options.length === 0) return <NoMatchesState search={search} />;
     return <ErrorBanner error={visitorQuery.error} onRetry={() => void visitorQuery.refetch()} />;
   }

@@ -48,6 +48,7 @@ export function CameraCapture({ onCapture }: { onCapture: (photo: Photo) => void
           tone="warning"
           title="The camera isn’t available"
           message="You can register the visitor without a photo."
+          action={{ label: 'Try again', onPress: () => setIsUnavailable(false) }}
         />
       </Column>
     );
