@@ -89,6 +89,24 @@ it('appends the next page at the end of the list', async () => {
   expect(await screen.findByText('Daniel Kim')).toBeOnTheScreen();
 });
 
+it('renders no earlier item again when a page is appended', async () => {
+  const renderItem = jest.fn(({ fullName }: { fullName: string }) => <ListRow title={fullName} />);
+  function StableList() {
+    const query = usePagedQuery(listDirectoryInfiniteOptions());
+    return (
+      <PagedList query={query} getKey={({ id }) => id} renderItem={renderItem} empty={<></>} />
+    );
+  }
+  await renderScreen(StableList, { api: createApi() });
+  await screen.findByText('Asha Rao');
+  renderItem.mockClear();
+
+  await scrollToEnd();
+  await screen.findByText('Daniel Kim');
+
+  expect(renderItem.mock.calls).toEqual([secondPage.items]);
+});
+
 it('retries a next page that failed', async () => {
   const { api } = await renderLoadedList();
   api.isReachable = false;

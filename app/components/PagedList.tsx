@@ -1,5 +1,5 @@
 import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
-import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { memo, useMemo, type ReactElement, type ReactNode } from 'react';
 import { ActivityIndicator, FlatList, View } from 'react-native';
 
 import { getLoadedItems, loadNextPage } from '../hooks/usePagedQuery';
@@ -11,9 +11,13 @@ import { SectionHeader } from './SectionHeader';
 import { ErrorBanner } from './States';
 import { useRefreshControl } from './useRefreshControl';
 
+/** In window heights. The default of 21 keeps over 200 rows mounted. */
+const RENDERED_WINDOW_COUNT = 9;
+
 interface PagedListProps<Item> {
   query: UseInfiniteQueryResult<InfiniteData<{ items: Item[] }>, unknown>;
   getKey: (item: Item) => string;
+  /** With a stable function, loading a page renders only the new items. */
   renderItem: (item: Item) => ReactElement;
   /** Shown when the list has no items; usually an `EmptyState`. */
   empty: ReactElement;
@@ -27,6 +31,16 @@ interface PagedListProps<Item> {
   /** Refetches what else the screen shows, such as counts, on pull to refresh. */
   onRefresh?: () => Promise<unknown>;
 }
+
+function RenderedItem<Item>({
+  item,
+  renderItem,
+}: { item: Item } & Pick<PagedListProps<Item>, 'renderItem'>): ReactElement {
+  return renderItem(item);
+}
+
+// `memo` drops the type parameter.
+const ItemContent = memo(RenderedItem) as typeof RenderedItem;
 
 /**
  * A virtualized list over an infinite query, with pull to refresh and every query state. Put it in
@@ -56,15 +70,16 @@ export function PagedList<Item>({
   function renderCell({ item, index }: { item: Item; index: number }): ReactElement {
     const isFirst = !isSameSection(item, items[index - 1]);
     const isLast = !isSameSection(item, items[index + 1]);
+    const content = <ItemContent item={item} renderItem={renderItem} />;
     return (
       <View style={[styles.stack, (isLast || layout === 'cards') && styles.spaced]}>
         {isFirst && getSectionTitle && <SectionHeader title={getSectionTitle(item)} />}
         {layout === 'cards' ? (
-          renderItem(item)
+          content
         ) : (
           <View style={[styles.row, isFirst && styles.firstRow, isLast && styles.lastRow]}>
             {!isFirst && <Divider />}
-            {renderItem(item)}
+            {content}
           </View>
         )}
       </View>
@@ -79,6 +94,7 @@ export function PagedList<Item>({
       keyExtractor={getKey}
       renderItem={renderCell}
       initialNumToRender={15}
+      windowSize={RENDERED_WINDOW_COUNT}
       onEndReached={query.isFetchNextPageError ? undefined : () => loadNextPage(query)}
       onEndReachedThreshold={1}
       refreshControl={refreshControl}

@@ -1,5 +1,5 @@
 import { keepPreviousData } from '@tanstack/react-query';
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 
 import type { TeamFilter, TeamMember } from '../../api/generated';
 import { listTeamAttendanceInfiniteOptions } from '../../api/generated/@tanstack/react-query.gen';
@@ -42,26 +42,30 @@ export function TeamScreen({ route: { params }, navigation }: ScreenProps<'Team'
   });
   const counts = query.data?.pages[0]?.counts;
 
-  function renderMember(member: TeamMember): ReactElement {
-    const subtitle = member.openSince
-      ? joinDetails(`Since ${formatter.formatTime(member.openSince)}`, member.siteName)
-      : joinDetails(
-          formatDayTimes(member, formatter) ?? (member.source === 'supervisor' && 'Marked present'),
-          member.workedMinutes > 0 && formatDuration(member.workedMinutes),
-        );
-    return (
-      <ListRow
-        leading={<Avatar name={member.userName} />}
-        title={member.userName}
-        subtitle={subtitle}
-        subtitleLineCount={1}
-        trailing={<StatusPill {...getMemberAppearance(member)} />}
-        onPress={() =>
-          navigation.navigate('AttendanceDay', { date: member.workDate, userId: member.userId })
-        }
-      />
-    );
-  }
+  const renderMember = useCallback(
+    (member: TeamMember): ReactElement => {
+      const subtitle = member.openSince
+        ? joinDetails(`Since ${formatter.formatTime(member.openSince)}`, member.siteName)
+        : joinDetails(
+            formatDayTimes(member, formatter) ??
+              (member.source === 'supervisor' && 'Marked present'),
+            member.workedMinutes > 0 && formatDuration(member.workedMinutes),
+          );
+      return (
+        <ListRow
+          leading={<Avatar name={member.userName} />}
+          title={member.userName}
+          subtitle={subtitle}
+          subtitleLineCount={1}
+          trailing={<StatusPill {...getMemberAppearance(member)} />}
+          onPress={() =>
+            navigation.navigate('AttendanceDay', { date: member.workDate, userId: member.userId })
+          }
+        />
+      );
+    },
+    [formatter, navigation],
+  );
 
   function renderEmptyState(): ReactElement {
     if (search) return <NoMatchesState search={search} />;

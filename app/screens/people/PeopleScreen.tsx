@@ -1,5 +1,5 @@
 import { keepPreviousData } from '@tanstack/react-query';
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 
 import type { ListUsersData, User } from '../../api/generated';
 import { listUsersInfiniteOptions } from '../../api/generated/@tanstack/react-query.gen';
@@ -39,8 +39,8 @@ export function PeopleScreen({ navigation }: ScreenProps<'People'>): ReactElemen
     placeholderData: keepPreviousData,
   });
 
-  function renderPerson(person: User): ReactElement {
-    return (
+  const renderPerson = useCallback(
+    (person: User): ReactElement => (
       <ListRow
         leading={<Avatar name={person.fullName} tone={person.active ? undefined : 'neutral'} />}
         title={person.fullName}
@@ -51,8 +51,9 @@ export function PeopleScreen({ navigation }: ScreenProps<'People'>): ReactElemen
         }
         onPress={() => navigation.navigate('Person', { userId: person.id })}
       />
-    );
-  }
+    ),
+    [navigation],
+  );
 
   return (
     <Screen
