@@ -25,6 +25,7 @@ type Service struct {
 	sender    mail.Sender
 	hasher    *codeHasher
 	tokens    tokenSigner
+	sessions  *sessionLoader
 	publicURL string
 }
 
@@ -38,6 +39,7 @@ func NewService(
 		sender:    sender,
 		hasher:    newCodeHasher(settings.BcryptCost),
 		tokens:    tokenSigner{key: keyring.TokenKey, clock: db.Now},
+		sessions:  &sessionLoader{db: db},
 		publicURL: settings.PublicURL,
 	}
 }

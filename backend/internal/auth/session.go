@@ -89,12 +89,9 @@ func (s *Service) signSession(sessionID, userID uuid.UUID, expiresAt time.Time) 
 }
 
 func (s *Service) loadCaller(ctx context.Context, sessionID uuid.UUID) (identity.Caller, error) {
-	row, err := s.db.GetSessionCaller(ctx, postgres.GetSessionCallerParams{ID: sessionID, Now: s.db.Now()})
-	if postgres.IsNoRows(err) {
-		return identity.Caller{}, errUnauthenticated
-	}
+	row, err := s.sessions.loadSession(ctx, sessionID)
 	if err != nil {
-		return identity.Caller{}, fmt.Errorf("get session caller: %w", err)
+		return identity.Caller{}, err
 	}
 	organization, err := row.Organization.LoadPolicy()
 	if err != nil {

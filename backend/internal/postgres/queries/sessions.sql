@@ -1,7 +1,8 @@
--- name: GetSessionCaller :one
--- The one query that authenticates and authorizes a request.
+-- name: ListSessionCallers :many
+-- The one query that authenticates and authorizes requests. The subquery hides the number of IDs
+-- from the planner, which would otherwise plan the statement again for every call.
 SELECT
-    users.id AS user_id, users.full_name, users.email, users.roles, users.reporting_head_id,
+    sessions.id AS session_id, users.id AS user_id, users.full_name, users.email, users.roles, users.reporting_head_id,
     ARRAY(
         SELECT site_id FROM user_sites WHERE 'guard' = ANY (users.roles) AND user_sites.user_id = users.id
     )::uuid[] AS site_ids,
@@ -9,7 +10,7 @@ SELECT
 FROM sessions
 JOIN users ON users.id = sessions.user_id
 JOIN organizations ON organizations.id = sessions.organization_id
-WHERE sessions.id = @id AND sessions.expires_at > @now AND users.active;
+WHERE sessions.id = ANY ((SELECT @ids::uuid[])::uuid[]) AND sessions.expires_at > @now AND users.active;
 
 -- name: RecordSignIn :one
 -- The row lock orders a sign-in against a deactivation, which deletes the user's sessions.
