@@ -10,6 +10,7 @@ import (
 	"lintel/internal/approval"
 	"lintel/internal/attendance/workday"
 	"lintel/internal/calendar"
+	"lintel/internal/guardpost"
 	"lintel/internal/identity"
 	"lintel/internal/optional"
 	"lintel/internal/postgres"
@@ -20,7 +21,7 @@ import (
 type Scan struct {
 	ID        uuid.UUID
 	UserID    uuid.UUID
-	Gate      postgres.GetGateRow
+	Gate      guardpost.Gate
 	Method    string
 	Direction workday.Direction
 	// IsOwnCard means that the guard is the holder.
@@ -36,10 +37,10 @@ func (s *Service) RecordScan(ctx context.Context, tx *postgres.Tx, organization 
 	}
 	punch := Event{
 		AccessEvent: postgres.AccessEvent{
-			ID: scan.ID, GateID: scan.Gate.Gate.ID, SiteID: scan.Gate.Site.ID, Method: scan.Method,
+			ID: scan.ID, GateID: scan.Gate.ID, SiteID: scan.Gate.SiteID, Method: scan.Method,
 			RequestedDirection: optional.OmitZero(string(scan.Direction)), CardScan: true, ReviewReasons: []string{},
 		},
-		GateName: scan.Gate.Gate.Name, SiteName: scan.Gate.Site.Name,
+		GateName: scan.Gate.Name, SiteName: scan.Gate.SiteName,
 	}
 	// A guard can type their own code anywhere, so that scan equals a punch without a fix.
 	if scan.IsOwnCard {

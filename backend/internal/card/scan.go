@@ -29,7 +29,7 @@ type ScanRequest struct {
 // Verdict is the outcome of a scan. A denial is a Verdict and not an error, because it is committed.
 type Verdict struct {
 	Scan postgres.CardScan
-	Gate postgres.GetGateRow
+	Gate guardpost.Gate
 	// Holder includes the card. It is nil for an unknown card number.
 	Holder *postgres.LockCardByNumberRow
 	// Punch is nil for a denied or a verify-only scan.
@@ -92,32 +92,34 @@ func (s *Service) decideScan(ctx context.Context, tx *postgres.Tx, caller identi
 	return verdict, s.grantScan(ctx, tx, verdict, step)
 }
 
-// beginVerdict authorizes the gate, and locks the card and its holder.
+// beginVerdict authorizes the gate, and locks the card and its holder, in one round trip.
 func beginVerdict(ctx context.Context, tx *postgres.Tx, caller identity.Caller, request ScanRequest) (Verdict, error) {
-	gate, err := guardpost.RequireGate(ctx, tx, caller, request.GateID)
+	var gates []guardpost.Gate
+	tx.QueueFindGateByProof(&gates, postgres.FindGateByProofParams{OrganizationID: caller.Organization.ID, GateID: &request.GateID})
+	holder, err := tx.LockCardByNumber(ctx, postgres.LockCardByNumberParams{
+		OrganizationID: caller.Organization.ID, CardNumber: removeSeparators(request.CardNumber),
+	})
+	isKnownCard := err == nil
+	if !isKnownCard && !postgres.IsNoRows(err) {
+		return Verdict{}, fmt.Errorf("lock the card of scan id=%s: %w", request.ID, err)
+	}
+	gate, err := guardpost.AuthorizeGate(caller, request.GateID, gates)
 	if err != nil {
 		return Verdict{}, err
 	}
+
 	verdict := Verdict{Gate: gate, Scan: postgres.CardScan{
 		ID:             request.ID,
 		OrganizationID: caller.Organization.ID,
 		GuardID:        caller.UserID,
-		GateID:         gate.Gate.ID,
-		SiteID:         gate.Site.ID,
+		GateID:         gate.ID,
+		SiteID:         gate.SiteID,
 		Method:         request.Method,
 		At:             tx.Now,
 	}}
-
-	holder, err := tx.LockCardByNumber(ctx, postgres.LockCardByNumberParams{
-		OrganizationID: caller.Organization.ID, CardNumber: removeSeparators(request.CardNumber),
-	})
-	if postgres.IsNoRows(err) {
-		return verdict, nil
+	if isKnownCard {
+		verdict.Holder, verdict.Scan.CardID, verdict.Scan.UserID = &holder, &holder.Card.ID, &holder.Card.UserID
 	}
-	if err != nil {
-		return Verdict{}, fmt.Errorf("lock the card of scan id=%s: %w", request.ID, err)
-	}
-	verdict.Holder, verdict.Scan.CardID, verdict.Scan.UserID = &holder, &holder.Card.ID, &holder.Card.UserID
 	return verdict, nil
 }
 

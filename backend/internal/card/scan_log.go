@@ -50,7 +50,7 @@ func (s *Service) denyScan(ctx context.Context, tx *postgres.Tx, verdict Verdict
 		Category:       audit.CategoryDeniedScans,
 		Action:         "cardScanDenied",
 		SubjectID:      subjectID,
-		Summary:        fmt.Sprintf("Denied %s at %s: %s", subjectName, verdict.Gate.Gate.Name, denialTexts[reason].userMessage),
+		Summary:        fmt.Sprintf("Denied %s at %s: %s", subjectName, verdict.Gate.Name, denialTexts[reason].userMessage),
 	})
 }
 

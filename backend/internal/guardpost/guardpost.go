@@ -12,17 +12,26 @@ import (
 	"lintel/internal/problem"
 )
 
-// RequireGate returns a gate with its site, provided that it is in use and the caller guards it.
-func RequireGate(ctx context.Context, tx *postgres.Tx, caller identity.Caller, gateID uuid.UUID) (postgres.GetGateRow, error) {
-	row, err := tx.GetGate(ctx, postgres.GetGateParams{OrganizationID: caller.Organization.ID, ID: gateID})
-	if postgres.IsNoRows(err) || row.Gate.ArchivedAt != nil {
-		return row, problem.NewNotFound("gate", gateID).WithField("gateId")
-	}
+// Gate is a gate that is in use, with its site.
+type Gate = postgres.FindGateByProofRow
+
+// RequireGate returns a gate, provided that it is in use and the caller guards it.
+func RequireGate(ctx context.Context, tx *postgres.Tx, caller identity.Caller, gateID uuid.UUID) (Gate, error) {
+	gates, err := tx.FindGateByProof(ctx, postgres.FindGateByProofParams{OrganizationID: caller.Organization.ID, GateID: &gateID})
 	if err != nil {
-		return row, fmt.Errorf("get gate id=%s: %w", gateID, err)
+		return Gate{}, fmt.Errorf("find gate id=%s: %w", gateID, err)
 	}
-	if !caller.CanGuardSite(row.Site.ID) {
-		return row, problem.NewForbidden("userId=%s does not guard siteId=%s", caller.UserID, row.Site.ID)
+	return AuthorizeGate(caller, gateID, gates)
+}
+
+// AuthorizeGate is RequireGate for gates that FindGateByProof has already returned for gateID.
+func AuthorizeGate(caller identity.Caller, gateID uuid.UUID, gates []Gate) (Gate, error) {
+	if len(gates) == 0 {
+		return Gate{}, problem.NewNotFound("gate", gateID).WithField("gateId")
 	}
-	return row, nil
+	gate := gates[0]
+	if !caller.CanGuardSite(gate.SiteID) {
+		return Gate{}, problem.NewForbidden("userId=%s does not guard siteId=%s", caller.UserID, gate.SiteID)
+	}
+	return gate, nil
 }

@@ -54,7 +54,7 @@ func (s *Server) ListCardScans(
 }
 
 func toAPICardVerdict(source card.Verdict) generated.CardVerdict {
-	verdict := generated.CardVerdict{ID: source.Scan.ID, At: source.Scan.At, GateName: source.Gate.Gate.Name}
+	verdict := generated.CardVerdict{ID: source.Scan.ID, At: source.Scan.At, GateName: source.Gate.Name}
 	if holder := source.Holder; holder != nil {
 		verdict.Holder = &generated.CardHolder{
 			UserID:            holder.Card.UserID,

@@ -53,7 +53,7 @@ func (s *Service) CreateLog(ctx context.Context, caller identity.Caller, input L
 }
 
 func (s *Service) insertLog(ctx context.Context, tx *postgres.Tx, caller identity.Caller, input LogInput) error {
-	post, err := guardpost.RequireGate(ctx, tx, caller, input.GateID)
+	gate, err := guardpost.RequireGate(ctx, tx, caller, input.GateID)
 	if err != nil {
 		return err
 	}
@@ -61,7 +61,7 @@ func (s *Service) insertLog(ctx context.Context, tx *postgres.Tx, caller identit
 	if err != nil {
 		return err
 	}
-	link, err := resolveLink(ctx, tx, caller, input, post.Site.ID, previous)
+	link, err := resolveLink(ctx, tx, caller, input, gate.SiteID, previous)
 	if err != nil {
 		return err
 	}
@@ -73,8 +73,8 @@ func (s *Service) insertLog(ctx context.Context, tx *postgres.Tx, caller identit
 	log, err := tx.InsertVehicleLog(ctx, postgres.InsertVehicleLogParams{
 		ID:                input.ID,
 		OrganizationID:    caller.Organization.ID,
-		SiteID:            post.Site.ID,
-		GateID:            post.Gate.ID,
+		SiteID:            gate.SiteID,
+		GateID:            gate.ID,
 		Plate:             input.Plate,
 		PlateKey:          getPlateKey(input.Plate),
 		Type:              input.Type,
@@ -104,7 +104,7 @@ func (s *Service) insertLog(ctx context.Context, tx *postgres.Tx, caller identit
 		Kind:           approval.KindVehicle,
 		RequesterID:    caller.UserID,
 		RoutingUserID:  log.ResponsibleUserID,
-		Summary:        formatSummary(input.Details, post.Gate.Name),
+		Summary:        formatSummary(input.Details, gate.Name),
 		IsUrgent:       true,
 	})
 }

@@ -42,7 +42,7 @@ type event struct {
 // ScanPass checks a visitor in or out by their pass code.
 func (s *Service) ScanPass(ctx context.Context, caller identity.Caller, scan Scan) (ScanResult, error) {
 	return postgres.InTransactionResult(ctx, s.db, func(tx *postgres.Tx) (ScanResult, error) {
-		row, err := guardpost.RequireGate(ctx, tx, caller, scan.GateID)
+		gate, err := guardpost.RequireGate(ctx, tx, caller, scan.GateID)
 		if err != nil {
 			return ScanResult{}, err
 		}
@@ -50,7 +50,7 @@ func (s *Service) ScanPass(ctx context.Context, caller identity.Caller, scan Sca
 			OrganizationID: caller.Organization.ID, PassCodeHmac: s.hashPassCode(scan.PassCode),
 		})
 		if postgres.IsNoRows(err) {
-			return denyUnknownPass(ctx, tx, caller, row.Gate)
+			return denyUnknownPass(ctx, tx, caller, gate)
 		}
 		if err != nil {
 			return ScanResult{}, fmt.Errorf("lock visitor by pass code: %w", err)
@@ -60,13 +60,13 @@ func (s *Service) ScanPass(ctx context.Context, caller identity.Caller, scan Sca
 			return ScanResult{}, err
 		}
 		return s.processEvent(ctx, tx, caller, visit, event{
-			id: scan.ID, mode: scan.Mode, siteID: row.Site.ID, gateID: &row.Gate.ID,
-			locationName: row.Gate.Name + ", " + row.Site.Name,
+			id: scan.ID, mode: scan.Mode, siteID: gate.SiteID, gateID: &gate.ID,
+			locationName: gate.Name + ", " + gate.SiteName,
 		})
 	})
 }
 
-func denyUnknownPass(ctx context.Context, tx *postgres.Tx, caller identity.Caller, gate postgres.Gate) (ScanResult, error) {
+func denyUnknownPass(ctx context.Context, tx *postgres.Tx, caller identity.Caller, gate guardpost.Gate) (ScanResult, error) {
 	denial := problem.New(problem.Invalid, "unknownPass", "Pass not recognized",
 		"passCode matches no visitor of organizationId=%s", caller.Organization.ID).WithField("passCode")
 	return ScanResult{Outcome: OutcomeDenied, Denial: denial}, audit.Record(ctx, tx, audit.Entry{
