@@ -3,6 +3,7 @@ import { useEffect, useRef, useState } from 'react';
 
 import { useServices } from '../context/ServicesContext';
 import { useIsForeground } from './useIsForeground';
+import { useIsScreenFocused } from './useIsScreenFocused';
 
 const errorMessages = {
   cancelled: null,
@@ -27,15 +28,16 @@ export interface NfcRead {
   cancelRead: () => void;
 }
 
-/** Reads one NFC value at a time, and stops the radio on unmount and in the background. */
+/** Reads one NFC value at a time, and stops the radio on unmount, on blur and in the background. */
 export function useNfcRead({ kind, prompt, onRead }: NfcReadOptions): NfcRead {
   const { nfc } = useServices();
   const isForeground = useIsForeground();
+  const isScreenFocused = useIsScreenFocused();
   const controllerRef = useRef<AbortController | null>(null);
   const [isReading, setIsReading] = useState(false);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
 
-  useEffect(() => () => controllerRef.current?.abort(), [isForeground]);
+  useEffect(() => () => controllerRef.current?.abort(), [isForeground, isScreenFocused]);
 
   async function readValue(): Promise<void> {
     if (controllerRef.current) return;
