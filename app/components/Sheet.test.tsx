@@ -1,4 +1,8 @@
-import type { NavigationProp, ParamListBase } from '@react-navigation/native';
+import {
+  NavigationContainer,
+  type NavigationProp,
+  type ParamListBase,
+} from '@react-navigation/native';
 import { render, screen, within } from '@testing-library/react-native';
 import { useEffect } from 'react';
 import { ScrollView } from 'react-native';
@@ -17,6 +21,7 @@ it('scrolls its description and not its footer', () => {
       footer={<Button label="Confirm" onPress={jest.fn()} />}
       onClose={jest.fn()}
     />,
+    { wrapper: NavigationContainer },
   );
 
   const scrollView = within(screen.UNSAFE_getByType(ScrollView));

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import {
   createContext,
   useContext,
@@ -17,7 +18,6 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useIsScreenFocused } from '../hooks/useIsScreenFocused';
 import { createThemedStyles, radii, spacing } from '../theme';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
@@ -46,7 +46,7 @@ interface SheetProps {
  * is unfocused, since a Modal would otherwise cover the screen that a notification opens.
  */
 export function Sheet({ visible, ...props }: SheetProps): ReactElement {
-  const isScreenFocused = useIsScreenFocused();
+  const isScreenFocused = useIsFocused();
   // Asked to dismiss a modal that presents another, iOS dismisses only the other. A sheet therefore
   // waits until its nested sheet, such as a date picker, is gone.
   const [hasNestedSheet, setHasNestedSheet] = useState(false);

@@ -1,9 +1,9 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
 
 import { useServices } from '../context/ServicesContext';
 import { useIsForeground } from './useIsForeground';
-import { useIsScreenFocused } from './useIsScreenFocused';
 
 const errorMessages = {
   cancelled: null,
@@ -32,7 +32,7 @@ export interface NfcRead {
 export function useNfcRead({ kind, prompt, onRead }: NfcReadOptions): NfcRead {
   const { nfc } = useServices();
   const isForeground = useIsForeground();
-  const isScreenFocused = useIsScreenFocused();
+  const isScreenFocused = useIsFocused();
   const controllerRef = useRef<AbortController | null>(null);
   const [isReading, setIsReading] = useState(false);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);

@@ -2,6 +2,7 @@ import SystemDateTimePicker, {
   DateTimePickerAndroid,
 } from '@react-native-community/datetimepicker';
 import { Picker as SystemPicker } from '@react-native-picker/picker';
+import { NavigationContainer } from '@react-navigation/native';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
@@ -24,6 +25,10 @@ jest.mock('@react-native-picker/picker', () => ({
 const isIos = Platform.OS === 'ios';
 const onChange = jest.fn();
 
+function renderPicker(picker) {
+  render(picker, { wrapper: NavigationContainer });
+}
+
 function pressButton(name) {
   fireEvent.press(screen.getByRole('button', { name }));
 }
@@ -33,7 +38,7 @@ beforeEach(() => jest.clearAllMocks());
 describe('DateTimePicker', () => {
   /** Returns the props of the system control. */
   function openPicker(props) {
-    render(<DateTimePicker label="Start" onChange={onChange} {...props} />);
+    renderPicker(<DateTimePicker label="Start" onChange={onChange} {...props} />);
     pressButton('Start');
     return jest.mocked(isIos ? SystemDateTimePicker : DateTimePickerAndroid.open).mock.lastCall[0];
   }
@@ -70,7 +75,7 @@ describe('Picker', () => {
   ];
 
   beforeEach(() => {
-    render(<Picker label="Type" options={options} value="" onChange={onChange} />);
+    renderPicker(<Picker label="Type" options={options} value="" onChange={onChange} />);
     if (isIos) pressButton('Type');
   });
 
