@@ -61,7 +61,7 @@ func (s *Service) Get(ctx context.Context, caller identity.Caller, id uuid.UUID)
 func (s *Service) List(
 	ctx context.Context, caller identity.Caller, filter Filter, page pagination.Request,
 ) (pagination.Page[postgres.CardDetail], error) {
-	after, err := pagination.DecodeCursor(page, pagination.NameKey{})
+	cursor, err := pagination.DecodeCursor(page, pagination.NameKey{})
 	if err != nil {
 		return pagination.Page[postgres.CardDetail]{}, err
 	}
@@ -71,8 +71,8 @@ func (s *Service) List(
 		UserID:         filter.UserID,
 		NamePattern:    postgres.BuildSearchPattern(filter.Search),
 		NumberPattern:  buildNumberPattern(filter.Search),
-		CursorName:     after.Name,
-		CursorID:       after.ID,
+		CursorName:     cursor.Name,
+		CursorID:       cursor.ID,
 		RowLimit:       page.GetQueryLimit(),
 	})
 	if err != nil {
@@ -87,15 +87,15 @@ func (s *Service) List(
 func (s *Service) ListUsersWithoutCard(
 	ctx context.Context, caller identity.Caller, search string, page pagination.Request,
 ) (pagination.Page[postgres.ListUsersWithoutCardRow], error) {
-	after, err := pagination.DecodeCursor(page, pagination.NameKey{})
+	cursor, err := pagination.DecodeCursor(page, pagination.NameKey{})
 	if err != nil {
 		return pagination.Page[postgres.ListUsersWithoutCardRow]{}, err
 	}
 	users, err := s.db.WithCustomPlans().ListUsersWithoutCard(ctx, postgres.ListUsersWithoutCardParams{
 		OrganizationID: caller.Organization.ID,
 		NamePattern:    postgres.BuildSearchPattern(search),
-		CursorName:     after.Name,
-		CursorID:       after.ID,
+		CursorName:     cursor.Name,
+		CursorID:       cursor.ID,
 		RowLimit:       page.GetQueryLimit(),
 	})
 	if err != nil {
@@ -119,7 +119,7 @@ func (s *Service) Count(ctx context.Context, caller identity.Caller) (postgres.C
 func (s *Service) ListScans(
 	ctx context.Context, caller identity.Caller, cardID uuid.UUID, page pagination.Request,
 ) (pagination.Page[postgres.ListCardScansRow], error) {
-	before, err := pagination.DecodeCursor(page, pagination.MaxTimeKey)
+	cursor, err := pagination.DecodeCursor(page, pagination.MaxTimeKey)
 	if err != nil {
 		return pagination.Page[postgres.ListCardScansRow]{}, err
 	}
@@ -129,8 +129,8 @@ func (s *Service) ListScans(
 	scans, err := s.db.ListCardScans(ctx, postgres.ListCardScansParams{
 		OrganizationID: caller.Organization.ID,
 		CardID:         cardID,
-		CursorAt:       before.At,
-		CursorID:       before.ID,
+		CursorAt:       cursor.At,
+		CursorID:       cursor.ID,
 		RowLimit:       page.GetQueryLimit(),
 	})
 	if err != nil {

@@ -133,7 +133,7 @@ func (input AdjustmentInput) validate(currentYear int, availableDays float64) *p
 func (s *Service) ListAdjustments(
 	ctx context.Context, caller identity.Caller, userID *uuid.UUID, page pagination.Request,
 ) (result pagination.Page[Adjustment], err error) {
-	before, err := pagination.DecodeCursor(page, pagination.MaxTimeKey)
+	cursor, err := pagination.DecodeCursor(page, pagination.MaxTimeKey)
 	if err != nil {
 		return result, err
 	}
@@ -143,7 +143,7 @@ func (s *Service) ListAdjustments(
 	}
 	rows, err := s.db.ListLeaveAdjustments(ctx, postgres.ListLeaveAdjustmentsParams{
 		OrganizationID: caller.Organization.ID, UserID: user.ID,
-		CursorAt: before.At, CursorID: before.ID, RowLimit: page.GetQueryLimit(),
+		CursorAt: cursor.At, CursorID: cursor.ID, RowLimit: page.GetQueryLimit(),
 	})
 	if err != nil {
 		return result, fmt.Errorf("list leave adjustments of userId=%s: %w", user.ID, err)

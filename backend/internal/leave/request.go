@@ -44,7 +44,7 @@ func (s *Service) Get(ctx context.Context, caller identity.Caller, id uuid.UUID)
 func (s *Service) List(
 	ctx context.Context, caller identity.Caller, userID *uuid.UUID, page pagination.Request,
 ) (pagination.Page[Request], error) {
-	before, err := pagination.DecodeCursor(page, pagination.MaxTimeKey)
+	cursor, err := pagination.DecodeCursor(page, pagination.MaxTimeKey)
 	if err != nil {
 		return pagination.Page[Request]{}, err
 	}
@@ -55,7 +55,7 @@ func (s *Service) List(
 		}
 		ids, err := tx.ListLeaveRequestIDs(ctx, postgres.ListLeaveRequestIDsParams{
 			OrganizationID: caller.Organization.ID, UserID: user.ID,
-			CursorDate: before.At, CursorID: before.ID, RowLimit: page.GetQueryLimit(),
+			CursorDate: cursor.At, CursorID: cursor.ID, RowLimit: page.GetQueryLimit(),
 		})
 		if err != nil {
 			return nil, fmt.Errorf("list leave requests of userId=%s: %w", user.ID, err)

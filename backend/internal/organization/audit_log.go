@@ -39,7 +39,7 @@ func (s *Service) ListAuditEntries(
 		nextDate := filter.ToDate.AddDate(0, 0, 1)
 		initialKey = pagination.TimeKey{At: calendar.GetStartOfDay(nextDate, caller.Organization.Location)}
 	}
-	before, err := pagination.DecodeCursor(page, initialKey)
+	cursor, err := pagination.DecodeCursor(page, initialKey)
 	if err != nil {
 		return pagination.Page[AuditEntry]{}, err
 	}
@@ -50,8 +50,8 @@ func (s *Service) ListAuditEntries(
 		ActorID:        filter.ActorID,
 		SubjectID:      filter.SubjectID,
 		EarliestAt:     earliestAt,
-		CursorAt:       before.At,
-		CursorID:       before.ID,
+		CursorAt:       cursor.At,
+		CursorID:       cursor.ID,
 		RowLimit:       page.GetQueryLimit(),
 	})
 	if err != nil {

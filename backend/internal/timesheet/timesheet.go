@@ -45,7 +45,7 @@ func (s *Service) List(
 	if err := attendance.ValidateDateRange(period.From, period.To); err != nil {
 		return pagination.Page[Timesheet]{}, err
 	}
-	after, err := pagination.DecodeCursor(page, pagination.NameKey{})
+	cursor, err := pagination.DecodeCursor(page, pagination.NameKey{})
 	if err != nil {
 		return pagination.Page[Timesheet]{}, err
 	}
@@ -54,8 +54,8 @@ func (s *Service) List(
 		ReportingHeadID: caller.GetReportingHeadFilter(),
 		PeriodStart:     calendar.GetStartOfDay(period.From, caller.Organization.Location),
 		NamePattern:     postgres.BuildSearchPattern(search),
-		CursorName:      after.Name,
-		CursorID:        after.ID,
+		CursorName:      cursor.Name,
+		CursorID:        cursor.ID,
 		RowLimit:        page.GetQueryLimit(),
 	})
 	if err != nil {

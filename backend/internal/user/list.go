@@ -39,7 +39,7 @@ func (s *Service) Get(ctx context.Context, caller identity.Caller, id uuid.UUID)
 func (s *Service) List(
 	ctx context.Context, caller identity.Caller, filter Filter, page pagination.Request,
 ) (pagination.Page[Profile], error) {
-	after, err := pagination.DecodeCursor(page, pagination.NameKey{})
+	cursor, err := pagination.DecodeCursor(page, pagination.NameKey{})
 	if err != nil {
 		return pagination.Page[Profile]{}, err
 	}
@@ -49,8 +49,8 @@ func (s *Service) List(
 		AnyRole:        len(filter.Roles) == 0,
 		Roles:          filter.Roles,
 		SearchPattern:  postgres.BuildSearchPattern(filter.Search),
-		CursorName:     after.Name,
-		CursorID:       after.ID,
+		CursorName:     cursor.Name,
+		CursorID:       cursor.ID,
 		RowLimit:       page.GetQueryLimit(),
 	})
 	if err != nil {
@@ -65,15 +65,15 @@ func (s *Service) List(
 func (s *Service) ListDirectory(
 	ctx context.Context, caller identity.Caller, search string, page pagination.Request,
 ) (pagination.Page[DirectoryEntry], error) {
-	after, err := pagination.DecodeCursor(page, pagination.NameKey{})
+	cursor, err := pagination.DecodeCursor(page, pagination.NameKey{})
 	if err != nil {
 		return pagination.Page[DirectoryEntry]{}, err
 	}
 	entries, err := s.db.WithCustomPlans().ListDirectoryEntries(ctx, postgres.ListDirectoryEntriesParams{
 		OrganizationID: caller.Organization.ID,
 		SearchPattern:  postgres.BuildSearchPattern(search),
-		CursorName:     after.Name,
-		CursorID:       after.ID,
+		CursorName:     cursor.Name,
+		CursorID:       cursor.ID,
 		RowLimit:       page.GetQueryLimit(),
 	})
 	if err != nil {
